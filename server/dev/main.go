@@ -1,0 +1,24 @@
+// Command dev is the server for development and tests: the production commands with fast settings,
+// plus commands that prepare a local environment.
+package main
+
+import (
+	"os"
+	"time"
+
+	"golang.org/x/crypto/bcrypt"
+
+	"hornero/internal/app"
+	"hornero/internal/app/cli"
+)
+
+func main() {
+	options := app.NewProductionOptions()
+	options.PasswordCost = bcrypt.MinCost
+	options.JobTiming.PollInterval = time.Second
+	options.JobTiming.RetryDelay = time.Second
+
+	root := cli.NewRootCommand(options)
+	root.AddCommand(newCreateDatabaseCommand(), newDropDatabaseCommand(), newWriteSamplesCommand())
+	os.Exit(cli.RunCommand(root))
+}

@@ -1,0 +1,66 @@
+package app
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"hornero/api/commonapi"
+	"hornero/internal/audit"
+	"hornero/internal/auth"
+	"hornero/internal/command"
+	"hornero/internal/documents"
+	"hornero/internal/extraction"
+	"hornero/internal/files"
+	"hornero/internal/invoices"
+	"hornero/internal/ledger/account"
+	"hornero/internal/organizations"
+	"hornero/internal/parties"
+	"hornero/internal/platform/blob"
+	"hornero/internal/platform/jobs"
+	"hornero/internal/platform/postgres"
+)
+
+// Modules holds the service of each module.
+type Modules struct {
+	Audit         *audit.Service
+	Auth          *auth.Service
+	Documents     *documents.Service
+	Files         *files.Service
+	Invoices      *invoices.Service
+	Organizations *organizations.Service
+	Parties       *parties.Service
+}
+
+func newModules(runner *command.Runner, store blob.Store, config Config, options Options) *Modules {
+	m := &Modules{}
+	m.Files = files.NewService(runner, store, config.SecretKey)
+	m.Audit = audit.NewService(runner)
+	m.Auth = auth.NewService(runner, config.SecretKey, options.PasswordCost)
+	m.Parties = parties.NewService(runner)
+	m.Organizations = organizations.NewService(runner, m.Auth)
+	m.Invoices = invoices.NewService(runner)
+	m.Documents = documents.NewService(runner, m.Files, extraction.NewExtractor(options.Recognizer))
+
+	m.Files.RegisterOwner(commonapi.EntityDocument, m.Documents.AuthorizeRead)
+	return m
+}
+
+func (m *Modules) defineJobs(runner *command.Runner) []jobs.Definition {
+	return []jobs.Definition{
+		runner.DefineCleanupJob(),
+		m.Auth.DefineCleanupJob(),
+		m.Documents.DefineExtractionJob(),
+	}
+}
+
+// LedgerCheck finds the records of one ledger whose stored balance differs from the sum of their entries.
+type LedgerCheck struct {
+	RecordName       string
+	ListInconsistent func(ctx context.Context, querier postgres.Querier) ([]uuid.UUID, error)
+}
+
+// LedgerChecks are what `hornero verify-balances` runs.
+var LedgerChecks = []LedgerCheck{
+	{RecordName: "party", ListInconsistent: account.ListInconsistentAccounts},
+}

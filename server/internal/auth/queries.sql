@@ -1,0 +1,76 @@
+-- name: GetUserByEmail :one
+SELECT * FROM users WHERE email = lower(@email);
+
+-- name: GetUser :one
+SELECT * FROM users WHERE id = @id;
+
+-- name: UpsertUser :one
+INSERT INTO users (id, email) VALUES (@id, lower(@email))
+ON CONFLICT (email) DO UPDATE SET email = excluded.email
+RETURNING id;
+
+-- name: LockUser :one
+SELECT * FROM users WHERE id = @id FOR NO KEY UPDATE;
+
+-- name: UpdatePasswordHash :exec
+UPDATE users SET password_hash = @password_hash WHERE id = @id;
+
+-- name: ListMemberships :many
+SELECT m.org_id, m.full_name, o.name AS org_name, o.time_zone, r.name AS role_name, r.key AS role_key, r.permissions
+FROM memberships m
+JOIN organizations o ON o.id = m.org_id
+JOIN roles r ON r.id = m.role_id
+WHERE m.user_id = @user_id AND m.active AND m.accepted_at IS NOT NULL
+ORDER BY m.accepted_at, m.org_id;
+
+-- name: ListMembershipCompanies :many
+SELECT c.id, c.org_id, c.legal_name, c.tax_id, c.base_currency
+FROM memberships m
+JOIN companies c ON c.org_id = m.org_id AND c.id = ANY(m.company_ids)
+WHERE m.user_id = @user_id
+ORDER BY c.id;
+
+-- name: GetScope :one
+-- Returns no row for an ended session, and a null full_name without an active membership in org_id.
+SELECT m.full_name, m.company_ids, r.permissions, o.time_zone
+FROM sessions s
+LEFT JOIN memberships m ON m.user_id = s.user_id AND m.org_id = @org_id AND m.active AND m.accepted_at IS NOT NULL
+LEFT JOIN roles r ON r.id = m.role_id
+LEFT JOIN organizations o ON o.id = m.org_id
+WHERE s.id = @session_id;
+
+-- name: InsertSession :exec
+INSERT INTO sessions (id, user_id, device_name, created_at, last_used_at) VALUES (@id, @user_id, @device_name, @now, @now);
+
+-- name: TouchSession :execrows
+UPDATE sessions SET last_used_at = @now WHERE id = @id;
+
+-- name: DeleteSession :one
+DELETE FROM sessions WHERE id = @id AND user_id = @user_id RETURNING *;
+
+-- name: InsertRefreshToken :exec
+INSERT INTO refresh_tokens (session_id, token_hash, parent_hash) VALUES (@session_id, @token_hash, @parent_hash);
+
+-- name: HasRefreshToken :one
+SELECT EXISTS (SELECT FROM refresh_tokens WHERE session_id = @session_id AND token_hash = @token_hash);
+
+-- name: DeleteSupersededRefreshTokens :exec
+-- Keeps the token that was just used and its successors, one of which the device may have received.
+DELETE FROM refresh_tokens
+WHERE session_id = @session_id AND token_hash <> @token_hash AND parent_hash IS DISTINCT FROM @token_hash;
+
+-- name: InsertFailedAttempt :exec
+INSERT INTO failed_attempts (id, email, client_address, at) VALUES (@id, lower(@email), @client_address, @at);
+
+-- name: CountFailedAttempts :one
+SELECT count(*) FILTER (WHERE email = lower(@email)) AS email_count,
+    count(*) FILTER (WHERE client_address = @client_address) AS address_count
+FROM failed_attempts
+WHERE at > @since AND (email = lower(@email) OR client_address = @client_address);
+
+-- name: DeleteFailedAttempt :exec
+DELETE FROM failed_attempts WHERE id = @id;
+
+-- name: DeleteExpiredRows :exec
+WITH deleted_attempts AS (DELETE FROM failed_attempts WHERE at < @attempts_before)
+DELETE FROM sessions WHERE last_used_at < @sessions_before;

@@ -1,0 +1,86 @@
+// Package command is the one write path. It runs an operation in a transaction together with its audit events,
+// jobs and idempotent response, and announces the result after the commit.
+package command
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"hornero/internal/access"
+	"hornero/internal/command/db"
+	"hornero/internal/platform/calendar"
+	"hornero/internal/platform/jobs"
+	"hornero/internal/platform/live"
+)
+
+// announceTimeout bounds how long an unreachable Redis delays a response.
+const announceTimeout = 100 * time.Millisecond
+
+// Runner holds what every module needs to read and write.
+type Runner struct {
+	// Pool serves reads. Writes go through Run.
+	Pool       *pgxpool.Pool
+	Now        func() time.Time
+	Dispatcher *jobs.Dispatcher
+	Bus        *live.Bus
+}
+
+// Run executes operation in one transaction, as the scope in ctx. operation must have no effect outside tx,
+// and must not use the pool, whose connections may all be waiting for its locks.
+//
+// When ctx has an idempotency key, the key is inserted last. A repeated request therefore always fails, on the
+// key or earlier on a rule that the first request has made false, and is then given the stored response.
+func Run[Result any](ctx context.Context, runner *Runner, operation func(tx *Tx) (Result, error)) (Result, error) {
+	var result Result
+	tx := &Tx{Scope: access.GetScope(ctx), Now: runner.Now().Truncate(time.Microsecond)}
+
+	err := pgx.BeginFunc(ctx, runner.Pool, func(transaction pgx.Tx) (err error) {
+		tx.Querier = transaction
+		if result, err = operation(tx); err != nil {
+			return err
+		}
+		return tx.storeOutcome(ctx, result)
+	})
+	if err != nil {
+		return replayResponse[Result](ctx, runner, err)
+	}
+
+	runner.announceCommit(ctx, tx)
+	return result, nil
+}
+
+// Execute is Run for an operation that has no result.
+func Execute(ctx context.Context, runner *Runner, operation func(tx *Tx) error) error {
+	_, err := Run(ctx, runner, func(tx *Tx) (struct{}, error) { return struct{}{}, operation(tx) })
+	return err
+}
+
+// WithSystemScope returns the context in which a job or a webhook acts: every company of orgID, and no user.
+func (r *Runner) WithSystemScope(ctx context.Context, orgID uuid.UUID) (context.Context, error) {
+	row, err := db.New(r.Pool).GetOrganizationScope(ctx, orgID)
+	if err != nil {
+		return nil, fmt.Errorf("load organization %s: %w", orgID, err)
+	}
+	location, err := calendar.LoadLocation(row.TimeZone)
+	if err != nil {
+		return nil, err
+	}
+	return access.WithScope(ctx, access.Scope{OrgID: orgID, CompanyIDs: row.CompanyIDs, Location: location}), nil
+}
+
+// announceCommit only logs a failure: workers poll for jobs, and apps refetch when they reconnect.
+func (r *Runner) announceCommit(ctx context.Context, tx *Tx) {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), announceTimeout)
+	defer cancel()
+
+	if err := errors.Join(r.Dispatcher.Deliver(ctx, tx.jobs...), r.Bus.Publish(ctx, tx.liveEvents)); err != nil {
+		slog.Warn("announce commit", "error", err)
+	}
+}

@@ -1,0 +1,26 @@
+-- name: GetStoredResponse :one
+SELECT request_hash, response FROM idempotency_keys WHERE user_id = @user_id AND key = @key;
+
+-- name: DeleteExpiredIdempotencyKeys :exec
+DELETE FROM idempotency_keys WHERE created_at < now() - interval '400 days';
+
+-- name: InsertOutcome :exec
+-- Stores a transaction's audit events and, when it has a key, its response, in one round trip.
+WITH stored_response AS (
+    INSERT INTO idempotency_keys (user_id, key, request_hash, response)
+    SELECT sqlc.narg(user_id)::uuid, sqlc.narg(key)::text, @request_hash::bytea, @response::json
+    WHERE sqlc.narg(key)::text IS NOT NULL
+)
+INSERT INTO audit_events (org_id, at, id, company_id, user_id, entity, entity_id, verb, label, owner_ids, before, after)
+SELECT org_id, @at::timestamptz, id, company_id, sqlc.narg(user_id)::uuid, entity, entity_id, verb, label,
+    owner_ids, before, after
+FROM json_populate_recordset(NULL::audit_events, @events::json);
+
+-- name: IncrementRecordCounter :one
+INSERT INTO record_counters (company_id, entity, last_number) VALUES (@company_id, @entity, 1)
+ON CONFLICT (company_id, entity) DO UPDATE SET last_number = record_counters.last_number + 1
+RETURNING last_number;
+
+-- name: GetOrganizationScope :one
+SELECT time_zone, ARRAY(SELECT companies.id FROM companies WHERE org_id = organizations.id)::uuid[] AS company_ids
+FROM organizations WHERE organizations.id = @id;

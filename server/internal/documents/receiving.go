@@ -1,0 +1,76 @@
+package documents
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"hornero/api/commonapi"
+	api "hornero/api/documentsapi"
+	"hornero/internal/command"
+	"hornero/internal/documents/db"
+	"hornero/internal/files"
+	"hornero/internal/platform/postgres"
+)
+
+// Arrival describes how a document reached the inbox.
+type Arrival struct {
+	// CompanyID takes the document unless the recipient's tax ID names one of CandidateCompanyIDs.
+	CompanyID           uuid.UUID
+	CandidateCompanyIDs []uuid.UUID
+	Channel             api.DocumentChannel
+	Sender              string
+}
+
+// CreateDocument handles POST /documents.
+func (s *Service) CreateDocument(
+	ctx context.Context, request api.CreateDocumentRequestObject,
+) (api.CreateDocumentResponseObject, error) {
+	document, err := command.Run(ctx, s.runner, func(tx *command.Tx) (api.Document, error) {
+		arrival := Arrival{
+			CompanyID:           request.Body.CompanyID,
+			CandidateCompanyIDs: tx.Scope.CompanyIDs,
+			Channel:             api.DocumentChannelCamera,
+			Sender:              tx.Scope.UserName,
+		}
+		return ReceiveFile(ctx, tx, arrival, request.Body.FileKey)
+	})
+	return api.CreateDocument201JSONResponse(document), err
+}
+
+// ReceiveFile puts a stored file in the inbox and queues its extraction.
+func ReceiveFile(ctx context.Context, tx *command.Tx, arrival Arrival, fileKey uuid.UUID) (api.Document, error) {
+	if err := tx.Scope.RequireCompany(arrival.CompanyID); err != nil {
+		return api.Document{}, err
+	}
+
+	id := postgres.NewID()
+	file, err := files.Attach(ctx, tx, files.Attachment{
+		Key: fileKey, Field: "file_key", ContentTypes: files.DocumentTypes, OwnerEntity: commonapi.EntityDocument, OwnerID: id,
+	})
+	if err != nil {
+		return api.Document{}, err
+	}
+	err = db.New(tx).InsertDocument(ctx, db.InsertDocumentParams{
+		ID:                  id,
+		OrgID:               tx.Scope.OrgID,
+		CompanyID:           arrival.CompanyID,
+		CandidateCompanyIDs: arrival.CandidateCompanyIDs,
+		Channel:             string(arrival.Channel),
+		UploaderID:          tx.Scope.GetActorID(),
+		Sender:              arrival.Sender,
+		FileKey:             &file.Key,
+		FileName:            file.Name,
+		ReceivedAt:          tx.Now,
+		Status:              string(api.DocumentStatusReceived),
+	})
+	if err != nil {
+		return api.Document{}, fmt.Errorf("insert document for file %s: %w", fileKey, err)
+	}
+
+	if err := tx.EnqueueRecordJob(ctx, extractionJob, id); err != nil {
+		return api.Document{}, err
+	}
+	return recordChange(ctx, tx, id, commonapi.VerbCreate, nil)
+}

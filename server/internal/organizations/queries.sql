@@ -1,0 +1,110 @@
+-- name: InsertOrganization :exec
+INSERT INTO organizations (id, name, time_zone) VALUES (@id, @name, @time_zone);
+
+-- name: LockOrganization :exec
+SELECT FROM organizations WHERE id = @id FOR NO KEY UPDATE;
+
+-- name: HasAdministrator :one
+SELECT EXISTS (
+    SELECT FROM memberships m JOIN roles r ON r.id = m.role_id
+    WHERE m.org_id = @org_id AND m.active AND m.accepted_at IS NOT NULL
+        AND r.permissions @> ARRAY['users.manage', 'roles.manage']
+);
+
+-- name: InsertCompany :one
+INSERT INTO companies (id, org_id, legal_name, tax_id, base_currency, address)
+VALUES (@id, @org_id, @legal_name, @tax_id, @base_currency, @address)
+RETURNING *;
+
+-- name: GetCompany :one
+SELECT * FROM companies
+WHERE id = @id AND org_id = @org_id AND (@is_unrestricted::boolean OR id = ANY(@company_ids::uuid[]));
+
+-- name: CountCompanies :one
+SELECT count(*)::integer FROM companies WHERE org_id = @org_id AND id = ANY(@ids::uuid[]);
+
+-- name: ListCompanies :many
+SELECT * FROM companies
+WHERE org_id = @org_id AND (@is_unrestricted::boolean OR id = ANY(@company_ids::uuid[]))
+    AND (search_text, id) > (@after_name::text, @after_id::uuid)
+    AND (sqlc.narg(search)::text IS NULL OR search_text LIKE normalize_search(sqlc.narg(search)))
+ORDER BY search_text, id
+LIMIT @row_limit::integer;
+
+-- name: UpdateCompany :one
+UPDATE companies
+SET legal_name = @legal_name, tax_id = @tax_id, base_currency = @base_currency, address = @address, version = version + 1
+WHERE id = @id
+RETURNING *;
+
+-- name: InsertRole :exec
+INSERT INTO roles (id, org_id, key, name, permissions) VALUES (@id, @org_id, @key, @name, @permissions);
+
+-- name: GetRole :one
+SELECT sqlc.embed(r), (SELECT count(*) FROM memberships m WHERE m.org_id = r.org_id AND m.role_id = r.id)::integer AS user_count
+FROM roles r WHERE r.id = @id AND r.org_id = @org_id;
+
+-- name: ListRoles :many
+SELECT sqlc.embed(r), (SELECT count(*) FROM memberships m WHERE m.org_id = r.org_id AND m.role_id = r.id)::integer AS user_count
+FROM roles r
+WHERE r.org_id = @org_id AND (r.search_text, r.id) > (@after_name::text, @after_id::uuid)
+    AND (sqlc.narg(search)::text IS NULL OR r.search_text LIKE normalize_search(sqlc.narg(search)))
+ORDER BY r.search_text, r.id
+LIMIT @row_limit::integer;
+
+-- name: UpdateRole :exec
+UPDATE roles SET name = @name, permissions = @permissions, version = version + 1 WHERE id = @id;
+
+-- name: DeleteRole :exec
+DELETE FROM roles WHERE id = @id;
+
+-- name: InsertMembership :exec
+INSERT INTO memberships (org_id, user_id, full_name, role_id, company_ids, invitation_code_hash, invitation_expires_at)
+VALUES (@org_id, @user_id, @full_name, @role_id, @company_ids, @invitation_code_hash, @invitation_expires_at);
+
+-- name: GetUser :one
+SELECT sqlc.embed(m), u.email, r.name AS role_name, r.key AS role_key
+FROM memberships m JOIN users u ON u.id = m.user_id JOIN roles r ON r.id = m.role_id
+WHERE m.org_id = @org_id AND m.user_id = @user_id
+    AND (@is_unrestricted::boolean OR m.company_ids && @company_ids::uuid[]);
+
+-- name: ListUsers :many
+SELECT sqlc.embed(m), u.email, r.name AS role_name, r.key AS role_key
+FROM memberships m JOIN users u ON u.id = m.user_id JOIN roles r ON r.id = m.role_id
+WHERE m.org_id = @org_id AND (@is_unrestricted::boolean OR m.company_ids && @company_ids::uuid[])
+    AND (m.search_text, m.user_id) > (@after_name::text, @after_id::uuid)
+    AND (sqlc.narg(search)::text IS NULL OR m.search_text || ' ' || u.email LIKE normalize_search(sqlc.narg(search)))
+ORDER BY m.search_text, m.user_id
+LIMIT @row_limit::integer;
+
+-- name: ListMembers :many
+SELECT m.user_id, m.full_name, m.search_text
+FROM memberships m JOIN roles r ON r.id = m.role_id
+WHERE m.org_id = @org_id AND m.active AND m.company_ids && @company_ids::uuid[]
+    AND (m.search_text, m.user_id) > (@after_name::text, @after_id::uuid)
+    AND (sqlc.narg(permission)::text IS NULL OR sqlc.narg(permission)::text = ANY(r.permissions))
+    AND (sqlc.narg(search)::text IS NULL OR m.search_text LIKE normalize_search(sqlc.narg(search)))
+ORDER BY m.search_text, m.user_id
+LIMIT @row_limit::integer;
+
+-- name: UpdateMembership :exec
+UPDATE memberships
+SET full_name = @full_name, role_id = @role_id, company_ids = @company_ids, active = @active, version = version + 1
+WHERE org_id = @org_id AND user_id = @user_id;
+
+-- name: AddMembershipCompany :exec
+UPDATE memberships SET company_ids = array_append(company_ids, @company_id::uuid), version = version + 1
+WHERE org_id = @org_id AND user_id = @user_id;
+
+-- name: ReplaceInvitation :execrows
+UPDATE memberships
+SET invitation_code_hash = @invitation_code_hash, invitation_expires_at = @invitation_expires_at, version = version + 1
+WHERE org_id = @org_id AND user_id = @user_id AND accepted_at IS NULL;
+
+-- name: AcceptInvitation :one
+UPDATE memberships m
+SET accepted_at = @now::timestamptz, invitation_code_hash = NULL, invitation_expires_at = NULL, version = version + 1
+FROM users u
+WHERE u.id = m.user_id AND u.email = lower(@email) AND m.active
+    AND m.invitation_code_hash = @invitation_code_hash AND m.invitation_expires_at > @now::timestamptz
+RETURNING m.org_id, m.user_id, m.full_name;

@@ -1,0 +1,45 @@
+-- name: ListParties :many
+SELECT sqlc.embed(parties), a.ars_balance, a.usd_balance
+FROM unnest(@company_ids::uuid[]) AS scope (company_id)
+CROSS JOIN LATERAL (
+    SELECT * FROM parties p
+    WHERE p.company_id = scope.company_id AND p.kind = @kind
+        AND CASE WHEN sqlc.narg(changed_since)::bigint IS NULL THEN p.archived = @archived::boolean
+            ELSE greatest(p.change_id, (SELECT change_id FROM accounts WHERE party_id = p.id)) >= sqlc.narg(changed_since)::bigint
+        END
+        AND (p.search_text, p.id) > (@after_name::text, @after_id::uuid)
+        AND (sqlc.narg(search)::text IS NULL OR p.search_text LIKE normalize_search(sqlc.narg(search)))
+    ORDER BY p.search_text, p.id
+    LIMIT @row_limit::integer
+) parties
+JOIN accounts a ON a.party_id = parties.id
+ORDER BY parties.search_text, parties.id
+LIMIT @row_limit::integer;
+
+-- name: GetParty :one
+SELECT sqlc.embed(parties), a.ars_balance, a.usd_balance
+FROM parties JOIN accounts a ON a.party_id = parties.id
+WHERE parties.id = @id AND parties.kind = @kind AND parties.company_id = ANY(@company_ids::uuid[]);
+
+-- name: LockParty :one
+SELECT sqlc.embed(parties), a.ars_balance, a.usd_balance
+FROM accounts a JOIN parties ON a.party_id = parties.id
+WHERE parties.id = @id AND parties.kind = @kind AND parties.company_id = ANY(@company_ids::uuid[])
+FOR NO KEY UPDATE;
+
+-- name: FindPartyID :one
+SELECT id FROM parties WHERE company_id = @company_id AND kind = @kind AND tax_id = @tax_id;
+
+-- name: InsertParty :execrows
+INSERT INTO parties (id, company_id, kind, name, tax_id, address, phone, email, payment_term_days)
+VALUES (@id, @company_id, @kind, @name, @tax_id, @address, @phone, @email, @payment_term_days)
+ON CONFLICT (company_id, kind, tax_id) DO NOTHING;
+
+-- name: UpdateParty :exec
+UPDATE parties
+SET name = @name, tax_id = @tax_id, address = @address, phone = @phone, email = @email,
+    payment_term_days = @payment_term_days, archived = @archived, version = version + 1
+WHERE id = @id;
+
+-- name: HasInvoices :one
+SELECT EXISTS (SELECT FROM invoices WHERE supplier_id = @supplier_id);

@@ -1,0 +1,45 @@
+version: '2'
+overrides:
+  go:
+    overrides:
+      - {db_type: uuid, go_type: github.com/google/uuid.UUID}
+      - {db_type: uuid, nullable: true, go_type: {import: github.com/google/uuid, type: UUID, pointer: true}}
+      - {db_type: pg_catalog.int4, go_type: int}
+      - {db_type: pg_catalog.int4, nullable: true, go_type: {type: int, pointer: true}}
+      - {db_type: pg_catalog.numeric, go_type: github.com/shopspring/decimal.Decimal}
+      - {db_type: pg_catalog.numeric, nullable: true, go_type: {import: github.com/shopspring/decimal, type: Decimal, pointer: true}}
+      - {db_type: date, go_type: hornero/internal/platform/calendar.Date}
+      - {db_type: date, nullable: true, go_type: {import: hornero/internal/platform/calendar, type: Date, pointer: true}}
+      - {db_type: timestamptz, go_type: time.Time}
+      - {db_type: timestamptz, nullable: true, go_type: {import: time, type: Time, pointer: true}}
+      - {db_type: pg_catalog.interval, go_type: time.Duration}
+      - {column: roles.permissions, go_type: {import: hornero/api/commonapi, type: Permission, slice: true}}
+      - {column: invoices.vat_lines, go_type: {import: hornero/api/invoicesapi, type: VATLine, slice: true}}
+      - {column: invoices.withholdings, go_type: {import: hornero/api/invoicesapi, type: InvoiceWithholding, slice: true}}
+      - {column: documents.extraction, go_type: {import: hornero/api/invoicesapi, type: InvoiceFields, pointer: true}}
+      - {column: documents.confidence, go_type: {import: hornero/api/documentsapi, type: Confidence, pointer: true}}
+      - {column: documents.summary, go_type: {import: hornero/api/documentsapi, type: DocumentSummary, pointer: true}}
+sql:
+  - &package
+    engine: postgresql
+    schema: migrations
+    queries: internal/audit/queries.sql
+    gen:
+      go: &go
+        out: internal/audit/db
+        package: db
+        sql_package: pgx/v5
+        omit_unused_structs: true
+        emit_pointers_for_null_types: true
+        emit_empty_slices: true
+        initialisms: [id, ars, usd, cae, vat, sku, url]
+        rename: {ids: IDs, company_ids: CompanyIDs, owner_ids: OwnerIDs, candidate_company_ids: CandidateCompanyIDs}
+  - {<<: *package, queries: internal/auth/queries.sql, gen: {go: {<<: *go, out: internal/auth/db}}}
+  - {<<: *package, queries: internal/command/queries.sql, gen: {go: {<<: *go, out: internal/command/db}}}
+  - {<<: *package, queries: internal/documents/queries.sql, gen: {go: {<<: *go, out: internal/documents/db}}}
+  - {<<: *package, queries: internal/files/queries.sql, gen: {go: {<<: *go, out: internal/files/db}}}
+  - {<<: *package, queries: internal/invoices/queries.sql, gen: {go: {<<: *go, out: internal/invoices/db}}}
+  - {<<: *package, queries: internal/ledger/account/queries.sql, gen: {go: {<<: *go, out: internal/ledger/account/db}}}
+  - {<<: *package, queries: internal/organizations/queries.sql, gen: {go: {<<: *go, out: internal/organizations/db}}}
+  - {<<: *package, queries: internal/parties/queries.sql, gen: {go: {<<: *go, out: internal/parties/db}}}
+  - {<<: *package, queries: internal/platform/jobs/queries.sql, gen: {go: {<<: *go, out: internal/platform/jobs/db}}}
