@@ -1,8 +1,16 @@
 version: '2'
+run:
+  allow-parallel-runners: true
 linters:
   default: standard
   enable: [bodyclose, errorlint, lll, misspell, nilerr, unconvert, unparam, usestdlibvars]
   settings:
+    errcheck:
+      exclude-functions:
+        - (*github.com/yalue/onnxruntime_go.SessionOptions).Destroy
+        - (*github.com/yalue/onnxruntime_go.RunOptions).Destroy
+        - (*github.com/yalue/onnxruntime_go.Tensor[float32]).Destroy
+        - (github.com/yalue/onnxruntime_go.Value).Destroy
     lll: {line-length: 125}
     misspell: {mode: restricted}
   exclusions:

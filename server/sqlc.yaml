@@ -32,7 +32,7 @@ sql:
         omit_unused_structs: true
         emit_pointers_for_null_types: true
         emit_empty_slices: true
-        initialisms: [id, ars, usd, cae, vat, sku, url]
+        initialisms: [id, ars, usd, cae, vat, sku, url, qr]
         rename: {ids: IDs, company_ids: CompanyIDs, owner_ids: OwnerIDs, candidate_company_ids: CandidateCompanyIDs}
   - {<<: *package, queries: internal/auth/queries.sql, gen: {go: {<<: *go, out: internal/auth/db}}}
   - {<<: *package, queries: internal/command/queries.sql, gen: {go: {<<: *go, out: internal/command/db}}}

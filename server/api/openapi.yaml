@@ -2064,17 +2064,17 @@ components:
         - void
     InvoiceEntry:
       description: The parts must add up to `total` within 0.01, or the answer is 422 `total_mismatch`.
+      required:
+        - supplier_tax_id
+        - type
+        - point_of_sale
+        - number
+        - date
+        - net
+        - total
       allOf:
         - $ref: '#/components/schemas/InvoiceFields'
         - type: object
-          required:
-            - supplier_tax_id
-            - type
-            - point_of_sale
-            - number
-            - date
-            - net
-            - total
           properties:
             company_id:
               type: string
@@ -2116,32 +2116,32 @@ components:
         content_type:
           type: string
     Invoice:
+      required:
+        - id
+        - company_id
+        - supplier_id
+        - supplier_tax_id
+        - supplier_name
+        - kind
+        - type
+        - voucher_code
+        - point_of_sale
+        - number
+        - date
+        - due_date
+        - currency
+        - net
+        - untaxed
+        - exempt
+        - vat_lines
+        - withholdings
+        - rounding
+        - total
+        - status
+        - version
       allOf:
         - $ref: '#/components/schemas/InvoiceFields'
         - type: object
-          required:
-            - id
-            - company_id
-            - supplier_id
-            - supplier_tax_id
-            - supplier_name
-            - kind
-            - type
-            - voucher_code
-            - point_of_sale
-            - number
-            - date
-            - due_date
-            - currency
-            - net
-            - untaxed
-            - exempt
-            - vat_lines
-            - withholdings
-            - rounding
-            - total
-            - status
-            - version
           properties:
             id:
               type: string

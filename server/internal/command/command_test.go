@@ -70,7 +70,8 @@ func TestAuditEvent_HoldsBeforeAndAfter(t *testing.T) {
 }
 
 func TestAuditEvents_AreAppendOnly(t *testing.T) {
-	for _, statement := range []string{"UPDATE audit_events SET label = ''", "DELETE FROM audit_events", "TRUNCATE audit_events"} {
+	statements := []string{"UPDATE audit_events SET label = ''", "DELETE FROM audit_events", "TRUNCATE audit_events"}
+	for _, statement := range statements {
 		_, err := apitest.GetServer().Pool.Exec(t.Context(), statement)
 
 		require.ErrorContains(t, err, "append-only", statement)

@@ -65,7 +65,8 @@ func (r *resolver) recordAmounts(s solution) {
 
 	vatLines := reading[[]api.VATLine]{value: []api.VATLine{}, confidence: confidence}
 	for _, line := range s.base.vatLines {
-		vatLines.value = append(vatLines.value, api.VATLine{Rate: decimal.New(line.rate, -1), Amount: convertCents(line.amount.value)})
+		vatLines.value = append(vatLines.value,
+			api.VATLine{Rate: decimal.New(line.rate, -1), Amount: convertCents(line.amount.value)})
 	}
 	fields.VATLines = recordReading(r, "vat_lines", vatLines)
 	r.recordAdditions(s, confidence)
@@ -109,7 +110,9 @@ func buildWithholding(amount printedAmount, net cents) api.InvoiceWithholding {
 		kind = commonapi.WithholdingKindVAT
 	}
 
-	withholding := api.InvoiceWithholding{Kind: cmp.Or(kind, commonapi.WithholdingKindOther), Amount: convertCents(amount.value)}
+	withholding := api.InvoiceWithholding{
+		Kind: cmp.Or(kind, commonapi.WithholdingKindOther), Amount: convertCents(amount.value),
+	}
 	if kind == commonapi.WithholdingKindGrossIncome {
 		withholding.Jurisdiction = findJurisdiction(amount.label)
 	}

@@ -13,11 +13,12 @@ import (
 const dollarNames = `(?:usd|u\$[sd]|us\$|d[o6]lar)`
 
 var (
-	currencyCodes          = map[string]commonapi.Currency{"PES": "ARS", "ARS": "ARS", "DOL": "USD", "USD": "USD"}
-	dollarPattern          = regexp.MustCompile(dollarNames)
-	dollarHeadingPattern   = regexp.MustCompile(`(?:moneda|divisa|\bson)[\s:]*` + dollarNames)
-	dollarPrefixPattern    = regexp.MustCompile(dollarNames + `\D{0,6}$`)
-	exchangeRatePattern    = regexp.MustCompile(`(?:cambio|cotizaci.n|\bt\.?c\b)\D{0,60}?(\d{1,2}[.,]\d{3}|\d{1,5})[.,](\d{2}|\d{4,6})(?:\D|$)`)
+	currencyCodes        = map[string]commonapi.Currency{"PES": "ARS", "ARS": "ARS", "DOL": "USD", "USD": "USD"}
+	dollarPattern        = regexp.MustCompile(dollarNames)
+	dollarHeadingPattern = regexp.MustCompile(`(?:moneda|divisa|\bson)[\s:]*` + dollarNames)
+	dollarPrefixPattern  = regexp.MustCompile(dollarNames + `\D{0,6}$`)
+	exchangeRatePattern  = regexp.MustCompile(
+		`(?:cambio|cotizaci.n|\bt\.?c\b)\D{0,60}?(\d{1,2}[.,]\d{3}|\d{1,5})[.,](\d{2}|\d{4,6})(?:\D|$)`)
 	minPlausibleDollarRate = decimal.NewFromInt(1)
 )
 

@@ -12,9 +12,10 @@ import (
 const maxNameLength = 100
 
 var (
-	taxIDPattern       = regexp.MustCompile(`(?:^|\D)([235]\d ?[-./]? ?\d\d\.?\d{3}\.?\d{3} ?[-./]? ?\d)(?:\D|$)`)
-	longNumberPattern  = regexp.MustCompile(`\d{6,}`)
-	legalFormPattern   = regexp.MustCompile(`[a-z].*\b(?:s\.? ?r\.? ?l|s\.? ?a\.?(?:s|u|i\.?c\.?f?|c\.?i\.?f?)?|s\.h|ltda)\b\.?`)
+	taxIDPattern      = regexp.MustCompile(`(?:^|\D)([235]\d ?[-./]? ?\d\d\.?\d{3}\.?\d{3} ?[-./]? ?\d)(?:\D|$)`)
+	longNumberPattern = regexp.MustCompile(`\d{6,}`)
+	legalFormPattern  = regexp.MustCompile(
+		`[a-z].*\b(?:s\.? ?r\.? ?l|s\.? ?a\.?(?:s|u|i\.?c\.?f?|c\.?i\.?f?)?|s\.h|ltda)\b\.?`)
 	nameLabelPattern   = regexp.MustCompile(`^(?:raz.n ?social|empresa|de )[ :]*`)
 	nonNameCellPattern = regexp.MustCompile(`[\d@:]|www|^[^a-z]*(?:[a-z][^a-z]*){0,4}$`)
 )

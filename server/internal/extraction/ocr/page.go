@@ -119,7 +119,8 @@ func estimateSlope(box textBox, boxes []textBox, pageAngle float64) float64 {
 			continue
 		}
 		distance := math.Hypot((other.centerX-box.centerX)/4, other.centerY-box.centerY) / (4 * box.height)
-		weight := math.Pow(other.width/other.height, 2) * math.Exp(-distance*distance)
+		aspectRatio := other.width / other.height
+		weight := aspectRatio * aspectRatio * math.Exp(-distance*distance)
 		weightedSum, totalWeight = weightedSum+weight*math.Tan(other.angle-pageAngle), totalWeight+weight
 	}
 	return weightedSum / totalWeight

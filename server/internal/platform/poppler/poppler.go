@@ -50,6 +50,15 @@ type Page struct {
 	Words         []Word
 }
 
+// JoinWords returns the page's words in reading order, separated by spaces.
+func (p Page) JoinWords() string {
+	texts := make([]string, len(p.Words))
+	for index, word := range p.Words {
+		texts[index] = word.Text
+	}
+	return strings.Join(texts, " ")
+}
+
 // CheckInstallation returns an error when Poppler's programs are not on PATH.
 func CheckInstallation() error {
 	if _, err := exec.LookPath("pdftotext"); err != nil {

@@ -1,0 +1,32 @@
+package pdf
+
+import (
+	"strings"
+
+	"github.com/shopspring/decimal"
+
+	"hornero/api/commonapi"
+	"hornero/internal/money"
+	"hornero/internal/platform/calendar"
+)
+
+var currencySymbols = map[commonapi.Currency]string{commonapi.CurrencyARS: "$", commonapi.CurrencyUSD: "US$"}
+
+// FormatMoney writes "$ 1.234,50" or "-US$ 20,00".
+func FormatMoney(value decimal.Decimal, currency commonapi.Currency) string {
+	text := currencySymbols[currency] + " " + money.FormatNumber(value.Abs())
+	if value.IsNegative() {
+		return "-" + text
+	}
+	return text
+}
+
+// FormatQuantity writes "1234,5".
+func FormatQuantity(value decimal.Decimal) string {
+	return strings.Replace(value.String(), ".", ",", 1)
+}
+
+// FormatDate writes "31/03/2026".
+func FormatDate(date calendar.Date) string {
+	return date.Format("02/01/2006")
+}
