@@ -1,0 +1,58 @@
+import {createStore} from 'zustand';
+
+import type {Database, FileStorage} from '../services/types';
+import type {QueuedWrite} from './queuedWrite';
+
+/** One user's queued writes in SQLite, oldest first, mirrored in a store that screens observe. */
+export class QueueStore {
+  readonly state = createStore<{writes: QueuedWrite[]}>(() => ({writes: []}));
+
+  constructor(
+    private readonly database: Database,
+    private readonly fileStorage: FileStorage,
+    private readonly userId: string,
+  ) {}
+
+  listWrites(): QueuedWrite[] {
+    return this.state.getState().writes;
+  }
+
+  findWrite(id: string): QueuedWrite | undefined {
+    return this.listWrites().find(write => write.id === id);
+  }
+
+  async loadWrites(): Promise<void> {
+    const rows = await this.database.execute<{data: string}>(
+      'SELECT data FROM queued_writes WHERE user_id = ? ORDER BY sequence',
+      [this.userId],
+    );
+    this.state.setState({writes: rows.map(row => JSON.parse(row.data))});
+  }
+
+  /** Inserts write, or replaces the one with its id and keeps that one's position. */
+  async saveWrite(write: QueuedWrite): Promise<void> {
+    const replacedKey = this.findWrite(write.id)?.attachment?.storageKey;
+    await this.database.execute(
+      `INSERT INTO queued_writes (id, user_id, data) VALUES (?, ?, ?)
+       ON CONFLICT (id) DO UPDATE SET data = excluded.data`,
+      [write.id, this.userId, JSON.stringify(write)],
+    );
+    await this.loadWrites();
+    if (replacedKey !== write.attachment?.storageKey) {
+      await this.deleteAttachment(replacedKey);
+    }
+  }
+
+  async deleteWrite(write: QueuedWrite): Promise<void> {
+    await this.database.execute('DELETE FROM queued_writes WHERE id = ?', [write.id]);
+    await this.loadWrites();
+    await this.deleteAttachment(write.attachment?.storageKey);
+  }
+
+  private async deleteAttachment(storageKey?: string): Promise<void> {
+    if (storageKey) {
+      // A file that cannot be deleted only wastes space; the write itself is settled.
+      await this.fileStorage.deleteFile(storageKey).catch(() => undefined);
+    }
+  }
+}

@@ -1,0 +1,184 @@
+import {v4 as generateUuid} from 'uuid';
+
+import type {ApiClient} from '../api/client';
+import {ApiError, isRejection} from '../api/errors';
+import type {FileStorage, LocalFile} from '../services/types';
+import type {QueuedWrite} from './queuedWrite';
+import type {QueueStore} from './QueueStore';
+
+/** How long a form waits for the server before it reports its write as pending. */
+const RESPONSE_WAIT_MS = 5000;
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+type WriteRequest = Pick<QueuedWrite, 'orgId' | 'method' | 'route' | 'request'>;
+
+export type NewWrite = WriteRequest &
+  Pick<QueuedWrite, 'kind' | 'orderingKey' | 'summary' | 'formValues'> & {
+    /** The id of the rejected write that this one corrects. */
+    replacesId?: string;
+    attachment?: {field: string; file: LocalFile};
+  };
+
+export type WriteOutcome<Result> = {status: 'sent'; record: Result} | {status: 'queued'};
+
+interface Waiter {
+  resolve(outcome: WriteOutcome<unknown>): void;
+  reject(error: ApiError): void;
+  /** A corrected write stays stored after another rejection; a new one stays only in its form. */
+  keepsRejectedWrite: boolean;
+}
+
+/** Sends one user's stored writes in order, each with its own key and body, until the server answers. */
+export class SyncQueue {
+  private readonly waiters = new Map<string, Waiter>();
+  private lastReplay: Promise<void> = Promise.resolve();
+  private retryTimer?: ReturnType<typeof setTimeout>;
+  private retryDelayMs = FIRST_RETRY_DELAY_MS;
+  private isRunning = false;
+
+  constructor(
+    readonly store: QueueStore,
+    private readonly api: ApiClient,
+    private readonly fileStorage: FileStorage,
+    private readonly onWriteAccepted: () => void,
+  ) {}
+
+  start(): void {
+    this.isRunning = true;
+    this.lastReplay = this.store.loadWrites();
+    this.replayWrites();
+  }
+
+  stop(): void {
+    this.isRunning = false;
+    clearTimeout(this.retryTimer);
+  }
+
+  /** Stores a write and sends it. It rejects when the server refuses the write while the form waits. */
+  async submitWrite({replacesId, attachment, ...fields}: NewWrite): Promise<WriteOutcome<unknown>> {
+    const write: QueuedWrite = {
+      ...fields,
+      id: replacesId ?? generateUuid(),
+      idempotencyKey: generateUuid(),
+      createdAt: new Date().toISOString(),
+    };
+    if (attachment) {
+      const {name, contentType} = attachment.file;
+      write.attachment = {field: attachment.field, storageKey: generateUuid(), name, contentType};
+      await this.fileStorage.storeFile(write.attachment.storageKey, attachment.file);
+    }
+    await this.store.saveWrite(write);
+
+    let timer: ReturnType<typeof setTimeout>;
+    return new Promise<WriteOutcome<unknown>>((resolve, reject) => {
+      const reportQueued = () => resolve({status: 'queued'});
+      this.waiters.set(write.id, {resolve, reject, keepsRejectedWrite: replacesId !== undefined});
+      timer = setTimeout(reportQueued, RESPONSE_WAIT_MS);
+      this.replayWrites().then(reportQueued);
+    }).finally(() => {
+      clearTimeout(timer);
+      this.waiters.delete(write.id);
+    });
+  }
+
+  async addUnconfirmedWrite(write: WriteRequest & {idempotencyKey: string}): Promise<void> {
+    const createdAt = new Date().toISOString();
+    await this.store.saveWrite({...write, id: generateUuid(), kind: 'unconfirmed', createdAt});
+    this.scheduleRetry();
+  }
+
+  /** Rejects while an earlier write to route may have been posted, so that nobody enters it twice. */
+  async resolveUnconfirmedWrites(route: string): Promise<void> {
+    const isUnconfirmed = (write: QueuedWrite) =>
+      write.kind === 'unconfirmed' && write.route === route && !write.rejection;
+    if (this.store.listWrites().some(isUnconfirmed)) {
+      await this.replayWrites();
+      throw new ApiError(0, {code: 'earlier_write_unconfirmed'});
+    }
+  }
+
+  /** Makes one pass over the queue, after any pass in progress. It never rejects. */
+  replayWrites(): Promise<void> {
+    this.lastReplay = this.lastReplay
+      .then(() => this.sendPendingWrites())
+      .catch(error => console.error('replay queued writes', error))
+      .then(() => this.scheduleRetry());
+    return this.lastReplay;
+  }
+
+  private listPendingWrites(): QueuedWrite[] {
+    return this.store.listWrites().filter(write => !write.rejection);
+  }
+
+  private scheduleRetry(): void {
+    clearTimeout(this.retryTimer);
+    if (this.isRunning && this.listPendingWrites().length > 0) {
+      this.retryTimer = setTimeout(() => this.replayWrites(), this.retryDelayMs);
+      this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
+    } else {
+      this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+    }
+  }
+
+  private async sendPendingWrites(): Promise<void> {
+    const blockedKeys = new Set<string>();
+    for (const write of this.listPendingWrites()) {
+      const orderingKey = write.orderingKey ?? write.id;
+      if (!this.isRunning || blockedKeys.has(orderingKey)) {
+        continue;
+      }
+      try {
+        await this.sendWrite(write);
+      } catch (error) {
+        if (!(error instanceof ApiError)) {
+          throw error;
+        }
+        // The stored copy may have gained its file_key during the attempt.
+        const stored = this.store.findWrite(write.id);
+        if (!stored) {
+          continue;
+        } else if (error.status === 500) {
+          blockedKeys.add(orderingKey);
+          const serverErrorCount = (stored.serverErrorCount ?? 0) + 1;
+          await this.store.saveWrite({...stored, serverErrorCount});
+        } else if (error.status !== 401 && isRejection(error)) {
+          await this.rejectWrite(stored, error);
+        } else {
+          return;
+        }
+      }
+    }
+  }
+
+  private async sendWrite(write: QueuedWrite): Promise<void> {
+    const api = this.api.withOrganization(write.orgId);
+    let {request} = write;
+
+    if (write.attachment && !(write.attachment.field in (request.body ?? {}))) {
+      const {field, storageKey, name, contentType} = write.attachment;
+      const file = {uri: this.fileStorage.getFileUri(storageKey), name, contentType};
+      const {file_key} = await api.uploadFile(await this.fileStorage.createUploadForm(file));
+      request = {...request, body: {...request.body, [field]: file_key}};
+      await this.store.saveWrite({...write, request});
+    }
+
+    const record = await api
+      .withIdempotencyKey(write.idempotencyKey)
+      .send(write.method, write.route, request);
+    await this.store.deleteWrite(write);
+    this.waiters.get(write.id)?.resolve({status: 'sent', record});
+    this.onWriteAccepted();
+  }
+
+  private async rejectWrite(write: QueuedWrite, error: ApiError): Promise<void> {
+    const waiter = this.waiters.get(write.id);
+    waiter?.reject(error);
+    if (waiter && !waiter.keepsRejectedWrite) {
+      await this.store.deleteWrite(write);
+    } else {
+      const {status, code, fields, details} = error;
+      await this.store.saveWrite({...write, rejection: {status, code, fields, details}});
+    }
+  }
+}

@@ -1,0 +1,30 @@
+import type {Currency, Entity, RequestParts, Schemas, WriteMethod} from '../api/types';
+
+/** What the list of pending items shows about a write. */
+export interface WriteSummary {
+  title: string;
+  amount?: string;
+  currency?: Currency;
+}
+
+/** A write that the server has not accepted yet. It is stored as JSON: a change needs a migration. */
+export interface QueuedWrite<FormValues = unknown> {
+  id: string;
+  orgId: string;
+  /** "unconfirmed" is a write that needed a connection and whose response was lost. */
+  kind: Entity | 'delivery' | 'unconfirmed';
+  method: WriteMethod;
+  route: string;
+  request: RequestParts;
+  idempotencyKey: string;
+  createdAt: string;
+  /** Writes that share this key, such as one register's movements, never overtake each other. */
+  orderingKey?: string;
+  summary?: WriteSummary;
+  /** The form as it was filled in, for editing after a rejection. */
+  formValues?: FormValues;
+  /** A file to upload first. Its file_key goes into the body member named field. */
+  attachment?: {field: string; storageKey: string; name: string; contentType: string};
+  rejection?: Pick<Schemas['Error'], 'code' | 'fields' | 'details'> & {status: number};
+  serverErrorCount?: number;
+}

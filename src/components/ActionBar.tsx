@@ -1,0 +1,34 @@
+import {Children, type PropsWithChildren, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {colors, spacing} from '../constants/theme';
+
+/** The row of equally wide buttons at the foot of a screen. It is absent when it has none. */
+export function ActionBar({children}: PropsWithChildren): ReactElement | null {
+  const buttons = Children.toArray(children) as ReactElement[];
+  if (buttons.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.bar}>
+      {buttons.map(button => (
+        <View key={button.key} style={styles.slot}>
+          {button}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  slot: {flex: 1},
+});

@@ -1,0 +1,25 @@
+import type {ReactElement} from 'react';
+import {Text, type TextProps, type TextStyle} from 'react-native';
+
+import {type ColorName, colors, type TextVariant, typography} from '../constants/theme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      {...props}
+      style={[typography[variant], {color: colors[color], textAlign: align}, style]}
+    />
+  );
+}

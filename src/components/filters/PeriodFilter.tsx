@@ -1,0 +1,86 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useToday} from '../../hooks/useSession';
+import {formatDate, shiftDate} from '../../utils/dates';
+import type {Option} from '../dialogs/OptionSheet';
+import {useDialogs} from '../dialogs/useDialogs';
+import {FilterRow} from './FilterBand';
+
+/** A range of business dates, named like the API's filters. {} is all dates. */
+export interface Period {
+  date_from?: string;
+  date_to?: string;
+}
+
+interface PeriodFilterProps {
+  value: Period;
+  onChange(period: Period): void;
+}
+
+export function PeriodFilter({value, onChange}: PeriodFilterProps): ReactElement {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const today = useToday();
+
+  const getMonthStart = (date: string) => `${date.slice(0, 7)}-01`;
+  const lastMonthEnd = shiftDate(getMonthStart(today), -1);
+  const presets: Option<Period>[] = [
+    {label: t('common.periods.all'), value: {}},
+    {label: t('common.periods.today'), value: {date_from: today, date_to: today}},
+    {
+      label: t('common.periods.thisMonth'),
+      value: {date_from: getMonthStart(today), date_to: today},
+    },
+    {
+      label: t('common.periods.lastMonth'),
+      value: {date_from: getMonthStart(lastMonthEnd), date_to: lastMonthEnd},
+    },
+    {
+      label: t('common.periods.thisYear'),
+      value: {date_from: `${today.slice(0, 4)}-01-01`, date_to: today},
+    },
+  ];
+  const selected = presets.find(
+    preset => preset.value.date_from === value.date_from && preset.value.date_to === value.date_to,
+  );
+
+  async function pickRange(): Promise<Period | undefined> {
+    const first = await dialogs.pickDate({
+      title: t('common.periods.from'),
+      value: value.date_from ?? today,
+    });
+    const second =
+      first &&
+      (await dialogs.pickDate({title: t('common.periods.to'), value: value.date_to ?? today}));
+    if (!first || !second) {
+      return undefined;
+    }
+    const [date_from, date_to] = [first, second].sort();
+    return {date_from, date_to};
+  }
+
+  async function choosePeriod() {
+    const option = await dialogs.chooseOption<Period | null>({
+      title: t('common.period'),
+      options: [...presets, {label: t('common.periods.custom'), value: null}],
+      selected,
+    });
+    const period = option && (option.value ?? (await pickRange()));
+    if (period) {
+      onChange(period);
+    }
+  }
+
+  const range = [value.date_from, value.date_to]
+    .map(date => (date ? formatDate(date) : '…'))
+    .join(' – ');
+  return (
+    <FilterRow
+      icon="calendar"
+      label={t('common.period')}
+      value={selected?.label ?? range}
+      onPress={choosePeriod}
+    />
+  );
+}

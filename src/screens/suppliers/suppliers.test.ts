@@ -1,0 +1,65 @@
+import {screen} from '@testing-library/react-native';
+
+import {createFakeDevice} from '../../../test/fakes/device';
+import {fillField, openModule, pressButton, renderApp, restartApp} from '../../../test/support/app';
+import {FaultyProxy} from '../../../test/support/FaultyProxy';
+import {createTestOrganization} from '../../../test/support/organization';
+
+async function openSupplier() {
+  const {admin, companyId} = await createTestOrganization();
+  await admin.api.post('/suppliers', {
+    body: {company_id: companyId, name: 'Molinos del Salado', tax_id: '30712345671'},
+  });
+  const proxy = new FaultyProxy();
+  const device = await renderApp(admin, await createFakeDevice(await proxy.start()));
+  await openModule('Proveedores');
+  await pressButton('Molinos del Salado');
+  return {device, proxy};
+}
+
+test('the list shows an edit after going back to it', async () => {
+  await openSupplier();
+
+  await pressButton('Editar');
+  await fillField('Nombre', 'Molinos del Oeste');
+  await pressButton('Guardar');
+  await screen.findByText('Molinos del Oeste');
+  await pressButton('Volver');
+
+  expect(await screen.findByRole('button', {name: 'Molinos del Oeste'})).toBeVisible();
+});
+
+test('asks before discarding edits', async () => {
+  await openSupplier();
+  await pressButton('Editar');
+  await fillField('Nombre', 'Molinos del Oeste');
+
+  await pressButton('Volver');
+
+  expect(await screen.findByText('¿Descartar los cambios?')).toBeVisible();
+});
+
+test('retrying after a lost response posts an adjustment once', async () => {
+  const {proxy} = await openSupplier();
+  await pressButton('Ajustar saldo');
+  await fillField('Importe', '1.500');
+  await fillField('Motivo', 'Diferencia de cambio');
+  await pressButton('Guardar');
+
+  proxy.loseNextResponse(/^POST .*adjust$/);
+  await pressButton('Ajustar saldo');
+  await pressButton('Reintentar');
+
+  expect(await screen.findByText('$ 1.500,00')).toBeVisible();
+});
+
+test('opens offline and shows the cached list with its age', async () => {
+  const {device} = await openSupplier();
+  device.connectivity.setOnline(false);
+
+  await restartApp(device);
+  await openModule('Proveedores');
+
+  expect(await screen.findByText('Molinos del Salado')).toBeVisible();
+  expect(await screen.findByText(/^Datos guardados el /)).toBeVisible();
+});
