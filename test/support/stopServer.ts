@@ -1,0 +1,5 @@
+declare const stopScratchServer: () => Promise<void>;
+
+export default function stopServer() {
+  return stopScratchServer();
+}
