@@ -18,6 +18,9 @@ overrides:
       - {column: invoices.withholdings, go_type: {import: hornero/api/invoicesapi, type: InvoiceWithholding, slice: true}}
       - {column: documents.extraction, go_type: {import: hornero/api/invoicesapi, type: InvoiceFields, pointer: true}}
       - {column: documents.confidence, go_type: {import: hornero/api/documentsapi, type: Confidence, pointer: true}}
+      - {column: document_readings.provenance, go_type: hornero/api/documentsapi.Provenance}
+      - {column: document_readings.trace, go_type: hornero/internal/extraction/fields.Trace}
+      - {column: supplier_profiles.profile, go_type: {import: hornero/internal/extraction/fields, type: Profile, pointer: true}}
       - {column: documents.summary, go_type: {import: hornero/api/documentsapi, type: DocumentSummary, pointer: true}}
 sql:
   - &package

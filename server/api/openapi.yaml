@@ -274,6 +274,33 @@ paths:
                 $ref: '#/components/schemas/Document'
         default:
           $ref: '#/components/responses/Failure'
+  /documents/{id}/pages/{page}:
+    servers: []
+    get:
+      operationId: getDocumentPage
+      tags:
+        - documents
+      x-access:
+        - invoices.view
+        - invoices.create
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+        - name: page
+          in: path
+          required: true
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+      responses:
+        '200':
+          description: The page that the regions of `provenance` refer to.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PageImage'
+        default:
+          $ref: '#/components/responses/Failure'
   /documents/{id}/approve:
     servers: []
     parameters:
@@ -1811,6 +1838,7 @@ components:
         - file_type_unsupported
         - image_too_large
         - too_many_pages
+        - too_many_scanned_pages
         - no_text
         - not_an_invoice
         - extraction_error
@@ -1820,6 +1848,66 @@ components:
       additionalProperties:
         type: number
         format: double
+    PageImage:
+      type: object
+      required:
+        - jpeg
+        - width
+        - height
+      properties:
+        jpeg:
+          type: string
+          format: byte
+        width:
+          type: integer
+        height:
+          type: integer
+    PageRegion:
+      type: object
+      description: A rectangle in fractions of the page's width and height. Pages count from 1.
+      required:
+        - page
+        - left
+        - top
+        - right
+        - bottom
+      properties:
+        page:
+          type: integer
+        left:
+          type: number
+          format: double
+        top:
+          type: number
+          format: double
+        right:
+          type: number
+          format: double
+        bottom:
+          type: number
+          format: double
+    Provenance:
+      type: object
+      description: Where the extracted values come from. Lists leave it out.
+      required:
+        - page_count
+        - regions
+        - qr_fields
+      properties:
+        page_count:
+          type: integer
+        regions:
+          type: object
+          description: Keyed by field path, such as `total` or `vat_lines.0.amount`.
+          additionalProperties:
+            $ref: '#/components/schemas/PageRegion'
+        qr_fields:
+          type: array
+          description: The fields that the QR code confirms.
+          items:
+            type: string
+        conflicting_qr_total:
+          $ref: '#/components/schemas/Money'
     Document:
       type: object
       required:
@@ -1833,6 +1921,8 @@ components:
         - status
         - is_duplicate
         - is_recipient_unknown
+        - is_clean
+        - additional_file_keys
         - version
       properties:
         id:
@@ -1853,6 +1943,11 @@ components:
           type: string
           format: uuid
           description: Absent when a message had no usable file.
+        additional_file_keys:
+          type: array
+          items:
+            type: string
+            format: uuid
         file_name:
           type: string
         received_at:
@@ -1866,6 +1961,11 @@ components:
           $ref: '#/components/schemas/Confidence'
         summary:
           $ref: '#/components/schemas/DocumentSummary'
+        provenance:
+          $ref: '#/components/schemas/Provenance'
+        is_clean:
+          type: boolean
+          description: Nothing is flagged, so `extraction` can be approved as it is.
         is_duplicate:
           type: boolean
         duplicate_of:
@@ -1934,6 +2034,14 @@ components:
         file_key:
           type: string
           format: uuid
+        additional_file_keys:
+          type: array
+          description: The photos of the following pages, when `file_key` is a photo.
+          maxItems: 19
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
     DocumentCounts:
       type: object
       required:

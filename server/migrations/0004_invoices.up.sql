@@ -8,6 +8,7 @@ CREATE TABLE documents (
     uploader_id uuid REFERENCES users,
     sender text NOT NULL,
     file_key uuid REFERENCES files,
+    additional_file_keys uuid[] NOT NULL,
     file_name text NOT NULL,
     received_at timestamptz NOT NULL,
     status text NOT NULL CHECK (status IN ('received', 'extracting', 'to_review', 'approved', 'rejected', 'failed')),
@@ -71,5 +72,17 @@ CREATE TABLE invoices (
 CREATE UNIQUE INDEX invoices_identity ON invoices (org_id, identity_key) WHERE status = 'approved';
 CREATE INDEX invoices_by_supplier ON invoices (supplier_id, id);
 CREATE INDEX invoices_search ON invoices USING gin (search_text gin_trgm_ops);
+
+-- What only the review of one document needs, kept out of the inbox's rows.
+CREATE TABLE document_readings (
+    document_id uuid PRIMARY KEY REFERENCES documents,
+    provenance jsonb NOT NULL,
+    trace jsonb NOT NULL
+);
+
+CREATE TABLE supplier_profiles (
+    supplier_id uuid PRIMARY KEY REFERENCES parties,
+    profile jsonb NOT NULL
+);
 
 ALTER TABLE documents ADD FOREIGN KEY (company_id, invoice_id) REFERENCES invoices (company_id, id);

@@ -1,3 +1,5 @@
+import {useQuery} from '@tanstack/react-query';
+
 import {useActiveCompanyId} from '../hooks/useSession';
 import {useWorkspace} from '../store/contexts';
 import {type ListQuery, type RecordQuery, useApiList, useApiQuery} from './queries';
@@ -46,4 +48,23 @@ export function useNextDocumentLookup(): () => Promise<IncomingDocument | undefi
       page => page.items[0],
       () => undefined,
     );
+}
+
+/** Lists the documents to review that have nothing flagged, among the latest 200. */
+export function useCleanDocumentsQuery(): RecordQuery<IncomingDocument[]> {
+  const query = {company_id: useActiveCompanyId(), status: 'to_review', limit: 200} as const;
+  const result = useApiQuery('/documents', {query}, {entities: ['document', 'invoice']});
+  return {...result, data: result.data?.items.filter(document => document.is_clean)} as RecordQuery<
+    IncomingDocument[]
+  >;
+}
+
+/** A page never changes, and is too large to keep in SQLite. */
+export function usePageImageQuery(id: string, page: number): RecordQuery<Schemas['PageImage']> {
+  const {api} = useWorkspace();
+  return useQuery({
+    queryKey: ['/documents/{id}/pages/{page}', id, page],
+    queryFn: () => api.get('/documents/{id}/pages/{page}', {path: {id, page}}),
+    staleTime: 'static',
+  });
 }

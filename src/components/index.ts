@@ -8,7 +8,7 @@ export {type Option} from './dialogs/OptionSheet';
 export {useOverlay} from './dialogs/OverlayProvider';
 export {Sheet} from './dialogs/Sheet';
 export {useDialogs} from './dialogs/useDialogs';
-export {FilePreview, LocalFilePreview} from './files/FilePreview';
+export {FilePreview, LocalFilePreview, PreviewPlaceholder} from './files/FilePreview';
 export {useFileChooser} from './files/useFileChooser';
 export {
   ArchivedFilter,

@@ -7,7 +7,11 @@ test('an accountant scans a photo, approves it and finds it on the statement', a
   await phone.signIn('accountant');
   await phone.saveScreenshot('home');
   await phone.openModule('Facturas recibidas');
+  await phone.expectText('Sin observaciones');
   await phone.saveScreenshot('inbox');
+  await phone.pressButton('Aprobar juntas');
+  await phone.saveScreenshot('batch-approval');
+  await phone.pressButton('Volver');
 
   await phone.pressButton(/^Escanear$/);
   await phone.saveScreenshot('scan');
@@ -58,4 +62,16 @@ test('an accountant switches to her other organization', async ({phone}) => {
 
   await phone.expectText('Contador · Bodega Tres Acequias');
   await phone.saveScreenshot('settings');
+});
+
+test('a tablet shows the document beside its fields', async ({phone}) => {
+  await phone.page.setViewportSize({width: 1024, height: 768});
+  await phone.signIn('accountant');
+  await phone.openModule('Facturas recibidas');
+  await phone.pressButton('Frío Industrial');
+
+  await phone.getField('CUIT del proveedor').click();
+
+  expect((await phone.getField('CUIT del proveedor').boundingBox())?.x).toBeGreaterThan(512);
+  await phone.saveScreenshot('review-tablet');
 });

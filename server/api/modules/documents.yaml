@@ -57,6 +57,19 @@ paths:
           description: The document.
           content: {application/json: {schema: {$ref: '#/components/schemas/Document'}}}
         default: {$ref: './common.yaml#/components/responses/Failure'}
+  /documents/{id}/pages/{page}:
+    get:
+      operationId: getDocumentPage
+      tags: [documents]
+      x-access: [invoices.view, invoices.create]
+      parameters:
+        - $ref: './common.yaml#/components/parameters/RecordID'
+        - {name: page, in: path, required: true, schema: {type: integer, minimum: 1, maximum: 1000}}
+      responses:
+        '200':
+          description: The page that the regions of `provenance` refer to.
+          content: {application/json: {schema: {$ref: '#/components/schemas/PageImage'}}}
+        default: {$ref: './common.yaml#/components/responses/Failure'}
   /documents/{id}/approve:
     parameters:
       - $ref: './common.yaml#/components/parameters/RecordID'
@@ -111,15 +124,44 @@ components:
     DocumentFailure:
       type: string
       enum: [file_corrupt, file_encrypted, file_too_large, file_type_unsupported, image_too_large, too_many_pages,
-        no_text, not_an_invoice, extraction_error]
+        too_many_scanned_pages, no_text, not_an_invoice, extraction_error]
     Confidence:
       type: object
       description: From 0 to 1 for each key of the extraction. A value below 0.9 needs the reviewer's attention.
       additionalProperties: {type: number, format: double}
+    PageImage:
+      type: object
+      required: [jpeg, width, height]
+      properties:
+        jpeg: {type: string, format: byte}
+        width: {type: integer}
+        height: {type: integer}
+    PageRegion:
+      type: object
+      description: A rectangle in fractions of the page's width and height. Pages count from 1.
+      required: [page, left, top, right, bottom]
+      properties:
+        page: {type: integer}
+        left: {type: number, format: double}
+        top: {type: number, format: double}
+        right: {type: number, format: double}
+        bottom: {type: number, format: double}
+    Provenance:
+      type: object
+      description: Where the extracted values come from. Lists leave it out.
+      required: [page_count, regions, qr_fields]
+      properties:
+        page_count: {type: integer}
+        regions:
+          type: object
+          description: Keyed by field path, such as `total` or `vat_lines.0.amount`.
+          additionalProperties: {$ref: '#/components/schemas/PageRegion'}
+        qr_fields: {type: array, description: The fields that the QR code confirms., items: {type: string}}
+        conflicting_qr_total: {$ref: './common.yaml#/components/schemas/Money'}
     Document:
       type: object
       required: [id, org_id, company_id, channel, sender, file_name, received_at, status, is_duplicate,
-        is_recipient_unknown, version]
+        is_recipient_unknown, is_clean, additional_file_keys, version]
       properties:
         id: {type: string, format: uuid}
         org_id: {type: string, format: uuid}
@@ -127,12 +169,15 @@ components:
         channel: {$ref: '#/components/schemas/DocumentChannel'}
         sender: {type: string, description: The uploader's name or the message's sender.}
         file_key: {type: string, format: uuid, description: Absent when a message had no usable file.}
+        additional_file_keys: {type: array, items: {type: string, format: uuid}}
         file_name: {type: string}
         received_at: {type: string, format: date-time}
         status: {$ref: '#/components/schemas/DocumentStatus'}
         extraction: {$ref: './invoices.yaml#/components/schemas/InvoiceFields'}
         confidence: {$ref: '#/components/schemas/Confidence'}
         summary: {$ref: '#/components/schemas/DocumentSummary'}
+        provenance: {$ref: '#/components/schemas/Provenance'}
+        is_clean: {type: boolean, description: 'Nothing is flagged, so `extraction` can be approved as it is.'}
         is_duplicate: {type: boolean}
         duplicate_of: {type: string, format: uuid, description: 'The existing invoice, if the caller may read it.'}
         is_recipient_unknown: {type: boolean, description: The invoice is addressed to another tax ID than the company's.}
@@ -166,6 +211,12 @@ components:
       properties:
         company_id: {type: string, format: uuid}
         file_key: {type: string, format: uuid}
+        additional_file_keys:
+          type: array
+          description: The photos of the following pages, when `file_key` is a photo.
+          maxItems: 19
+          uniqueItems: true
+          items: {type: string, format: uuid}
     DocumentCounts:
       type: object
       required: [received, extracting, to_review, failed]

@@ -6,6 +6,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
 
 	"hornero/api/commonapi"
 	api "hornero/api/documentsapi"
@@ -21,16 +22,21 @@ import (
 	"hornero/internal/platform/postgres"
 )
 
+// confidenceThreshold is the confidence below which a field needs the reviewer's attention.
+const confidenceThreshold = 0.9
+
 // Service implements the document routes and the extraction job.
 type Service struct {
 	runner    *command.Runner
 	files     *files.Service
 	extractor *extraction.Extractor
+	// renderSlots bounds the memory that page images take in an API process.
+	renderSlots *semaphore.Weighted
 }
 
 // NewService returns the document service.
 func NewService(runner *command.Runner, fileService *files.Service, extractor *extraction.Extractor) *Service {
-	return &Service{runner: runner, files: fileService, extractor: extractor}
+	return &Service{runner: runner, files: fileService, extractor: extractor, renderSlots: semaphore.NewWeighted(2)}
 }
 
 // ListDocuments handles GET /documents.
@@ -85,6 +91,10 @@ func (s *Service) GetDocument(
 	ctx context.Context, request api.GetDocumentRequestObject,
 ) (api.GetDocumentResponseObject, error) {
 	document, err := getVisibleDocument(ctx, s.runner.Pool, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	document.Provenance, err = s.findProvenance(ctx, request.ID)
 	return api.GetDocument200JSONResponse(document), err
 }
 
@@ -135,24 +145,25 @@ func listOwnerIDs(document db.Document) []uuid.UUID {
 func mapDocument(scope access.Scope, row db.GetDocumentRow) api.Document {
 	stored := row.Document
 	document := api.Document{
-		ID:            stored.ID,
-		OrgID:         stored.OrgID,
-		CompanyID:     stored.CompanyID,
-		Channel:       api.DocumentChannel(stored.Channel),
-		Sender:        stored.Sender,
-		FileKey:       stored.FileKey,
-		FileName:      stored.FileName,
-		ReceivedAt:    stored.ReceivedAt,
-		Status:        api.DocumentStatus(stored.Status),
-		Extraction:    stored.Extraction,
-		Confidence:    stored.Confidence,
-		Summary:       stored.Summary,
-		IsDuplicate:   row.DuplicateID != nil,
-		FailureCode:   optional.Convert[api.DocumentFailure](stored.FailureCode),
-		RejectReason:  stored.RejectReason,
-		InvoiceID:     stored.InvoiceID,
-		InvoiceStatus: optional.Convert[invoicesapi.InvoiceStatus](row.InvoiceStatus),
-		Version:       stored.Version,
+		ID:                 stored.ID,
+		OrgID:              stored.OrgID,
+		CompanyID:          stored.CompanyID,
+		Channel:            api.DocumentChannel(stored.Channel),
+		Sender:             stored.Sender,
+		FileKey:            stored.FileKey,
+		AdditionalFileKeys: stored.AdditionalFileKeys,
+		FileName:           stored.FileName,
+		ReceivedAt:         stored.ReceivedAt,
+		Status:             api.DocumentStatus(stored.Status),
+		Extraction:         stored.Extraction,
+		Confidence:         stored.Confidence,
+		Summary:            stored.Summary,
+		IsDuplicate:        row.DuplicateID != nil,
+		FailureCode:        optional.Convert[api.DocumentFailure](stored.FailureCode),
+		RejectReason:       stored.RejectReason,
+		InvoiceID:          stored.InvoiceID,
+		InvoiceStatus:      optional.Convert[invoicesapi.InvoiceStatus](row.InvoiceStatus),
+		Version:            stored.Version,
 	}
 	if document.IsDuplicate && scope.CanViewRecord(commonapi.EntityInvoice, *row.DuplicateCompanyID, nil) {
 		document.DuplicateOf = row.DuplicateID
@@ -160,5 +171,19 @@ func mapDocument(scope access.Scope, row db.GetDocumentRow) api.Document {
 	if stored.Extraction != nil && stored.Extraction.RecipientTaxID != nil {
 		document.IsRecipientUnknown = *stored.Extraction.RecipientTaxID != row.CompanyTaxID
 	}
+	document.IsClean = isClean(document)
 	return document
+}
+
+// isClean reports whether the review screen would show neither a highlight nor a warning.
+func isClean(document api.Document) bool {
+	if document.Status != api.DocumentStatusToReview || document.IsDuplicate || document.IsRecipientUnknown {
+		return false
+	}
+	for _, confidence := range optional.GetOr(document.Confidence, nil) {
+		if confidence < confidenceThreshold {
+			return false
+		}
+	}
+	return true
 }

@@ -1,20 +1,18 @@
 package documents
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 
 	"hornero/api/commonapi"
 	api "hornero/api/documentsapi"
-	"hornero/api/invoicesapi"
 	"hornero/internal/command"
 	"hornero/internal/documents/db"
 	"hornero/internal/extraction"
-	"hornero/internal/invoices"
 	"hornero/internal/platform/jobs"
 	"hornero/internal/platform/live"
 	"hornero/internal/platform/optional"
@@ -31,7 +29,7 @@ func (s *Service) DefineExtractionJob() jobs.Definition {
 		MaxAttempts: 3,
 		Run:         s.runner.HandleRecordJob(s.extractDocument),
 		Fail: s.runner.HandleRecordJob(func(ctx context.Context, job jobs.Job, id uuid.UUID) error {
-			return s.storeOutcome(ctx, job, buildFailure(id, api.DocumentFailureExtractionError))
+			return s.storeFailure(ctx, job, id, api.DocumentFailureExtractionError)
 		}),
 	}
 }
@@ -49,114 +47,62 @@ func (s *Service) extractDocument(ctx context.Context, job jobs.Job, id uuid.UUI
 		return fmt.Errorf("start extraction of document %s: %w", id, err)
 	}
 
-	data, err := s.files.ReadContent(ctx, *document.FileKey)
-	if err != nil {
-		return err
-	}
-	companies, hints, err := s.loadHints(ctx, document)
-	if err != nil {
-		return err
-	}
-
-	result, err := s.extractor.Extract(ctx, data, hints)
+	outcomes, err := s.readDocument(ctx, document)
 	if fileError, ok := errors.AsType[*extraction.FileError](err); ok {
-		return s.storeOutcome(ctx, job, buildFailure(id, fileError.Code))
+		return s.storeFailure(ctx, job, id, fileError.Code)
 	}
 	if err != nil {
 		return fmt.Errorf("extract document %s: %w", id, err)
 	}
-
-	outcome := buildOutcome(id, result)
-	outcome.CompanyID = findRecipientCompany(document, companies, optional.GetOr(result.Fields.RecipientTaxID, ""))
-	return s.storeOutcome(ctx, job, outcome)
-}
-
-// loadHints returns the organization's companies, and what the extractor may assume about the parties.
-func (s *Service) loadHints(ctx context.Context, document db.Document) ([]db.ListCompanyTaxIDsRow, extraction.Hints, error) {
-	queries := db.New(s.runner.Pool)
-	hints := extraction.Hints{SupplierNames: map[string]string{}}
-
-	companies, err := queries.ListCompanyTaxIDs(ctx, document.OrgID)
-	if err != nil {
-		return nil, hints, fmt.Errorf("list companies of organization %s: %w", document.OrgID, err)
-	}
-	for _, company := range companies {
-		hints.OwnTaxIDs = append(hints.OwnTaxIDs, company.TaxID)
-	}
-
-	suppliers, err := queries.ListSupplierNames(ctx, document.CandidateCompanyIDs)
-	if err != nil {
-		return nil, hints, fmt.Errorf("list suppliers for document %s: %w", document.ID, err)
-	}
-	for _, supplier := range suppliers {
-		hints.SupplierNames[supplier.TaxID] = supplier.Name
-	}
-	return companies, hints, nil
-}
-
-func findRecipientCompany(document db.Document, companies []db.ListCompanyTaxIDsRow, recipientTaxID string) *uuid.UUID {
-	for _, company := range companies {
-		if company.TaxID == recipientTaxID && slices.Contains(document.CandidateCompanyIDs, company.ID) {
-			return &company.ID
-		}
-	}
-	return nil
-}
-
-// storeOutcome finishes job and, unless the document has been rejected meanwhile, updates the document.
-func (s *Service) storeOutcome(ctx context.Context, job jobs.Job, outcome db.FinishExtractionParams) error {
 	return command.Execute(ctx, s.runner, func(tx *command.Tx) error {
 		if err := job.Finish(ctx, tx); err != nil {
 			return err
 		}
-		rowCount, err := db.New(tx).FinishExtraction(ctx, outcome)
-		if err != nil || rowCount == 0 {
-			return err
-		}
-
-		verb := commonapi.VerbExtract
-		if outcome.FailureCode != nil {
-			verb = commonapi.VerbFail
-		}
-		_, err = recordChange(ctx, tx, outcome.ID, verb, nil)
-		return err
+		return storeOutcomes(ctx, tx, document, outcomes)
 	})
 }
 
-func buildFailure(id uuid.UUID, code api.DocumentFailure) db.FinishExtractionParams {
-	return db.FinishExtractionParams{ID: id, Status: string(api.DocumentStatusFailed), FailureCode: new(string(code))}
+// readDocument returns one outcome per invoice in the document's files.
+func (s *Service) readDocument(ctx context.Context, document db.Document) ([]outcome, error) {
+	var contents [][]byte
+	for _, key := range append([]uuid.UUID{*document.FileKey}, document.AdditionalFileKeys...) {
+		data, err := s.files.ReadContent(ctx, key)
+		if err != nil {
+			return nil, err
+		}
+		contents = append(contents, data)
+	}
+	hints, candidateCompanies, err := s.loadHints(ctx, document)
+	if err != nil {
+		return nil, err
+	}
+	extracted, err := s.extractor.Extract(ctx, contents, hints)
+	if err != nil {
+		return nil, err
+	}
+
+	outcomes := make([]outcome, len(extracted))
+	for index, invoice := range extracted {
+		companyID := candidateCompanies[optional.GetOr(invoice.Fields.RecipientTaxID, "")]
+		outcomes[index] = outcome{Result: invoice.Result, companyID: cmp.Or(companyID, document.CompanyID)}
+		if invoice.SplitPDF != nil {
+			file, err := s.files.StoreFile(ctx, document.FileName, invoice.SplitPDF)
+			if err != nil {
+				return nil, err
+			}
+			outcomes[index].splitFileKey = &file.Key
+		}
+	}
+	return outcomes, nil
 }
 
-// buildOutcome keeps the fields of a document that is not an invoice too, as a start for manual entry.
-func buildOutcome(id uuid.UUID, result extraction.Result) db.FinishExtractionParams {
-	outcome := buildFailure(id, api.DocumentFailureNotAnInvoice)
-	outcome.Extraction, outcome.Confidence = &result.Fields, &result.Confidence
-	if result.IsInvoice {
-		outcome.Status, outcome.FailureCode = string(api.DocumentStatusToReview), nil
-		outcome.Summary, outcome.IdentityKey = summarizeFields(result.Fields), buildIdentityKey(result.Fields)
-	}
-	return outcome
-}
-
-func buildIdentityKey(fields invoicesapi.InvoiceFields) *string {
-	if fields.SupplierTaxID == nil || fields.Kind == nil || fields.Type == nil ||
-		fields.PointOfSale == nil || fields.Number == nil {
-		return nil
-	}
-	return new(invoices.BuildIdentityKey(
-		*fields.SupplierTaxID, *fields.Kind, *fields.Type, *fields.PointOfSale, *fields.Number))
-}
-
-func summarizeFields(fields invoicesapi.InvoiceFields) *api.DocumentSummary {
-	return &api.DocumentSummary{
-		SupplierName:  fields.SupplierName,
-		SupplierTaxID: fields.SupplierTaxID,
-		Kind:          fields.Kind,
-		Type:          fields.Type,
-		PointOfSale:   fields.PointOfSale,
-		Number:        fields.Number,
-		Date:          fields.Date,
-		Currency:      fields.Currency,
-		Total:         fields.Total,
-	}
+// storeFailure finishes job and, unless the document has been rejected meanwhile, marks the document failed.
+func (s *Service) storeFailure(ctx context.Context, job jobs.Job, id uuid.UUID, code api.DocumentFailure) error {
+	return command.Execute(ctx, s.runner, func(tx *command.Tx) error {
+		if err := job.Finish(ctx, tx); err != nil {
+			return err
+		}
+		_, err := finishExtraction(ctx, tx, buildFailure(id, code))
+		return err
+	})
 }

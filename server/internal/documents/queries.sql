@@ -45,11 +45,19 @@ SELECT FROM documents WHERE id = @id AND org_id = @org_id FOR UPDATE;
 -- name: InsertDocument :exec
 INSERT INTO documents (
     id, org_id, company_id, candidate_company_ids, channel, uploader_id, sender, file_key, file_name, received_at,
-    status, failure_code
+    status, failure_code, additional_file_keys
 ) VALUES (
     @id, @org_id, @company_id, @candidate_company_ids, @channel, @uploader_id, @sender, @file_key, @file_name,
-    @received_at, @status, @failure_code
+    @received_at, @status, @failure_code, coalesce(@additional_file_keys::uuid[], '{}')
 );
+
+-- name: CopyDocument :exec
+INSERT INTO documents (
+    id, org_id, company_id, candidate_company_ids, channel, uploader_id, sender, additional_file_keys, file_name,
+    received_at, status
+) SELECT @id::uuid, org_id, company_id, candidate_company_ids, channel, uploader_id, sender, '{}', file_name,
+    received_at, 'extracting'
+FROM documents source WHERE source.id = @source_id;
 
 -- name: StartExtraction :one
 UPDATE documents SET status = 'extracting' WHERE id = @id AND status IN ('received', 'extracting') RETURNING *;
@@ -58,7 +66,7 @@ UPDATE documents SET status = 'extracting' WHERE id = @id AND status IN ('receiv
 UPDATE documents
 SET status = @status, company_id = coalesce(sqlc.narg(company_id), company_id), extraction = @extraction,
     confidence = @confidence, summary = @summary, identity_key = @identity_key, failure_code = @failure_code,
-    version = version + 1
+    file_key = coalesce(sqlc.narg(file_key), file_key), version = version + 1
 WHERE id = @id AND status IN ('received', 'extracting');
 
 -- name: ApproveDocument :exec
@@ -78,5 +86,25 @@ WHERE id = @id;
 -- name: ListCompanyTaxIDs :many
 SELECT id, tax_id FROM companies WHERE org_id = @org_id;
 
--- name: ListSupplierNames :many
-SELECT tax_id::text, name FROM parties WHERE company_id = ANY(@company_ids::uuid[]) AND kind = 'supplier';
+-- name: ListKnownSuppliers :many
+-- When two companies share a supplier, the one with a profile comes last.
+SELECT s.tax_id::text AS tax_id, s.name, p.profile
+FROM parties s LEFT JOIN supplier_profiles p ON p.supplier_id = s.id
+WHERE s.company_id = ANY(@company_ids::uuid[]) AND s.kind = 'supplier'
+ORDER BY p.profile IS NOT NULL;
+
+-- name: UpsertReading :exec
+INSERT INTO document_readings (document_id, provenance, trace) VALUES (@document_id, @provenance, @trace)
+ON CONFLICT (document_id) DO UPDATE SET provenance = excluded.provenance, trace = excluded.trace;
+
+-- name: GetProvenance :one
+SELECT provenance FROM document_readings WHERE document_id = @document_id;
+
+-- name: GetTraceAndProfile :one
+SELECT r.trace, p.profile
+FROM document_readings r LEFT JOIN supplier_profiles p ON p.supplier_id = @supplier_id
+WHERE r.document_id = @document_id;
+
+-- name: UpsertProfile :exec
+INSERT INTO supplier_profiles (supplier_id, profile) VALUES (@supplier_id, @profile)
+ON CONFLICT (supplier_id) DO UPDATE SET profile = excluded.profile;

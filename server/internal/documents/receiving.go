@@ -11,6 +11,7 @@ import (
 	"hornero/internal/command"
 	"hornero/internal/documents/db"
 	"hornero/internal/files"
+	"hornero/internal/platform/optional"
 	"hornero/internal/platform/postgres"
 )
 
@@ -34,21 +35,22 @@ func (s *Service) CreateDocument(
 			Channel:             api.DocumentChannelCamera,
 			Sender:              tx.Scope.UserName,
 		}
-		return ReceiveFile(ctx, tx, arrival, request.Body.FileKey)
+		return ReceiveFile(ctx, tx, arrival, request.Body.FileKey, optional.GetOr(request.Body.AdditionalFileKeys, nil)...)
 	})
 	return api.CreateDocument201JSONResponse(document), err
 }
 
-// ReceiveFile puts a stored file in the inbox and queues its extraction.
-func ReceiveFile(ctx context.Context, tx *command.Tx, arrival Arrival, fileKey uuid.UUID) (api.Document, error) {
+// ReceiveFile puts a stored file in the inbox and queues its extraction. additionalKeys are the photos of
+// further pages.
+func ReceiveFile(
+	ctx context.Context, tx *command.Tx, arrival Arrival, fileKey uuid.UUID, additionalKeys ...uuid.UUID,
+) (api.Document, error) {
 	if err := tx.Scope.RequireCompany(arrival.CompanyID); err != nil {
 		return api.Document{}, err
 	}
 
 	id := postgres.NewID()
-	file, err := files.Attach(ctx, tx, files.Attachment{
-		Key: fileKey, Field: "file_key", ContentTypes: files.DocumentTypes, OwnerEntity: commonapi.EntityDocument, OwnerID: id,
-	})
+	file, err := attachFiles(ctx, tx, id, fileKey, additionalKeys...)
 	if err != nil {
 		return api.Document{}, err
 	}
@@ -61,6 +63,7 @@ func ReceiveFile(ctx context.Context, tx *command.Tx, arrival Arrival, fileKey u
 		UploaderID:          tx.Scope.GetActorID(),
 		Sender:              arrival.Sender,
 		FileKey:             &file.Key,
+		AdditionalFileKeys:  additionalKeys,
 		FileName:            file.Name,
 		ReceivedAt:          tx.Now,
 		Status:              string(api.DocumentStatusReceived),
@@ -73,4 +76,19 @@ func ReceiveFile(ctx context.Context, tx *command.Tx, arrival Arrival, fileKey u
 		return api.Document{}, err
 	}
 	return recordChange(ctx, tx, id, commonapi.VerbCreate, nil)
+}
+
+// attachFiles gives a document its PDF or its photos, and returns the first.
+func attachFiles(
+	ctx context.Context, tx *command.Tx, id, fileKey uuid.UUID, additionalKeys ...uuid.UUID,
+) (files.File, error) {
+	attachment := files.Attachment{ContentTypes: files.DocumentTypes, OwnerEntity: commonapi.EntityDocument, OwnerID: id}
+	for _, key := range additionalKeys {
+		attachment.Key, attachment.Field, attachment.ContentTypes = key, "additional_file_keys", files.ImageTypes
+		if _, err := files.Attach(ctx, tx, attachment); err != nil {
+			return files.File{}, err
+		}
+	}
+	attachment.Key, attachment.Field = fileKey, "file_key"
+	return files.Attach(ctx, tx, attachment)
 }

@@ -61,6 +61,9 @@ func approveDocument(
 	if err != nil {
 		return api.Document{}, err
 	}
+	if err := learnFromApproval(ctx, tx, id, invoice); err != nil {
+		return api.Document{}, err
+	}
 
 	err = db.New(tx).ApproveDocument(ctx, db.ApproveDocumentParams{
 		ID: id, CompanyID: companyID, InvoiceID: invoice.ID, Summary: summarizeInvoice(invoice),

@@ -21,6 +21,13 @@ import (
 // Result is what was read from one invoice.
 type Result = fields.Result
 
+// Invoice is one of the invoices in a file.
+type Invoice struct {
+	Result
+	// SplitPDF holds the invoice's own pages when the file has several invoices, and is nil otherwise.
+	SplitPDF []byte
+}
+
 // Hints is what the organization already knows about the parties.
 type Hints = fields.Hints
 
@@ -38,14 +45,16 @@ type FileError struct {
 func (e *FileError) Error() string { return fmt.Sprintf("%s: %v", e.Code, e.cause) }
 
 var (
-	errEmptyFile       = errors.New("file has 0 bytes")
-	errUnsupportedType = errors.New("file is not a PDF, JPEG, PNG or WebP")
-	errNoText          = errors.New("file has no readable text")
+	errEmptyFile           = errors.New("file has 0 bytes")
+	errUnsupportedType     = errors.New("file is not a PDF, JPEG, PNG or WebP")
+	errTooManyScannedPages = fmt.Errorf("scanned PDF exceeds the limit of %d pages", maxScannedPageCount)
+	errNoText              = errors.New("file has no readable text")
 )
 
 var failureCodes = map[error]api.DocumentFailure{
 	errEmptyFile:            api.DocumentFailureFileCorrupt,
 	errUnsupportedType:      api.DocumentFailureFileTypeUnsupported,
+	errTooManyScannedPages:  api.DocumentFailureTooManyScannedPages,
 	errNoText:               api.DocumentFailureNoText,
 	imaging.ErrCorrupt:      api.DocumentFailureFileCorrupt,
 	imaging.ErrTooLarge:     api.DocumentFailureImageTooLarge,
@@ -64,63 +73,70 @@ func NewExtractor(recognizer Recognizer) *Extractor {
 	return &Extractor{recognizer: recognizer}
 }
 
-// Extract reads the invoice in data. It returns a *FileError when the file is at fault.
-func (e *Extractor) Extract(ctx context.Context, data []byte, hints Hints) (Result, error) {
-	result, err := e.extractByType(ctx, data, hints)
+// Extract reads files, which are one PDF or the photos of one invoice's pages. It returns at least one invoice,
+// or a *FileError when a file is at fault.
+func (e *Extractor) Extract(ctx context.Context, files [][]byte, hints Hints) ([]Invoice, error) {
+	invoices, err := e.extractByType(ctx, files, hints)
+	if err != nil {
+		return nil, classifyError(err)
+	}
+	return invoices, nil
+}
+
+func classifyError(err error) error {
 	for cause, code := range failureCodes {
 		if errors.Is(err, cause) {
-			return Result{}, &FileError{Code: code, cause: err}
+			return &FileError{Code: code, cause: err}
 		}
 	}
-	return result, err
+	return err
 }
 
-func (e *Extractor) extractByType(ctx context.Context, data []byte, hints Hints) (Result, error) {
-	if len(data) == 0 {
-		return Result{}, errEmptyFile
+func (e *Extractor) extractByType(ctx context.Context, files [][]byte, hints Hints) ([]Invoice, error) {
+	if len(files[0]) == 0 {
+		return nil, errEmptyFile
 	}
-	switch mimetype.Detect(data).String() {
+	switch mimetype.Detect(files[0]).String() {
 	case "application/pdf":
-		return e.extractPDF(ctx, data, hints)
+		return e.extractPDF(ctx, files[0], hints)
 	case "image/jpeg", "image/png", "image/webp":
-		return e.extractImage(ctx, data, hints)
+		return e.extractPhotos(ctx, files, hints)
 	default:
-		return Result{}, errUnsupportedType
+		return nil, errUnsupportedType
 	}
 }
 
-func (e *Extractor) extractImage(ctx context.Context, data []byte, hints Hints) (Result, error) {
-	photo, err := imaging.Decode(data)
-	if err != nil {
-		return Result{}, err
-	}
+func (e *Extractor) extractPhotos(ctx context.Context, files [][]byte, hints Hints) ([]Invoice, error) {
 	var evidence fields.Evidence
-	if err := e.recognizePage(ctx, photo, 1, &evidence); err != nil {
-		return Result{}, err
-	}
-	return resolveEvidence(evidence, hints)
-}
-
-// recognizePage adds the text of an image to evidence, and its QR code if evidence has none.
-func (e *Extractor) recognizePage(ctx context.Context, page *image.Gray, pageNumber int, evidence *fields.Evidence) error {
-	if evidence.QR == nil {
-		if payload, ok := qr.ScanPage(page); ok {
-			evidence.QR = &payload
+	for index, data := range files {
+		photo, err := imaging.Decode(data)
+		if err != nil {
+			return nil, err
+		}
+		page, err := e.recognizeImage(ctx, photo, index+1)
+		if err != nil {
+			return nil, err
+		}
+		if len(page.Lines) > 0 {
+			evidence.Pages = append(evidence.Pages, page)
+		}
+		if evidence.QR == nil {
+			evidence.QR = qr.ScanPage(photo)
 		}
 	}
+	if len(evidence.Pages) == 0 && evidence.QR == nil {
+		return nil, errNoText
+	}
+
+	result := fields.Resolve(evidence, hints)
+	result.Provenance.PageCount = len(files)
+	return []Invoice{{Result: result}}, nil
+}
+
+func (e *Extractor) recognizeImage(ctx context.Context, page *image.Gray, pageNumber int) (*layout.Page, error) {
 	fragments, err := e.recognizer.RecognizeText(ctx, page)
 	if err != nil {
-		return fmt.Errorf("recognize page %d: %w", pageNumber, err)
+		return nil, fmt.Errorf("recognize page %d: %w", pageNumber, err)
 	}
-	if len(fragments) > 0 {
-		evidence.Pages = append(evidence.Pages, layout.NewPage(pageNumber, true, fragments))
-	}
-	return nil
-}
-
-func resolveEvidence(evidence fields.Evidence, hints Hints) (Result, error) {
-	if len(evidence.Pages) == 0 && evidence.QR == nil {
-		return Result{}, errNoText
-	}
-	return fields.Resolve(evidence, hints), nil
+	return layout.NewPage(pageNumber, true, fragments), nil
 }

@@ -2,114 +2,192 @@ package extraction
 
 import (
 	"context"
-	"math"
 	"slices"
-	"strings"
-	"unicode"
+	"time"
 
 	"hornero/internal/extraction/fields"
 	"hornero/internal/extraction/imaging"
 	"hornero/internal/extraction/layout"
 	"hornero/internal/extraction/qr"
+	"hornero/internal/platform/calendar"
 	"hornero/internal/platform/poppler"
 )
 
-// renderLongSide is about 200 dpi on A4.
-const renderLongSide = 2400
+const (
+	// renderLongSide is about 200 dpi on A4.
+	renderLongSide      = 2400
+	maxScannedPageCount = 50
+	// minTextWordCount tells a text layer from a scan that a scanning app has stamped.
+	minTextWordCount = 12
+)
 
-// extractPDF reads the text layer and the QR code, and recognizes rendered pages only when values are missing.
-func (e *Extractor) extractPDF(ctx context.Context, data []byte, hints Hints) (Result, error) {
+// firstQRDate is when RG 4892 introduced the QR code.
+var firstQRDate = calendar.NewDate(2020, time.December, 24)
+
+// pdfReader reads the invoices of one PDF.
+type pdfReader struct {
+	extractor *Extractor
+	document  *poppler.Document
+	hints     Hints
+	// codes holds the QR code of each page that has been searched, or nil if it has none.
+	codes map[int]*qr.Payload
+}
+
+func (e *Extractor) extractPDF(ctx context.Context, data []byte, hints Hints) ([]Invoice, error) {
 	document, err := poppler.OpenDocument(ctx, data)
 	if err != nil {
-		return Result{}, err
+		return nil, err
 	}
 	defer document.Close()
 
-	textPages, err := document.ReadPages(ctx, document.PageCount)
+	reader := pdfReader{extractor: e, document: document, hints: hints, codes: map[int]*qr.Payload{}}
+	pages, err := reader.readPages(ctx)
 	if err != nil {
-		return Result{}, err
+		return nil, err
 	}
-	var evidence fields.Evidence
+	if len(pages) == 0 {
+		return nil, errNoText
+	}
+
+	groups := fields.GroupPagesByInvoice(pages)
+	invoices, firstPage := make([]Invoice, len(groups)), 1
+	for index, group := range groups {
+		// Each invoice runs up to the next one, so that a page with no text is not lost.
+		lastPage := document.PageCount
+		if index+1 < len(groups) {
+			lastPage = groups[index+1][0].Number - 1
+		}
+		if invoices[index], err = reader.readInvoice(ctx, group, firstPage, lastPage); err != nil {
+			return nil, err
+		}
+		firstPage = lastPage + 1
+	}
+	return invoices, nil
+}
+
+// readPages returns the text layer of each page. When the first page is a scan, every scanned page is recognized.
+func (r pdfReader) readPages(ctx context.Context) ([]*layout.Page, error) {
+	textPages, err := r.document.ReadPages(ctx, r.document.PageCount)
+	if err != nil {
+		return nil, err
+	}
+	isScan := func(page poppler.Page) bool { return len(page.Words) < minTextWordCount }
+	if len(textPages) > maxScannedPageCount && isScan(textPages[0]) {
+		return nil, errTooManyScannedPages
+	}
+
+	var pages []*layout.Page
 	for index, textPage := range textPages {
-		if fragments := convertWords(textPage); len(fragments) > 0 {
-			evidence.Pages = append(evidence.Pages, layout.NewPage(index+1, false, fragments))
-		}
-	}
-	if groups := fields.GroupPagesByInvoice(evidence.Pages); len(groups) > 0 {
-		evidence.Pages = groups[0]
-	}
-	if evidence.QR, err = findPDFCode(ctx, document, 1); err != nil {
-		return Result{}, err
-	}
-
-	for _, pageNumber := range slices.Compact([]int{1, document.PageCount}) {
-		if result := fields.Resolve(evidence, hints); result.IsComplete {
-			return result, nil
-		}
-		rendered, err := document.RenderPage(ctx, pageNumber, renderLongSide)
-		if err != nil {
-			return Result{}, err
-		}
-		if err := e.recognizePage(ctx, rendered, pageNumber, &evidence); err != nil {
-			return Result{}, err
-		}
-	}
-	return resolveEvidence(evidence, hints)
-}
-
-// findPDFCode tries the page's embedded images, then the rendered page. It returns nil when there is no code.
-func findPDFCode(ctx context.Context, document *poppler.Document, pageNumber int) (*qr.Payload, error) {
-	images, err := document.ExtractImages(ctx, pageNumber, qr.IsPlausibleSize)
-	if err != nil {
-		return nil, err
-	}
-	for _, data := range images {
-		embedded, err := imaging.Decode(data)
-		if err != nil {
-			continue
-		}
-		if payload, ok := qr.ScanEmbeddedImage(embedded); ok {
-			return &payload, nil
-		}
-	}
-
-	rendered, err := document.RenderPage(ctx, pageNumber, renderLongSide)
-	if err != nil {
-		return nil, err
-	}
-	if payload, ok := qr.ScanPage(rendered); ok {
-		return &payload, nil
-	}
-	return nil, nil
-}
-
-// convertWords spreads each word's characters evenly over its box. It drops words of a font with no Unicode
-// mapping, and the copies that fake bold type prints.
-func convertWords(page poppler.Page) []layout.Fragment {
-	var fragments []layout.Fragment
-	lastByText := map[string]poppler.Word{}
-	for _, word := range page.Words {
-		previous, isRepeated := lastByText[word.Text]
-		isOverprint := isRepeated && math.Hypot(previous.Left-word.Left, previous.Top-word.Top) < word.Height/5
-		if isOverprint || word.Text == "" || word.Height <= 0 || strings.ContainsFunc(word.Text, unicode.IsControl) {
-			continue
-		}
-		lastByText[word.Text] = word
-
-		values := []rune(word.Text)
-		characterWidth := word.Width / float64(len(values))
-		var fragment layout.Fragment
-		for index, value := range values {
-			left := word.Left + float64(index)*characterWidth
-			box := layout.Box{Left: left, Top: word.Top, Right: left + characterWidth, Bottom: word.Top + word.Height}
-			region := layout.Box{
-				Left: box.Left / page.Width, Top: box.Top / page.Height,
-				Right: box.Right / page.Width, Bottom: box.Bottom / page.Height,
+		page := layout.NewPage(index+1, false, convertWords(textPage))
+		if isScan(textPages[0]) && isScan(textPage) {
+			if page, err = r.recognizePage(ctx, index+1); err != nil {
+				return nil, err
 			}
-			fragment.Characters = append(fragment.Characters,
-				layout.Character{Value: value, Box: box, Region: region, Probability: 1})
 		}
-		fragments = append(fragments, fragment)
+		if len(page.Lines) > 0 {
+			pages = append(pages, page)
+		}
 	}
-	return fragments
+	return pages, nil
+}
+
+// readInvoice resolves one invoice, with its page numbers counted from firstPage.
+func (r pdfReader) readInvoice(ctx context.Context, pages []*layout.Page, firstPage, lastPage int) (Invoice, error) {
+	result, err := r.resolvePages(ctx, pages, slices.Compact([]int{pages[0].Number, lastPage}))
+	if err != nil {
+		return Invoice{}, err
+	}
+	for fieldPath, region := range result.Provenance.Regions {
+		region.Page -= firstPage - 1
+		result.Provenance.Regions[fieldPath] = region
+	}
+	result.Provenance.PageCount = lastPage - firstPage + 1
+
+	invoice := Invoice{Result: result}
+	if result.Provenance.PageCount < r.document.PageCount {
+		invoice.SplitPDF, err = r.document.CopyPages(ctx, firstPage, lastPage)
+	}
+	return invoice, err
+}
+
+// resolvePages adds evidence from outerPageNumbers in order of cost: their QR code, and then, while values are
+// missing, their recognized text.
+func (r pdfReader) resolvePages(ctx context.Context, pages []*layout.Page, outerPageNumbers []int) (Result, error) {
+	evidence := fields.Evidence{Pages: selectOuterPages(pages)}
+	result := fields.Resolve(evidence, r.hints)
+	if result.IsComplete && result.Fields.Date.Before(firstQRDate) {
+		return result, nil
+	}
+
+	for _, pageNumber := range outerPageNumbers {
+		code, err := r.findCode(ctx, pageNumber)
+		if err != nil {
+			return Result{}, err
+		}
+		if code != nil {
+			evidence.QR = code
+			result = fields.Resolve(evidence, r.hints)
+			break
+		}
+	}
+
+	for _, pageNumber := range outerPageNumbers {
+		if result.IsComplete || pages[0].IsRecognized {
+			break
+		}
+		page, err := r.recognizePage(ctx, pageNumber)
+		if err != nil {
+			return Result{}, err
+		}
+		evidence.Pages = append(evidence.Pages, page)
+		result = fields.Resolve(evidence, r.hints)
+	}
+	return result, nil
+}
+
+// selectOuterPages drops the middle of a long invoice, which holds only items.
+func selectOuterPages(pages []*layout.Page) []*layout.Page {
+	const countPerEnd = 4
+	if len(pages) <= 2*countPerEnd {
+		return slices.Clip(pages)
+	}
+	return slices.Concat(pages[:countPerEnd], pages[len(pages)-countPerEnd:])
+}
+
+func (r pdfReader) recognizePage(ctx context.Context, pageNumber int) (*layout.Page, error) {
+	rendered, err := r.document.RenderPage(ctx, pageNumber, renderLongSide)
+	if err != nil {
+		return nil, err
+	}
+	if _, isSearched := r.codes[pageNumber]; !isSearched {
+		r.codes[pageNumber] = qr.ScanPage(rendered)
+	}
+	return r.extractor.recognizeImage(ctx, rendered, pageNumber)
+}
+
+// findCode tries the page's embedded images, then the rendered page. It returns nil when there is no code.
+func (r pdfReader) findCode(ctx context.Context, pageNumber int) (*qr.Payload, error) {
+	if code, isSearched := r.codes[pageNumber]; isSearched {
+		return code, nil
+	}
+	images, err := r.document.ExtractImages(ctx, pageNumber, qr.IsPlausibleSize)
+	if err != nil {
+		return nil, err
+	}
+
+	var code *qr.Payload
+	for _, data := range images {
+		if embedded, err := imaging.Decode(data); err == nil && code == nil {
+			code = qr.ScanEmbeddedImage(embedded)
+		}
+	}
+	if code == nil {
+		rendered, err := r.document.RenderPage(ctx, pageNumber, renderLongSide)
+		if err != nil {
+			return nil, err
+		}
+		code = qr.ScanPage(rendered)
+	}
+	r.codes[pageNumber] = code
+	return code, nil
 }

@@ -13,20 +13,31 @@ import {LoadingState} from '../States';
 
 /** A zoomable view of a stored PDF or image. It fills its parent. */
 export function FilePreview({fileKey}: {fileKey: string}): ReactElement {
-  const {t} = useTranslation();
   const {data: link, error, dataUpdatedAt, refetch} = useFileLinkQuery(fileKey);
 
   if (link) {
     const file = {uri: link.url, name: link.name, contentType: link.content_type};
     return <LocalFilePreview key={dataUpdatedAt} file={file} onRetry={refetch} />;
   }
+  return <PreviewPlaceholder error={error} onRetry={refetch} />;
+}
+
+/** Stands in for a preview that is loading or failed to load. */
+export function PreviewPlaceholder({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry(): void;
+}): ReactElement {
+  const {t} = useTranslation();
   return (
     <View style={styles.container}>
       {error ? (
         <Notice
           tone="neutral"
           message={describeError(error)}
-          action={{label: t('common.retry'), onPress: refetch}}
+          action={{label: t('common.retry'), onPress: onRetry}}
         />
       ) : (
         <LoadingState />

@@ -64,8 +64,7 @@ function VatLines({form: {control}, review, currency}: AmountFieldsProps & {curr
       {fields.map((field, index) => (
         <RemovableLine key={field.id} onRemove={() => remove(index)}>
           <MoneyField
-            {...review.getReviewProps('vat_lines')}
-            name={`vat_lines.${index}.amount`}
+            {...review.getReviewProps(`vat_lines.${index}.amount`)}
             label={t('invoices.vatLine', {rate: formatDecimal((lines[index] ?? field).rate)})}
             currency={currency}
           />
@@ -113,8 +112,7 @@ function WithholdingLines({
               options={kindOptions}
             />
             <MoneyField
-              {...review.getReviewProps('withholdings')}
-              name={`withholdings.${index}.amount`}
+              {...review.getReviewProps(`withholdings.${index}.amount`)}
               label={t('invoices.withholdingAmount', {kind: t(`common.withholdingKinds.${kind}`)})}
               currency={currency}
             />

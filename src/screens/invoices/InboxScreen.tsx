@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useDocumentCountsQuery, useDocumentList} from '../../api/documents';
+import {useCleanDocumentsQuery, useDocumentCountsQuery, useDocumentList} from '../../api/documents';
 import type {Schemas} from '../../api/types';
 import {
   ActionBar,
@@ -9,6 +9,7 @@ import {
   CompanyFilter,
   FilterBand,
   IconButton,
+  Notice,
   PagedList,
   Screen,
   SearchBox,
@@ -46,6 +47,7 @@ export function InboxScreen(): ReactElement {
   const [search, setSearch] = useState('');
   const documents = useDocumentList({status, channel, search});
   const counts: Partial<Record<Status, number>> = useDocumentCountsQuery({channel}).data ?? {};
+  const cleanCount = useCleanDocumentsQuery().data?.length ?? 0;
   const scanner = useInvoiceScanner();
 
   return (
@@ -89,6 +91,18 @@ export function InboxScreen(): ReactElement {
       <PagedList
         query={documents}
         layout="cards"
+        header={
+          canApprove && cleanCount > 1 ? (
+            <Notice
+              tone="success"
+              message={t('invoices.cleanCount', {cleanCount})}
+              action={{
+                label: t('invoices.batchTitle'),
+                onPress: () => navigation.navigate('BatchApproval'),
+              }}
+            />
+          ) : null
+        }
         isFiltered={Boolean(search || status || channel)}
         empty={{
           icon: 'file-document-outline',

@@ -8,6 +8,7 @@ import type {Schemas} from '../../api/types';
 import {Button, Notice, useAppForm, useDialogs} from '../../components';
 import {useMembership} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
+import {formatMoney} from '../../utils/decimals';
 import {formatTaxId} from '../../utils/fiscal';
 import {translateErrorCode} from '../../utils/i18n';
 import {InvoiceForm} from './InvoiceForm';
@@ -25,6 +26,7 @@ export function ReviewForm({document}: {document: IncomingDocument}): ReactEleme
   const form = useAppForm(invoiceSchema, buildFormValues(document.company_id, extraction));
   const companyId = useWatch({control: form.control, name: 'company_id'});
   const company = useMembership().companies.find(candidate => candidate.id === companyId);
+  const qrTotal = document.provenance?.conflicting_qr_total;
   const recipientTaxId = extraction.recipient_tax_id;
 
   async function openNextDocument(message: string) {
@@ -71,6 +73,14 @@ export function ReviewForm({document}: {document: IncomingDocument}): ReactEleme
         <Notice
           tone="danger"
           message={t('invoices.failedBecause', {cause: translateErrorCode(document.failure_code)})}
+        />
+      )}
+      {qrTotal && (
+        <Notice
+          tone="danger"
+          message={t('invoices.conflictingQrTotal', {
+            total: formatMoney(qrTotal, extraction.currency ?? 'ARS'),
+          })}
         />
       )}
       {recipientTaxId && recipientTaxId !== company?.tax_id && (

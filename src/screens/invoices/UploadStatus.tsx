@@ -15,15 +15,15 @@ export function UploadStatus({scanner}: {scanner: InvoiceScanner}): ReactElement
 
   return (
     <>
-      {failures.map(({file, error}) => (
+      {failures.map(({pages, error}) => (
         <Notice
-          key={file.uri}
+          key={pages[0].uri}
           tone="danger"
-          message={t('invoices.uploadFailed', {name: file.name, cause: describeError(error)})}
+          message={t('invoices.uploadFailed', {name: pages[0].name, cause: describeError(error)})}
           action={
             isRejection(error)
               ? undefined
-              : {label: t('common.retry'), onPress: () => retryUpload(file)}
+              : {label: t('common.retry'), onPress: () => retryUpload(pages)}
           }
         />
       ))}

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {fillField, pressButton} from '../../../test/support/app';
 import {approveOpenInvoice, openEmptyInbox, scanFile} from '../../../test/support/invoices';
@@ -71,4 +71,38 @@ test('approval is refused offline and keeps what was typed', async () => {
 
   expect(await screen.findByText(/Para esto hace falta conexión/)).toBeVisible();
   expect(screen.getByLabelText('Número')).toHaveDisplayValue('45');
+});
+
+test('focusing a field marks where it was read', async () => {
+  await scanFile(await openEmptyInbox(), 'factura-envases.pdf');
+
+  fireEvent(await screen.findByLabelText('Total'), 'focus');
+
+  expect(await screen.findByLabelText('Dónde se leyó el dato')).toBeOnTheScreen();
+});
+
+test('invoices with nothing flagged are approved together', async () => {
+  const device = await openEmptyInbox();
+  device.filePicker.addNextFile('bandeja-lacteos.pdf');
+  await scanFile(device, 'factura-envases.pdf');
+
+  await pressButton('Aprobar juntas');
+  await pressButton('Aprobar (2)');
+  await pressButton('Aprobar');
+
+  expect(await screen.findByText('Comprobantes aprobados: 2')).toBeVisible();
+});
+
+test('several photos become the pages of one document', async () => {
+  const device = await openEmptyInbox();
+  await pressButton('Escanear');
+  await pressButton('Fotos de varias hojas');
+
+  for (const nextStep of ['Otra hoja', 'Listo']) {
+    device.filePicker.addNextFile('factura-molinos.jpg');
+    await pressButton('Sacar una foto');
+    await pressButton(nextStep);
+  }
+
+  expect(await screen.findByText('1/2')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import {useDocumentCountsQuery} from '../../api/documents';
 import type {Schemas} from '../../api/types';
 import {hasPermission} from '../../hooks/useSession';
 import type {AppModule} from '../../navigation/types';
+import {BatchApprovalScreen} from './BatchApprovalScreen';
 import {DocumentScreen} from './DocumentScreen';
 import {InboxScreen} from './InboxScreen';
 import {InvoiceListScreen} from './InvoiceListScreen';
@@ -11,6 +12,7 @@ import {ManualInvoiceScreen} from './ManualInvoiceScreen';
 declare module '../../navigation/types' {
   interface ScreenParams {
     Inbox: undefined;
+    BatchApproval: undefined;
     Document: {id: string};
     InvoiceList: {supplierId: string} | undefined;
     Invoice: {id: string};
@@ -21,6 +23,7 @@ declare module '../../navigation/types' {
 export const invoicesModule: AppModule = {
   screens: {
     Inbox: InboxScreen,
+    BatchApproval: BatchApprovalScreen,
     Document: DocumentScreen,
     InvoiceList: InvoiceListScreen,
     Invoice: InvoiceScreen,

@@ -10,7 +10,7 @@ import {useAppNavigation} from '../../navigation/types';
 import type {LocalFile} from '../../services/types';
 
 interface UploadFailure {
-  file: LocalFile;
+  pages: LocalFile[];
   error: unknown;
 }
 
@@ -19,7 +19,7 @@ export interface InvoiceScanner {
   /** A file stays here until it is retried, so that a photo survives a dropped connection. */
   failures: UploadFailure[];
   scanInvoices(): Promise<void>;
-  retryUpload(file: LocalFile): Promise<void>;
+  retryUpload(pages: LocalFile[]): Promise<void>;
 }
 
 export function useInvoiceScanner(): InvoiceScanner {
@@ -32,21 +32,31 @@ export function useInvoiceScanner(): InvoiceScanner {
   const [upload, setUpload] = useState<InvoiceScanner['upload']>(null);
   const [failures, setFailures] = useState<UploadFailure[]>([]);
 
-  async function submitFiles(files: LocalFile[]) {
-    for (const file of files) {
-      const showProgress = (fraction: number) => setUpload({fileName: file.name, fraction});
-      try {
+  /** Creates one document, and returns its id unless it fails. */
+  async function submitPages(pages: LocalFile[]): Promise<string | undefined> {
+    try {
+      const keys: string[] = [];
+      for (const page of pages) {
+        const showProgress = (fraction: number) => setUpload({fileName: page.name, fraction});
         showProgress(0);
-        const fileKey = await uploadFile(file, showProgress);
-        const {id} = await createDocument({body: {company_id: companyId, file_key: fileKey}});
-        if (files.length === 1 && navigation.isFocused()) {
-          navigation.navigate('Document', {id});
-        }
-      } catch (error) {
-        setFailures(current => [...current, {file, error}]);
+        keys.push(await uploadFile(page, showProgress));
       }
+      const [file_key, ...additional_file_keys] = keys;
+      return (await createDocument({body: {company_id: companyId, file_key, additional_file_keys}}))
+        .id;
+    } catch (error) {
+      setFailures(current => [...current, {pages, error}]);
+      return undefined;
+    } finally {
+      setUpload(null);
     }
-    setUpload(null);
+  }
+
+  async function submitAndOpen(pages: LocalFile[]) {
+    const id = await submitPages(pages);
+    if (id && navigation.isFocused()) {
+      navigation.navigate('Document', {id});
+    }
   }
 
   async function scanInvoices() {
@@ -56,12 +66,18 @@ export function useInvoiceScanner(): InvoiceScanner {
       allowsMultiple: true,
     });
     setFailures(current => current.filter(({error}) => !isRejection(error)));
-    await submitFiles(files);
+    if (files.length === 1 || files[0]?.contentType.startsWith('image/')) {
+      await submitAndOpen(files);
+    } else {
+      for (const file of files) {
+        await submitPages([file]);
+      }
+    }
   }
 
-  function retryUpload(file: LocalFile) {
-    setFailures(current => current.filter(failure => failure.file !== file));
-    return submitFiles([file]);
+  function retryUpload(pages: LocalFile[]) {
+    setFailures(current => current.filter(failure => failure.pages !== pages));
+    return submitAndOpen(pages);
   }
 
   return {upload, failures, scanInvoices, retryUpload};

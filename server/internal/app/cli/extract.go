@@ -59,11 +59,11 @@ func extractFile(ctx context.Context, extractor *extraction.Extractor, path stri
 	if err != nil {
 		return nil, err
 	}
-	result, err := extractor.Extract(ctx, data, extraction.Hints{})
+	invoices, err := extractor.Extract(ctx, [][]byte{data}, extraction.Hints{})
 	if err != nil {
 		return nil, err
 	}
-	return &result, nil
+	return &invoices[0].Result, nil
 }
 
 // openRecognizer checks everything that extraction needs from the host, so that a fault shows at start-up.

@@ -29,9 +29,12 @@ type printedAmount struct {
 	value cents
 	role  amountRole
 	// kind is set for roleTax when the label names the tax.
-	kind  commonapi.WithholdingKind
-	label label
-	span  layout.Span
+	kind         commonapi.WithholdingKind
+	jurisdiction *int
+	// vatRate is set for roleVAT when the label states it, in tenths of a percent.
+	vatRate int64
+	label   label
+	span    layout.Span
 }
 
 func (a printedAmount) isPrinted() bool { return a.span.Line != nil }
@@ -99,10 +102,29 @@ func labelAmount(span layout.Span) printedAmount {
 
 	for _, text := range texts {
 		if role, kind := classifyAmount(text); role != roleUnknown {
-			return printedAmount{role: role, kind: kind, label: newLabel(text), span: span}
+			amount := printedAmount{role: role, kind: kind, label: newLabel(text), span: span}
+			if kind == commonapi.WithholdingKindGrossIncome {
+				amount.jurisdiction = findJurisdiction(amount.label)
+			}
+			if role == roleVAT {
+				amount.vatRate = findVATRate(text)
+			}
+			return amount
 		}
 	}
 	return printedAmount{label: newLabel(leftText), span: span}
+}
+
+var vatRatePattern = regexp.MustCompile(`(?:^|[^\d.,])(21|27|10[.,]5)(?:[.,]?0+)?(?:[^\d.,]|8?$)`)
+
+// findVATRate returns the common VAT rate that a label states, or 0. Recognition often reads "%" as "8".
+func findVATRate(text string) int64 {
+	match := vatRatePattern.FindStringSubmatch(text)
+	if match == nil {
+		return 0
+	}
+	rate, _, _ := parseAmount(match[1])
+	return int64(rate / 10)
 }
 
 var trailingAmountPattern = regexp.MustCompile(`(?:\d{3}|[.,]\d{3}|\b0)[.,]\d\d[\s$]+$`)
@@ -138,6 +160,9 @@ func classifyAmount(text string) (amountRole, commonapi.WithholdingKind) {
 		return roleTax, ""
 	case words.hasAny("total", "apagar"):
 		return roleTotal, ""
+	case findVATRate(text) != 0 && len(words) > len("  ") && len(words) <= len(" iva "):
+		// A misread "IVA" is still known by its rate.
+		return roleVAT, ""
 	default:
 		return roleUnknown, ""
 	}

@@ -2,6 +2,7 @@ package fields
 
 import (
 	"cmp"
+	"fmt"
 
 	"github.com/shopspring/decimal"
 
@@ -20,16 +21,15 @@ func (s solution) getConfidence() float64 {
 		return confidenceDoubtful
 	}
 
-	sum, isAllPrinted := s.base.getGross(), s.base.net.isPrinted() || len(s.base.vatLines) == 0
+	isAllPrinted := s.base.net.isPrinted() || len(s.base.vatLines) == 0
 	for _, line := range s.base.vatLines {
 		isAllPrinted = isAllPrinted && line.amount.isPrinted()
 	}
-	for _, addition := range s.additions {
-		sum += addition.value
-	}
 
-	switch {
-	case sum != s.total.value || !isAllPrinted:
+	switch difference := getDistance(s.sumParts(), s.total.value); {
+	case s.isRepaired || difference > 3 || (len(s.base.vatLines) > 0 && !matchesNet(s.base.net.value, s.base.vatLines)):
+		return confidenceUnconfirmed
+	case difference > 0 || !isAllPrinted:
 		// In a text layer no digit can be misread.
 		return min(s.total.confidence, getLabelledConfidence(s.total.span))
 	case len(s.base.vatLines) == 0:
@@ -50,6 +50,7 @@ func (r *resolver) recordAmounts(s solution) {
 	case !total.isFound():
 	case r.code.Total.IsPositive() && !total.isFromQR:
 		total.confidence = confidenceDoubtful
+		r.result.Provenance.ConflictingQRTotal = new(money.NewAmount(r.code.Total))
 	case s.isBalanced:
 		total.confidence = max(total.confidence, confidence)
 	case total.confidence < confidenceConfirmed:
@@ -64,7 +65,8 @@ func (r *resolver) recordAmounts(s solution) {
 	fields.Net = recordReading(r, "net", net)
 
 	vatLines := reading[[]api.VATLine]{value: []api.VATLine{}, confidence: confidence}
-	for _, line := range s.base.vatLines {
+	for index, line := range s.base.vatLines {
+		r.recordRegion(fmt.Sprintf("vat_lines.%d.amount", index), line.amount.span)
 		vatLines.value = append(vatLines.value,
 			api.VATLine{Rate: decimal.New(line.rate, -1), Amount: convertCents(line.amount.value)})
 	}
@@ -82,6 +84,7 @@ func (r *resolver) recordAdditions(s solution, confidence float64) {
 		case roleExempt:
 			exempt.value, exempt.span = exempt.value+addition.value, addition.span
 		default:
+			r.recordRegion(fmt.Sprintf("withholdings.%d.amount", len(withholdings.value)), addition.span)
 			withholdings.value = append(withholdings.value, buildWithholding(addition, s.base.net.value))
 			if addition.kind == "" {
 				withholdings.confidence = min(confidence, confidenceUnconfirmed)
@@ -110,11 +113,9 @@ func buildWithholding(amount printedAmount, net cents) api.InvoiceWithholding {
 		kind = commonapi.WithholdingKindVAT
 	}
 
-	withholding := api.InvoiceWithholding{
-		Kind: cmp.Or(kind, commonapi.WithholdingKindOther), Amount: convertCents(amount.value),
+	return api.InvoiceWithholding{
+		Kind:         cmp.Or(kind, commonapi.WithholdingKindOther),
+		Amount:       convertCents(amount.value),
+		Jurisdiction: amount.jurisdiction,
 	}
-	if kind == commonapi.WithholdingKindGrossIncome {
-		withholding.Jurisdiction = findJurisdiction(amount.label)
-	}
-	return withholding
 }

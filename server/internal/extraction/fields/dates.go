@@ -78,6 +78,9 @@ func listDates(pages []*layout.Page) []printedDate {
 			if textAbove := getTextAbove(match.Span); role == dateUnlabelled && !previousDatePattern.MatchString(textAbove) {
 				role = classifyDate(newLabel(textAbove))
 			}
+			if newLabel(match.GetPrefix()).hasAny("cesp") {
+				role = dateUnrelated
+			}
 			dates = append(dates, printedDate{value, role, match.Span})
 		}
 	}
@@ -142,7 +145,7 @@ func crossCheckDates(dates invoiceDates) invoiceDates {
 	if !dates.issue.isFound() {
 		return dates
 	}
-	if dates.paymentDue.value.Before(dates.issue.value) {
+	if dates.paymentDue.value.Before(dates.issue.value) || dates.paymentDue.value == dates.authorizationExpiry.value {
 		dates.paymentDue = reading[calendar.Date]{}
 	}
 	if !dates.authorizationExpiry.isFound() {

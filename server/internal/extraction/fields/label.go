@@ -12,7 +12,7 @@ import (
 type label string
 
 var (
-	confusionFolder = strings.NewReplacer("l", "i", "u", "v")
+	confusionFolder = strings.NewReplacer("l", "i", "u", "v", "q", "o")
 	// Inside a word, a digit is a misread letter: "c6digo", "ingres0s".
 	misreadVowelPattern = regexp.MustCompile(`([a-z])[06]([a-z])`)
 	// "i.v.a." and "f a c t u r a" are one word.

@@ -12,21 +12,25 @@ type voucherNumber struct {
 	number      int
 }
 
+const pointOfSaleLabel = `(?:p(?:un)?to\.? ?(?:de)? ?v(?:en)?ta|\bp\. ?v\b)\D{0,10}`
+
 var numberFormats = []struct {
 	pattern *regexp.Regexp
 	score   float64
 }{
 	// ARCA's own layout and tiques: "Punto de Venta: 00003  Comp. Nro: 00000045", "P.V. 0003 Nro. T. 00000045".
-	{regexp.MustCompile(`(?:p(?:un)?to\.? ?(?:de)? ?v(?:en)?ta|\bp\. ?v\b)\D{0,10}(\d{1,5})\D{2,22}(\d{1,8})(?:\D|$)`), 5},
+	{regexp.MustCompile(pointOfSaleLabel + `(\d{1,5})\D{2,22}(\d{1,8})(?:\D|$)`), 5},
 	{regexp.MustCompile(`(?:^|\D)(\d{4,5})\s?[-/]\s?(\d{8})(?:[^\d-]|$)`), 3},
 	{regexp.MustCompile(`(?:^|\D)(0\d{3,4})[\s.]?(0\d{7})(?:\D|$)`), 1.5},
 	{regexp.MustCompile(`(?:^|\s)(?:[abcm]|no|nro)[\s.:-]+(\d{1,5})\s?[\s-]\s?(\d{3,8})(?:\s|$)`), 0.5},
 }
 
 var (
-	numberSignPattern        = regexp.MustCompile(`(?:^|[^a-z])(?:n[o?9]?|nro|num|numero|[abcm])[^a-z\d]*$`)
-	authorizationCodePattern = regexp.MustCompile(`(?:^|\D)(\d{14}|\d{4}[ -]\d{10}|\d{13}-\d)(?:\D|$)`)
-	authorizationLabel       = regexp.MustCompile(`(?:^|[^a-z])c[. ]*a[. ]*(?:e[. ]*a?|[il1])[. ]*(?:n[a-z]{0,5})?(?:[^a-z]|$)`)
+	trailingPointOfSalePattern = regexp.MustCompile(pointOfSaleLabel + `(\d{1,5})$`)
+	labelledNumberPattern      = regexp.MustCompile(`(?:nr[o0]|numero|no)\D{0,8}(\d{8})(?:\D|$)`)
+	numberSignPattern          = regexp.MustCompile(`(?:^|[^a-z])(?:n[o?9]?|nro|num|numero|[abcm])[^a-z\d]*$`)
+	authorizationCodePattern   = regexp.MustCompile(`(?:^|\D)(\d{14}|\d{4}[ -]\d{10}|\d{13}-\d)(?:\D|$)`)
+	authorizationLabel         = regexp.MustCompile(`(?:^|[^a-z])c[. ]*a[. ]*(?:e[. ]*a?|[il1])[. ]*(?:n[a-z]{0,5})?(?:[^a-z]|$)`)
 )
 
 func (r *resolver) readNumber() reading[voucherNumber] {
@@ -55,12 +59,27 @@ func listNumbers(pages []*layout.Page) []reading[voucherNumber] {
 			score := format.score + 1 - 5*match.GetVerticalPosition()
 			leftLabel := newLabel(getLeftText(match.Span, longNumberPattern))
 			switch {
-			case leftLabel.hasAny("remito", "pedido", "ped ", "oc ", "orden", "ref", "asociad", "brutos", "iibb", "tel", "cliente"):
+			case leftLabel.hasAny("remito", "pedido", "ped ", "oc ", "orden", "ref", "asociad",
+				"brutos", "iibb", "tel", "cliente"):
 				score -= 5
 			case leftLabel.hasAny("factura", "comprobante") || numberSignPattern.MatchString(match.GetPrefix()):
 				score += 1.5
 			}
 			candidates = append(candidates, reading[voucherNumber]{value: value, score: score, span: match.Span})
+		}
+	}
+	return append(candidates, listTwoLineNumbers(pages)...)
+}
+
+// listTwoLineNumbers finds a point of sale that ends its line, with the number on the next, as narrow tiques print.
+func listTwoLineNumbers(pages []*layout.Page) []reading[voucherNumber] {
+	var candidates []reading[voucherNumber]
+	for _, first := range layout.FindMatches(pages, trailingPointOfSalePattern) {
+		for _, second := range layout.FindMatches([]*layout.Page{first.Line.Page}, labelledNumberPattern) {
+			value := voucherNumber{parseInteger(first.Groups[0]), parseInteger(second.Groups[0])}
+			if second.Line.Index == first.Line.Index+1 && value.pointOfSale != 0 && value.number != 0 {
+				candidates = append(candidates, reading[voucherNumber]{value: value, score: 4, span: second.Span})
+			}
 		}
 	}
 	return candidates
@@ -72,7 +91,7 @@ func GroupPagesByInvoice(pages []*layout.Page) [][]*layout.Page {
 	var groups [][]*layout.Page
 	groupIndexes, currentIndex := map[voucherNumber]int{}, 0
 	for _, page := range pages {
-		if number := chooseBest(listNumbers([]*layout.Page{page})); number.score >= clearScore {
+		if number := chooseBest(listNumbers([]*layout.Page{page})); number.score >= clearScore && hasVoucherTitle(page) {
 			if _, isKnown := groupIndexes[number.value]; !isKnown {
 				groupIndexes[number.value] = len(groupIndexes)
 			}
@@ -84,6 +103,13 @@ func GroupPagesByInvoice(pages []*layout.Page) [][]*layout.Page {
 		groups[currentIndex] = append(groups[currentIndex], page)
 	}
 	return groups
+}
+
+// hasVoucherTitle tells an invoice's page from an annex with a number of its own, such as a delivery note.
+func hasVoucherTitle(page *layout.Page) bool {
+	pages := []*layout.Page{page}
+	return len(findCells(pages, "novalidocomofactura")) == 0 &&
+		len(findCells(pages, "factura", "notade", "tique", "liquidacion", "cae")) > 0
 }
 
 // readAuthorizationCode returns the CAE, CAEA or CAI.

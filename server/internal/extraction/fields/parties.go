@@ -9,31 +9,26 @@ import (
 	"hornero/internal/fiscal"
 )
 
-const maxNameLength = 100
-
 var (
-	taxIDPattern      = regexp.MustCompile(`(?:^|\D)([235]\d ?[-./]? ?\d\d\.?\d{3}\.?\d{3} ?[-./]? ?\d)(?:\D|$)`)
+	// The gross-income number is often a jurisdiction code followed by the CUIT.
+	taxIDPattern = regexp.MustCompile(
+		`(?:^|\D)(?:9[012]\d)?([235]\d ?[-./]? ?\d\d\.?\d{3}\.?\d{3} ?[-./]? ?\d)(?:\D|$)`)
 	longNumberPattern = regexp.MustCompile(`\d{6,}`)
-	legalFormPattern  = regexp.MustCompile(
-		`[a-z].*\b(?:s\.? ?r\.? ?l|s\.? ?a\.?(?:s|u|i\.?c\.?f?|c\.?i\.?f?)?|s\.h|ltda)\b\.?`)
-	nameLabelPattern   = regexp.MustCompile(`^(?:raz.n ?social|empresa|de )[ :]*`)
-	nonNameCellPattern = regexp.MustCompile(`[\d@:]|www|^[^a-z]*(?:[a-z][^a-z]*){0,4}$`)
+	recipientKeywords = []string{"senor", "sr ", "sres", "cliente", "apellido", "nombre", "destinatario", "titular"}
 )
 
 // readTaxIDs returns the issuer's and the recipient's tax IDs.
 func (r *resolver) readTaxIDs() (supplier, recipient reading[string]) {
-	printed := listTaxIDs(r.pages)
+	printed := r.listTaxIDs()
 
-	issuerCandidates := r.scoreIssuers(printed)
-	supplier = chooseConfirmed(issuerCandidates, r.code.IssuerTaxID, r.barcode.issuerTaxID)
-	_, isKnown := r.hints.SupplierNames[supplier.value]
+	supplier = chooseConfirmed(r.scoreIssuers(printed), r.code.IssuerTaxID, r.barcode.issuerTaxID)
 	switch {
 	case !supplier.isFound():
 	case fiscal.ValidateTaxID(supplier.value) != nil:
 		supplier.confidence = confidenceDoubtful
-	case supplier.confidence == confidenceUnconfirmed || (isKnown && !supplier.isFromQR):
-		// The check digit, or the list of suppliers, confirms the digits.
-		supplier.confidence = max(supplier.confidence, confidenceLabelled)
+	case supplier.confidence == confidenceUnconfirmed:
+		// The check digit confirms what was recognized.
+		supplier.confidence = confidenceLabelled
 	}
 
 	var recipientCandidates []reading[string]
@@ -42,7 +37,7 @@ func (r *resolver) readTaxIDs() (supplier, recipient reading[string]) {
 			continue
 		}
 		// A carrier's or a printer's tax ID stands at the foot.
-		candidate.score += 3 - 7*candidate.span.GetVerticalPosition()
+		candidate.score += 4 - 8*candidate.span.GetVerticalPosition()
 		if slices.Contains(r.hints.OwnTaxIDs, candidate.value) {
 			candidate.score += 10
 		}
@@ -52,10 +47,10 @@ func (r *resolver) readTaxIDs() (supplier, recipient reading[string]) {
 }
 
 // listTaxIDs returns the numbers that have a valid check digit or a CUIT label.
-func listTaxIDs(pages []*layout.Page) []reading[string] {
+func (r *resolver) listTaxIDs() []reading[string] {
 	var candidates []reading[string]
-	for _, match := range layout.FindMatches(pages, taxIDPattern) {
-		candidate := reading[string]{value: fiscal.KeepDigits(match.GetText()), span: match.Span}
+	for _, match := range layout.FindMatches(r.pages, taxIDPattern) {
+		candidate := reading[string]{value: r.repairTaxID(fiscal.KeepDigits(match.GetText()), match.Span), span: match.Span}
 		isLabelled := newLabel(getLeftText(match.Span, longNumberPattern) + " " + getTextAbove(match.Span)).hasAny("cuit")
 		if isLabelled {
 			candidate.score++
@@ -70,40 +65,75 @@ func listTaxIDs(pages []*layout.Page) []reading[string] {
 	return candidates
 }
 
-// scoreIssuers ranks tax IDs by the header that regulations fix: the issuer's comes first, beside its
-// start of activities.
+// repairTaxID replaces a recognized number that fails its check digit with the only known tax ID one digit away.
+func (r *resolver) repairTaxID(taxID string, span layout.Span) string {
+	if isFromTextLayer(span) || fiscal.ValidateTaxID(taxID) == nil {
+		return taxID
+	}
+	knownTaxIDs := slices.Clone(r.hints.OwnTaxIDs)
+	for knownTaxID := range r.hints.Suppliers {
+		knownTaxIDs = append(knownTaxIDs, knownTaxID)
+	}
+	near := slices.DeleteFunc(knownTaxIDs, func(known string) bool { return measureSubstringDistance(taxID, known) > 1 })
+	if len(near) == 1 {
+		return near[0]
+	}
+	return taxID
+}
+
+// scoreIssuers ranks tax IDs by the header that regulations fix: the issuer's comes first, beside its start of
+// activities, and the recipient's follows a salutation.
 func (r *resolver) scoreIssuers(printed []reading[string]) []reading[string] {
-	anchors := findCells(r.pages, "actividad", "inicioact", "inicact", "iniact")
+	anchors := findCells(r.pages, "inicio", "deactividad", "inicact", "iniact", "iniciacion")
+	salutations := slices.DeleteFunc(findCells(r.pages, recipientKeywords...), func(cell layout.Span) bool {
+		return cell.GetVerticalPosition() > 0.45
+	})
+	isBesideAnchor := func(span layout.Span) bool {
+		return slices.ContainsFunc(anchors, func(anchor layout.Span) bool { return span.MeasureDistance(anchor) < 4.5 })
+	}
+	isRecipient := func(candidate reading[string]) bool {
+		followsSalutation := slices.ContainsFunc(salutations, func(cell layout.Span) bool {
+			rise := candidate.span.GetVerticalPosition() - cell.GetVerticalPosition()
+			return cell.Line.Page == candidate.span.Line.Page && rise > -0.01 && rise < 0.2
+		})
+		return slices.Contains(r.hints.OwnTaxIDs, candidate.value) || (followsSalutation && !isBesideAnchor(candidate.span))
+	}
+
 	candidates := slices.Clone(printed)
 	for index := range candidates {
 		candidate := &candidates[index]
-		position := candidate.span.GetVerticalPosition()
-		candidate.score -= 2 * position
-		if slices.ContainsFunc(anchors, func(anchor layout.Span) bool { return candidate.span.MeasureDistance(anchor) < 4 }) {
+		candidate.score += scoreOrder(*candidate, printed, isRecipient) - 2*candidate.span.GetVerticalPosition()
+		if isBesideAnchor(candidate.span) {
 			candidate.score += 2
 		}
-
-		var hasOtherAbove, hasOtherBelow bool
-		for _, other := range printed {
-			if other.value != candidate.value && other.span.Line.Page == candidate.span.Line.Page {
-				hasOtherAbove = hasOtherAbove || (other.span.GetVerticalPosition() < position && !isMisreading(other, *candidate))
-				hasOtherBelow = hasOtherBelow || other.span.GetVerticalPosition() < 0.6
-			}
-		}
-		if hasOtherAbove {
-			candidate.score -= 2
-		} else if hasOtherBelow {
-			candidate.score += 2
-		}
-
-		if slices.Contains(r.hints.OwnTaxIDs, candidate.value) {
+		if isRecipient(*candidate) {
 			candidate.score -= 2.5
 		}
-		if _, isKnown := r.hints.SupplierNames[candidate.value]; isKnown {
+		if _, isKnown := r.hints.Suppliers[candidate.value]; isKnown {
 			candidate.score += 2
+		}
+		if newLabel(candidate.span.GetPrefix()).hasAny("transport", "imprenta", "impreso") {
+			candidate.score -= 3
 		}
 	}
 	return candidates
+}
+
+// scoreOrder rewards the first of several tax IDs in a header, and penalizes one that follows a possible issuer's.
+func scoreOrder(candidate reading[string], printed []reading[string], isRecipient func(reading[string]) bool) float64 {
+	score, position := 0.0, candidate.span.GetVerticalPosition()
+	for _, other := range printed {
+		if other.value == candidate.value || other.span.Line.Page != candidate.span.Line.Page || isMisreading(other, candidate) {
+			continue
+		}
+		switch otherPosition := other.span.GetVerticalPosition(); {
+		case otherPosition < position && !isRecipient(other):
+			return -2
+		case otherPosition >= position && otherPosition < 0.6:
+			score = 2
+		}
+	}
+	return score
 }
 
 // isMisreading reports whether candidate is an invalid near copy of original, as when the gross-income number
@@ -112,58 +142,39 @@ func isMisreading(candidate, original reading[string]) bool {
 	return fiscal.ValidateTaxID(candidate.value) != nil && measureSubstringDistance(candidate.value, original.value) <= 2
 }
 
-// readSupplierName prefers the known supplier's name, since recognition drops accents and logos hide names.
-func (r *resolver) readSupplierName(supplier, recipient reading[string]) reading[string] {
-	if name, isKnown := r.hints.SupplierNames[supplier.value]; isKnown {
-		return reading[string]{value: name, confidence: supplier.confidence}
-	}
-
-	var candidates []reading[string]
-	for _, page := range r.pages {
-		if page.Number != r.pages[0].Number {
-			continue
-		}
-		for _, line := range page.Lines {
-			if isRecipientLine(line, supplier.span, recipient.span) {
-				break
-			}
-			for _, cell := range line.ListCells() {
-				candidates = append(candidates, scoreName(cell))
-			}
+// findSupplierByName returns the tax ID of the only known supplier whose invoices print name.
+func (r *resolver) findSupplierByName(name reading[string]) reading[string] {
+	var matches []string
+	for taxID, supplier := range r.hints.Suppliers {
+		if strings.EqualFold(name.value, supplier.Profile.PrintedName) || strings.EqualFold(name.value, supplier.Name) {
+			matches = append(matches, taxID)
 		}
 	}
-	return chooseBest(candidates)
+	if !name.isFound() || len(matches) != 1 {
+		return reading[string]{}
+	}
+	return reading[string]{value: matches[0], confidence: confidenceUnconfirmed, span: name.span}
 }
 
-// isRecipientLine reports whether line is past the issuer's header.
-func isRecipientLine(line *layout.Line, supplier, recipient layout.Span) bool {
-	span := line.GetSpan()
-	isPastIssuer := supplier.Line != nil && supplier.Line.Page == line.Page && line.Index > supplier.Line.Index+2
-	return isPastIssuer || span.GetVerticalPosition() > 0.45 || span.MeasureDistance(recipient) < 1 ||
-		newLabel(line.Text).hasAny("senor", "sr ", "sres", "cliente", "apellido")
-}
-
-func scoreName(cell layout.Span) reading[string] {
-	candidate := reading[string]{score: -cell.GetVerticalPosition()}
-	prefix := nameLabelPattern.FindString(cell.GetText())
-	if newLabel(cell.GetPrefix()+prefix).hasAny("razonsocial") || strings.HasSuffix(getTextAbove(cell), "social:") {
-		candidate.score += 4
-	}
-	cell.Start += len(prefix)
-
-	legalName := legalFormPattern.FindStringIndex(cell.GetText())
-	switch {
-	case legalName != nil:
-		cell.End = cell.Start + legalName[1]
-		candidate.score += 4
-	case nonNameCellPattern.MatchString(cell.GetText()) || newLabel(cell.GetText()).hasAny(
-		"factura", "original", "plicado", "notade", "responsable", "comprobante", "codigo", "fecha", "cuit", "tique"):
-		return reading[string]{score: -1}
-	default:
-		candidate.score++
+// recordParties stores both tax IDs and the supplier's name. It reports whether the supplier is identified.
+func (r *resolver) recordParties() (isIdentified bool) {
+	supplier, recipient := r.readTaxIDs()
+	name := r.readPrintedName(supplier.span, recipient.span)
+	r.result.Trace.PrintedName = name.value
+	if byName := r.findSupplierByName(name); byName.confidence > supplier.confidence {
+		supplier = byName
 	}
 
-	cell.End = min(cell.End, cell.Start+maxNameLength)
-	candidate.value, candidate.span = strings.TrimSpace(cell.GetOriginalText()), cell
-	return candidate
+	// The stored name is better than the printed one, since recognition drops accents and logos hide names.
+	known, isKnown := r.hints.Suppliers[supplier.value]
+	if isKnown {
+		r.profile, name.value, name.confidence = known.Profile, known.Name, supplier.confidence
+	}
+
+	r.result.Fields.SupplierTaxID = recordReading(r, "supplier_tax_id", supplier)
+	r.result.Fields.SupplierName = recordReading(r, "supplier_name", name)
+	if recipient.isFound() {
+		r.result.Fields.RecipientTaxID = &recipient.value
+	}
+	return supplier.confidence >= confidenceLabelled && (name.isFound() || isFromTextLayer(supplier.span))
 }

@@ -3,6 +3,8 @@
 package fields
 
 import (
+	"math"
+
 	"hornero/api/commonapi"
 	"hornero/api/documentsapi"
 	api "hornero/api/invoicesapi"
@@ -21,25 +23,34 @@ type Evidence struct {
 type Hints struct {
 	// OwnTaxIDs are the organization's companies, which are more likely the recipient than the issuer.
 	OwnTaxIDs []string
-	// SupplierNames maps the tax ID of each known supplier to its name.
-	SupplierNames map[string]string
+	// Suppliers are the known suppliers by tax ID.
+	Suppliers map[string]KnownSupplier
 }
 
-// Result is what was read from one invoice.
+// KnownSupplier is a supplier of the organization.
+type KnownSupplier struct {
+	Name    string
+	Profile Profile
+}
+
+// Result is what was read from one invoice. Its JSON is the output of `hornero extract`.
 type Result struct {
 	IsInvoice  bool                    `json:"is_invoice"`
 	Fields     api.InvoiceFields       `json:"extraction"`
 	Confidence documentsapi.Confidence `json:"confidence"`
+	Provenance documentsapi.Provenance `json:"-"`
+	Trace      Trace                   `json:"-"`
 	// IsComplete is false when recognizing the rendered page could still add or confirm a value.
 	IsComplete bool `json:"-"`
 }
 
-// resolver holds the evidence of one invoice. code and barcode are zero when the invoice has none.
+// resolver holds the evidence of one invoice. code, barcode and profile are zero when there is none.
 type resolver struct {
 	pages   []*layout.Page
 	code    qr.Payload
 	barcode barcode
 	hints   Hints
+	profile Profile
 	result  Result
 }
 
@@ -50,16 +61,13 @@ func Resolve(evidence Evidence, hints Hints) Result {
 		code:    optional.GetOr(evidence.QR, qr.Payload{}),
 		barcode: findBarcode(evidence.Pages),
 		hints:   hints,
-		result:  Result{Confidence: documentsapi.Confidence{}},
+		result: Result{
+			Confidence: documentsapi.Confidence{},
+			Provenance: documentsapi.Provenance{Regions: map[string]documentsapi.PageRegion{}, QRFields: []string{}},
+		},
 	}
 	fields := &r.result.Fields
-
-	supplier, recipient := r.readTaxIDs()
-	fields.SupplierTaxID = recordReading(r, "supplier_tax_id", supplier)
-	fields.SupplierName = recordReading(r, "supplier_name", r.readSupplierName(supplier, recipient))
-	if recipient.isFound() {
-		fields.RecipientTaxID = recordReading(r, "recipient_tax_id", recipient)
-	}
+	isSupplierIdentified := r.recordParties()
 
 	number := r.readNumber()
 	fields.PointOfSale = recordReading(r, "point_of_sale", replaceValue(number, number.value.pointOfSale))
@@ -68,16 +76,20 @@ func Resolve(evidence Evidence, hints Hints) Result {
 	authorization := r.readAuthorizationCode()
 	dates := r.readDates(number.span, authorization.span)
 	fields.Date = recordReading(r, "date", dates.issue)
-	fields.CAE = recordReading(r, "cae", authorization)
-	fields.CAEDue = recordReading(r, "cae_due", dates.authorizationExpiry)
-	if dates.paymentDue.isFound() {
+	if dates.paymentDue.confidence > confidenceDoubtful {
 		fields.DueDate = recordReading(r, "due_date", dates.paymentDue)
 	}
 
 	letter := r.readLetter()
 	amounts := r.solveAmounts(letter.value)
 	r.recordAmounts(amounts)
+
 	voucher := r.recordVoucher(letter, number.span, authorization.isFound(), len(amounts.base.vatLines) > 0)
+	needsAuthorization := voucher.RequiresAuthorization || authorization.isFound()
+	if needsAuthorization {
+		fields.CAE = recordReading(r, "cae", authorization)
+		fields.CAEDue = recordReading(r, "cae_due", dates.authorizationExpiry)
+	}
 
 	currency := r.readCurrency(amounts.total.span)
 	fields.Currency = recordReading(r, "currency", currency)
@@ -86,17 +98,35 @@ func Resolve(evidence Evidence, hints Hints) Result {
 	}
 
 	r.result.IsInvoice = evidence.QR != nil || r.isInvoice(number, authorization)
-	hasAuthorization := !voucher.RequiresAuthorization || (fields.CAE != nil && fields.CAEDue != nil)
-	r.result.IsComplete = supplier.confidence >= confidenceLabelled && number.isFound() && dates.issue.isFound() &&
-		letter.isFound() && amounts.isBalanced && hasAuthorization
+	r.result.IsComplete = isSupplierIdentified && number.isFound() && dates.issue.isFound() && letter.isFound() &&
+		amounts.getConfidence() > confidenceDoubtful && (!needsAuthorization || (fields.CAE != nil && fields.CAEDue != nil))
 	return r.result
 }
 
-// recordReading stores the confidence of a field and returns its value, or nil when it was not found.
+// recordReading stores the confidence and the source of a field, and returns its value, or nil if it was not found.
 func recordReading[T any](r *resolver, fieldName string, chosen reading[T]) *T {
 	r.result.Confidence[fieldName] = chosen.confidence
 	if !chosen.isFound() {
 		return nil
 	}
+	r.recordRegion(fieldName, chosen.span)
+	if chosen.isFromQR && chosen.confidence == confidenceConfirmed {
+		r.result.Provenance.QRFields = append(r.result.Provenance.QRFields, fieldName)
+	}
 	return &chosen.value
+}
+
+func (r *resolver) recordRegion(fieldPath string, span layout.Span) {
+	if span.Line == nil {
+		return
+	}
+	roundFraction := func(value float64) float64 { return math.Round(10_000*max(0, min(1, value))) / 10_000 }
+	region := span.GetRegion()
+	r.result.Provenance.Regions[fieldPath] = documentsapi.PageRegion{
+		Page:   span.Line.Page.Number,
+		Left:   roundFraction(region.Left),
+		Top:    roundFraction(region.Top),
+		Right:  roundFraction(region.Right),
+		Bottom: roundFraction(region.Bottom),
+	}
 }

@@ -3,6 +3,8 @@ package fields
 import (
 	"cmp"
 	"slices"
+
+	"hornero/api/commonapi"
 )
 
 // These bounds keep the search under a few milliseconds on a page full of numbers.
@@ -20,6 +22,16 @@ type solution struct {
 	score     float64
 	// isBalanced is true when the parts add up to the total, give or take a few cents.
 	isBalanced bool
+	// isRepaired is true when a misread digit was changed to balance it.
+	isRepaired bool
+}
+
+func (s solution) sumParts() cents {
+	sum := s.base.getGross()
+	for _, addition := range s.additions {
+		sum += addition.value
+	}
+	return sum
 }
 
 // additionSet is a combination of additions.
@@ -42,6 +54,10 @@ func (s additionSet) withAmount(amount printedAmount) additionSet {
 	return additionSet{append(slices.Clip(s.amounts), amount), s.sum + amount.value, s.score + score}
 }
 
+func (s additionSet) isLabelled() bool {
+	return !slices.ContainsFunc(s.amounts, func(amount printedAmount) bool { return amount.role == roleUnknown })
+}
+
 func isAddition(amount printedAmount) bool {
 	return slices.Contains([]amountRole{roleTax, roleTaxSum, roleUntaxed, roleExempt}, amount.role)
 }
@@ -49,6 +65,8 @@ func isAddition(amount printedAmount) bool {
 // solveAmounts returns the best-labelled combination of printed amounts that adds up.
 func (r *resolver) solveAmounts(letter string) solution {
 	amounts := listAmounts(r.pages)
+	applyProfile(amounts, r.profile)
+	r.result.Trace.LabelsByAmount = traceLabels(amounts)
 	index, totals, additionSets := buildBaseIndex(amounts, letter), r.listTotals(amounts), listAdditionSets(amounts)
 
 	best := buildUnbalancedSolution(amounts, index, totals)
@@ -57,22 +75,37 @@ func (r *resolver) solveAmounts(letter string) solution {
 			if additions.sum > total.value {
 				continue
 			}
-			base, ok := index.findBase(total.value - additions.sum)
-			if score := total.score + base.score + additions.score; ok && score > best.score && isPlausible(base, additions) {
-				best = solution{total, base, additions.amounts, score, true}
+			base := index.findPrintedBase(total.value - additions.sum)
+			if additions.isLabelled() {
+				base = chooseBetterBase(base, index.deriveBase(total.value-additions.sum))
+			}
+			score := total.score + base.score + additions.score
+			if base.score > 0 && score > best.score && isPlausible(total.value, base, additions) {
+				best = solution{total: total, base: base, additions: additions.amounts, score: score, isBalanced: true}
 			}
 		}
 	}
 	return best
 }
 
-// isPlausible rejects sums that hold by construction: with no VAT to check the net, any amount could be taken
-// from the total and called a tax.
-func isPlausible(base taxBase, additions additionSet) bool {
+// isPlausible rejects sums that hold by chance or by construction.
+func isPlausible(total cents, base taxBase, additions additionSet) bool {
+	// Among thousands of combinations of unlabelled amounts, some come within a peso of any total.
+	if !additions.isLabelled() && (len(base.vatLines) == 0 || getDistance(base.getGross()+additions.sum, total) > 1) {
+		return false
+	}
 	return !slices.ContainsFunc(additions.amounts, func(amount printedAmount) bool {
-		isTax := amount.role != roleUntaxed && amount.role != roleExempt
-		isUnchecked := len(base.vatLines) == 0 && (!isAddition(amount) || (!base.net.isPrinted() && isTax && amount.kind == ""))
-		return isUnchecked || (isTax && amount.value > base.net.value+additions.sum-amount.value)
+		switch {
+		case amount.role == roleUntaxed || amount.role == roleExempt:
+			return false
+		case amount.kind == "" && len(base.vatLines) == 0 && !base.net.isPrinted():
+			// With nothing to check the net, any amount could be taken from the total and called a tax.
+			return true
+		case amount.kind == "" || amount.kind == commonapi.WithholdingKindExcise:
+			return amount.value > total*3/4
+		default:
+			return amount.value > total/5
+		}
 	})
 }
 
@@ -88,6 +121,10 @@ func (r *resolver) listTotals(amounts []printedAmount) []reading[cents] {
 
 	var totals []reading[cents]
 	for rank, amount := range sortByValue(byValue) {
+		if amount.value != spelledTotal && amount.value != qrTotal && amount.value/100 == spelledTotal/100 &&
+			!isFromTextLayer(amount.span) {
+			continue // The words prove that its cents were misread or cropped.
+		}
 		// Among amounts that balance, the total is the largest: an item row balances too.
 		total := reading[cents]{value: amount.value, span: amount.span, confidence: confidenceDoubtful}
 		total.score = 2*scoreRole(amount, roleTotal) + 2/float64(1+rank)
@@ -138,31 +175,4 @@ func listAdditionSets(amounts []printedAmount) []additionSet {
 		}
 	}
 	return sets
-}
-
-// buildUnbalancedSolution reports what the labels say when nothing adds up, for the reviewer to correct.
-func buildUnbalancedSolution(amounts []printedAmount, index baseIndex, totals []reading[cents]) solution {
-	var result solution
-	if len(totals) > 0 && totals[0].score >= clearScore {
-		result.total, result.score = totals[0], totals[0].score
-	}
-
-	for _, base := range index.printedBases {
-		if cmp.Or(cmp.Compare(base.score, result.base.score), cmp.Compare(base.getGross(), result.base.getGross())) > 0 {
-			result.base = base
-		}
-	}
-	result.score += result.base.score / 3
-	for _, net := range sortByValue(index.nets) {
-		if net.role == roleNet && !result.base.net.isPrinted() {
-			result.base.net = net
-		}
-	}
-
-	for _, amount := range sortByValue(indexByValue(amounts, roleTax)) {
-		if amount.kind != "" && amount.value < result.base.net.value {
-			result.additions = append(result.additions, amount)
-		}
-	}
-	return result
 }

@@ -2,6 +2,7 @@ package fields
 
 import (
 	"cmp"
+	"maps"
 	"slices"
 )
 
@@ -11,7 +12,11 @@ var (
 	commonVATRates = vatRates[:3]
 )
 
-const maxVATCandidateCount = 8
+const (
+	maxVATCandidateCount = 6
+	// maxRounding is how far the printed parts of an invoice can be from its printed total.
+	maxRounding cents = 100
+)
 
 type vatLine struct {
 	rate   int64
@@ -45,10 +50,15 @@ func matchesNet(net cents, lines []vatLine) bool {
 	return getDistance(net, impliedNet) <= tolerance
 }
 
+// hasPrintedRates reports whether the label of each line states its rate.
+func hasPrintedRates(lines []vatLine) bool {
+	return !slices.ContainsFunc(lines, func(line vatLine) bool { return line.rate != line.amount.vatRate })
+}
+
 // baseIndex finds the tax bases that explain a gross amount.
 type baseIndex struct {
-	// printedBases maps net plus VAT to the best hypothesis in which all of them are printed.
-	printedBases map[cents]taxBase
+	// printedBases are the hypotheses whose amounts are all printed, by gross / maxRounding.
+	printedBases map[cents][]taxBase
 	// nets holds each printed value once, under its most net-like label.
 	nets map[cents]printedAmount
 	// labelledLineSets are the combinations of amounts labelled as VAT with distinct rates.
@@ -70,7 +80,7 @@ func scoreRole(amount printedAmount, expected amountRole) float64 {
 
 func buildBaseIndex(amounts []printedAmount, letter string) baseIndex {
 	index := baseIndex{
-		printedBases: map[cents]taxBase{},
+		printedBases: map[cents][]taxBase{},
 		nets:         indexByValue(amounts, roleNet),
 		itemizesVAT:  letter != "B" && letter != "C" && letter != "E",
 	}
@@ -88,23 +98,30 @@ func buildBaseIndex(amounts []printedAmount, letter string) baseIndex {
 	}
 	for _, net := range sortByValue(index.nets) {
 		for _, lines := range lineSets {
-			if matchesNet(net.value, lines) {
-				index.addPrintedBase(taxBase{net, lines, 6 + scoreRole(net, roleNet) + scoreLines(lines)})
+			base := taxBase{net: net, vatLines: lines}
+			switch {
+			case matchesNet(net.value, lines):
+				base.score = 6 + scoreRole(net, roleNet) + scoreLines(lines)
+			case net.role == roleNet && hasPrintedRates(lines):
+				// The VAT was computed on another base, such as one that includes a levy.
+				base.score = 3
+			default:
+				continue
 			}
+			key := base.getGross() / maxRounding
+			index.printedBases[key] = append(index.printedBases[key], base)
 		}
 	}
 	return index
 }
 
-func (index baseIndex) addPrintedBase(base taxBase) {
-	if existing, ok := index.printedBases[base.getGross()]; !ok || base.score > existing.score {
-		index.printedBases[base.getGross()] = base
-	}
-}
-
-// scoreLines prefers labelled amounts and, slightly, fewer lines.
+// scoreLines prefers labelled amounts and, slightly, printed rates and fewer lines.
 func scoreLines(lines []vatLine) float64 {
-	return scoreRole(lines[0].amount, roleVAT) - 0.1*float64(len(lines))
+	score := scoreRole(lines[0].amount, roleVAT) - 0.1*float64(len(lines))
+	if hasPrintedRates(lines) {
+		score += 0.3
+	}
+	return score
 }
 
 // indexByValue keeps one amount per value: the last with role, since totals follow items, or else the first.
@@ -122,12 +139,7 @@ func indexByValue(amounts []printedAmount, role amountRole) map[cents]printedAmo
 
 // sortByValue returns the amounts, largest first.
 func sortByValue(byValue map[cents]printedAmount) []printedAmount {
-	amounts := make([]printedAmount, 0, len(byValue))
-	for _, amount := range byValue {
-		amounts = append(amounts, amount)
-	}
-	slices.SortFunc(amounts, func(a, b printedAmount) int { return cmp.Compare(b.value, a.value) })
-	return amounts
+	return slices.SortedFunc(maps.Values(byValue), func(a, b printedAmount) int { return cmp.Compare(b.value, a.value) })
 }
 
 // combineLines returns every way to give some of rates one distinct amount each. The first is the empty one.
@@ -144,49 +156,54 @@ func combineLines(amounts []printedAmount, rates []int64) [][]vatLine {
 	return sets
 }
 
-// findBase returns the best explanation of gross as net plus VAT. A value that is missing or misread is derived
-// only when the other one and a VAT rate prove it.
-func (index baseIndex) findBase(gross cents) (taxBase, bool) {
-	best := taxBase{score: -1}
-	consider := func(base taxBase) {
-		if base.score > best.score {
-			best = base
-		}
+func chooseBetterBase(a, b taxBase) taxBase {
+	if b.score > a.score {
+		return b
 	}
+	return a
+}
 
-	// Printed parts can be off by a few cents.
-	for difference := cents(-3); difference <= 3; difference++ {
-		if base, ok := index.printedBases[gross+difference]; ok {
-			base.score -= 0.3 * float64(getDistance(difference, 0))
-			consider(base)
+// findPrintedBase returns the best explanation of gross by printed amounts. Its score is 0 when there is none.
+func (index baseIndex) findPrintedBase(gross cents) (best taxBase) {
+	for key := gross/maxRounding - 1; key <= gross/maxRounding+1; key++ {
+		for _, base := range index.printedBases[key] {
+			// Small amounts come within a peso of each other by chance.
+			if difference := getDistance(base.getGross(), gross); difference <= min(maxRounding, 3+gross/10_000) {
+				base.score -= 0.3 * float64(min(difference, 10))
+				best = chooseBetterBase(best, base)
+			}
 		}
 	}
 
 	net, isNetPrinted := index.nets[gross]
 	switch {
 	case !index.itemizesVAT && isNetPrinted:
-		consider(taxBase{net: net, score: 5 + max(0, scoreRole(net, roleNet))})
+		return chooseBetterBase(best, taxBase{net: net, score: 5 + max(0, scoreRole(net, roleNet))})
 	case !index.itemizesVAT:
-		consider(taxBase{net: printedAmount{value: gross}, score: 4.5})
+		return chooseBetterBase(best, taxBase{net: printedAmount{value: gross}, score: 4.5})
 	case net.role == roleNet || gross == 0:
-		consider(taxBase{net: net, score: 2})
+		return chooseBetterBase(best, taxBase{net: net, score: 2})
+	default:
+		return best
 	}
-	if !index.itemizesVAT {
-		return best, best.score >= 0
-	}
+}
 
+// deriveBase explains gross when the net or the VAT is missing or misread, and the other one and a rate prove it.
+func (index baseIndex) deriveBase(gross cents) (best taxBase) {
+	if !index.itemizesVAT {
+		return best
+	}
 	for _, lines := range index.labelledLineSets {
-		derivedNet := gross - taxBase{vatLines: lines}.getGross()
-		if matchesNet(derivedNet, lines) {
-			consider(taxBase{printedAmount{value: derivedNet}, lines, 4 + scoreLines(lines)})
+		if net := gross - (taxBase{vatLines: lines}).getGross(); matchesNet(net, lines) {
+			best = chooseBetterBase(best, taxBase{printedAmount{value: net}, lines, 4 + scoreLines(lines)})
 		}
 	}
 	for _, rate := range commonVATRates {
 		for difference := cents(-2); difference <= 2; difference++ {
 			if net := index.nets[gross*1000/cents(1000+rate)+difference]; net.role == roleNet {
-				consider(taxBase{net, []vatLine{{rate, printedAmount{value: gross - net.value}}}, 5.5})
+				best = chooseBetterBase(best, taxBase{net, []vatLine{{rate, printedAmount{value: gross - net.value}}}, 5.5})
 			}
 		}
 	}
-	return best, best.score >= 0
+	return best
 }

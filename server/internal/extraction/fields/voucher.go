@@ -15,6 +15,7 @@ const headerEnd = 0.33
 var (
 	voucherCodePattern = regexp.MustCompile(`c[o06]d(?:i?go)?\.?\s?(?:comp|nro|n[o?9]?)?[\s.:]*([\do]{1,3})(?:[^\d-]|$)`)
 	titleLetterPattern = regexp.MustCompile(`(?:factura|credito|debito|recibo|\(fce\))[ "']*([abcem])(?:[\s"']|\d{4}|$)`)
+	derivedWordPattern = regexp.MustCompile(`factura(?:d[oa]|ci)`)
 	soleLetterPattern  = regexp.MustCompile(`(?:^|\t)["']?([abcem])["']?(?:\t|$)`)
 )
 
@@ -56,6 +57,9 @@ func (r *resolver) readLetter() reading[string] {
 	}
 	letter, code := chooseBest(candidates), r.readVoucherCode()
 	if !code.isFound() {
+		if !letter.isFound() && r.profile.Letter != "" {
+			return reading[string]{value: r.profile.Letter, confidence: confidenceUnconfirmed}
+		}
 		return letter
 	}
 
@@ -82,7 +86,7 @@ func (r *resolver) readTitle(number layout.Span) reading[string] {
 	titledCells := map[layout.Span]bool{}
 	for _, title := range voucherTitles {
 		for _, cell := range findCells(r.pages, title.keywords...) {
-			if titledCells[cell] || len(cell.GetText()) > maxTitleLength || newLabel(cell.GetText()).hasAny("facturad", "facturac") {
+			if titledCells[cell] || len(cell.GetText()) > maxTitleLength || derivedWordPattern.MatchString(cell.GetText()) {
 				continue
 			}
 			titledCells[cell] = true
@@ -102,6 +106,9 @@ func (r *resolver) recordVoucher(letter reading[string], number layout.Span, has
 	}
 
 	kind, code := r.readTitle(number), r.readVoucherCode()
+	if !letter.isFound() && kind.isFound() && kind.span.GetText() == "tique" {
+		letter = reading[string]{value: "B", confidence: confidenceDoubtful}
+	}
 	voucher, matchesLetter := fiscal.FindVoucher(code.value, letter.value, "")
 	switch {
 	case !code.isFound() || !matchesLetter:
@@ -137,12 +144,14 @@ func (r *resolver) inferVoucher(letter string, kind reading[string], hasAuthoriz
 	switch {
 	case title.hasAny("mipyme", "fce"):
 		codes = []int{201, 202, 203, 206, 207, 208, 211, 212, 213}
+	case title.hasAny("tique") && !title.hasAny("factura", "nota") && !hasAuthorization:
+		codes = []int{83}
 	case title.hasAny("tique") && !hasAuthorization:
 		codes = []int{81, 82, 111, 112, 113, 114, 115, 116, 117}
 	case title.hasAny("liquidacion") && !hasAuthorization:
 		codes = []int{17, 18}
 	}
-	for _, code := range codes {
+	for _, code := range append(codes, r.profile.VoucherCode) {
 		if voucher, found := fiscal.FindVoucher(code, letter, kind.value); found {
 			return voucher
 		}
@@ -156,11 +165,17 @@ func (r *resolver) isInvoice(number reading[voucherNumber], authorization readin
 	if len(findCells(r.pages, "novalidocomofactura")) > 0 {
 		return false
 	}
+	hasTitle := r.readTitle(number.span).isFound() || r.readVoucherCode().isFound()
+	hasOtherTitle := len(findCells(r.pages, "remito", "presupuesto", "cotizacion", "ordendecompra", "notadepedido")) > 0
+	isProForma := !authorization.isFound() && len(findCells(r.pages, "proforma")) > 0
+	if isProForma || (hasOtherTitle && !hasTitle && !r.readLetter().isFound()) {
+		return false
+	}
 
 	signs := []bool{
 		number.isFound(),
 		authorization.confidence > confidenceDoubtful,
-		r.readTitle(number.span).isFound() || r.readVoucherCode().isFound(),
+		hasTitle,
 		r.readLetter().isFound(),
 		r.result.Fields.SupplierTaxID != nil && r.result.Fields.Total != nil,
 	}

@@ -37,15 +37,15 @@ var (
 	base64Cleaner  = strings.NewReplacer("-", "+", "_", "/", " ", "+", "=", "", "\n", "", "\r", "")
 )
 
-// ParsePayload parses the text of a QR code. It returns false for any code other than ARCA's.
-func ParsePayload(text string) (Payload, bool) {
+// ParsePayload parses the text of a QR code. It returns nil for any code other than ARCA's.
+func ParsePayload(text string) *Payload {
 	match := urlPattern.FindStringSubmatch(strings.TrimSpace(text))
 	if match == nil {
-		return Payload{}, false
+		return nil
 	}
 	encoded, err := url.PathUnescape(match[1])
 	if err != nil {
-		return Payload{}, false
+		return nil
 	}
 	// On an error the decoder returns the bytes before it, which hold the members that survived.
 	decoded, _ := base64.RawStdEncoding.DecodeString(base64Cleaner.Replace(encoded))
@@ -66,7 +66,10 @@ func ParsePayload(text string) (Payload, bool) {
 		ExchangeRate:      parseDecimal(members["ctz"]),
 		AuthorizationCode: parseDigits(members["codaut"], 14),
 	}
-	return payload, payload.IssuerTaxID != ""
+	if payload.IssuerTaxID == "" {
+		return nil
+	}
+	return &payload
 }
 
 func parseDigits(text string, length int) string {

@@ -8,6 +8,10 @@ import (
 	"image/png"
 	"math"
 	"math/rand/v2"
+	"regexp"
+	"strconv"
+	"strings"
+	"unicode/utf8"
 
 	"codeberg.org/go-pdf/fpdf"
 	"github.com/makiuchi-d/gozxing"
@@ -29,7 +33,24 @@ type Page struct {
 	// Rules are the heights of horizontal lines.
 	Rules  []float64
 	QRText string
+	// Background is a JPEG file drawn over the whole page, as a preprinted form or a scan is.
+	Background []byte
 }
+
+// ParseGrid sets text like a dot-matrix printer: each character position of grid is a fixed place on the page.
+// Two or more spaces separate columns.
+func ParseGrid(grid string) Page {
+	var page Page
+	for row, line := range strings.Split(grid, "\n") {
+		for _, bounds := range gridCellPattern.FindAllStringIndex(line, -1) {
+			column := utf8.RuneCountInString(line[:bounds[0]])
+			page.Texts = append(page.Texts, Text{12 + 2.1*float64(column), 15 + 5.5*float64(row), 9, line[bounds[0]:bounds[1]]})
+		}
+	}
+	return page
+}
+
+var gridCellPattern = regexp.MustCompile(`\S+(?: \S+)*`)
 
 // RenderPDF returns pages as a PDF with a text layer.
 func RenderPDF(pages ...Page) ([]byte, error) {
@@ -44,8 +65,13 @@ func RenderEncryptedPDF(password string, pages ...Page) ([]byte, error) {
 	}
 	encodeText := document.UnicodeTranslatorFromDescriptor("")
 
-	for _, page := range pages {
+	for index, page := range pages {
 		document.AddPage()
+		if page.Background != nil {
+			name, options := strconv.Itoa(index), fpdf.ImageOptions{ImageType: "jpg"}
+			document.RegisterImageOptionsReader(name, options, bytes.NewReader(page.Background))
+			document.ImageOptions(name, 0, 0, 210, 297, false, options, 0, "")
+		}
 		for _, y := range page.Rules {
 			document.Line(10, y, 200, y)
 		}

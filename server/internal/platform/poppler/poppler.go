@@ -112,6 +112,11 @@ func (d *Document) ReadPages(ctx context.Context, lastPage int) ([]Page, error) 
 	return pages, nil
 }
 
+// CopyPages draws the pages firstPage to lastPage into a new PDF, which therefore holds nothing of the others.
+func (d *Document) CopyPages(ctx context.Context, firstPage, lastPage int) ([]byte, error) {
+	return d.runProgram(ctx, "pdftocairo", "-pdf", "-f", strconv.Itoa(firstPage), "-l", strconv.Itoa(lastPage), inputName, "-")
+}
+
 func (d *Document) loadData(ctx context.Context, data []byte) error {
 	if err := os.WriteFile(filepath.Join(d.directory, inputName), data, 0o600); err != nil {
 		return err
