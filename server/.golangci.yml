@@ -16,6 +16,7 @@ linters:
   exclusions:
     presets: [std-error-handling]
 formatters:
-  enable: [gofmt, goimports]
+  enable: [gofmt, goimports, golines]
   settings:
+    golines: {max-len: 125, tab-len: 1, reformat-tags: false}
     goimports: {local-prefixes: [hornero]}

@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"crypto/rand"
+	"net/http"
 	"strings"
 	"testing"
 
@@ -23,6 +24,7 @@ const (
 type Organization struct {
 	ID        string
 	CompanyID string
+	BaseURL   string
 	Admin     Client
 }
 
@@ -40,7 +42,7 @@ func CreateOrganization(t testing.TB) Organization {
 	})
 	require.NoError(t, err)
 
-	org := Organization{ID: created.OrgID.String(), CompanyID: created.CompanyID.String()}
+	org := Organization{ID: created.OrgID.String(), CompanyID: created.CompanyID.String(), BaseURL: sharedServer.URL}
 	org.Admin = org.AcceptInvitation(t, email, created.InvitationCode)
 	return org
 }
@@ -53,7 +55,7 @@ func GenerateEmail() string {
 // AcceptInvitation signs in with an invitation code and Password.
 func (o Organization) AcceptInvitation(t testing.TB, email, code string) Client {
 	t.Helper()
-	client := NewAnonymousClient()
+	client := Client{BaseURL: o.BaseURL, Header: http.Header{}}
 	login := client.Post(t, "/auth/accept-invitation", Object{"email": email, "code": code, "password": Password}).RequireOK(t)
 	client.UserID, client.Email, client.RefreshToken = login.GetString("user.id"), email, login.GetString("refresh_token")
 	return client.WithHeader("Authorization", "Bearer "+login.GetString("access_token")).WithHeader("X-Organization-Id", o.ID)
@@ -98,7 +100,7 @@ func (o Organization) CreateOutsiders(t testing.TB) []Organization {
 	secondCompanyID := o.CreateSecondCompany(t)
 	return []Organization{
 		CreateOrganization(t),
-		{ID: o.ID, CompanyID: secondCompanyID, Admin: o.CreateMember(t, "administrator", secondCompanyID)},
+		{ID: o.ID, CompanyID: secondCompanyID, BaseURL: o.BaseURL, Admin: o.CreateMember(t, "administrator", secondCompanyID)},
 	}
 }
 
@@ -108,6 +110,6 @@ func (o Organization) createUser(t testing.TB, roleID string, companyIDs []strin
 	if len(companyIDs) > 0 {
 		body["company_ids"] = companyIDs
 	}
-	user := o.Admin.Post(t, "/users", body).RequireStatus(t, 201)
+	user := o.Admin.Post(t, "/users", body).RequireStatus(t, http.StatusCreated)
 	return o.AcceptInvitation(t, user.GetString("email"), user.GetString("invitation_code"))
 }

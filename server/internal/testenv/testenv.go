@@ -67,13 +67,22 @@ func CreateDatabase(ctx context.Context, name string) (databaseURL string, isNew
 
 // DropDatabase deletes the database name and its job queues.
 func DropDatabase(ctx context.Context, name string) error {
-	return withConnections(ctx, func(connection *pgx.Conn, client *redis.Client) error {
+	if err := DeleteQueues(ctx, name); err != nil {
+		return err
+	}
+	return withConnections(ctx, func(connection *pgx.Conn, _ *redis.Client) error {
+		_, err := connection.Exec(ctx, "DROP DATABASE IF EXISTS "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)")
+		return err
+	})
+}
+
+// DeleteQueues deletes all that Redis holds for the database name.
+func DeleteQueues(ctx context.Context, name string) error {
+	return withConnections(ctx, func(_ *pgx.Conn, client *redis.Client) error {
 		for _, key := range client.Keys(ctx, "asynq:{"+name+":*").Val() {
 			client.Del(ctx, key)
 		}
-		client.SRem(ctx, "asynq:queues", name+":default", name+":extraction")
-		_, err := connection.Exec(ctx, "DROP DATABASE IF EXISTS "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)")
-		return err
+		return client.SRem(ctx, "asynq:queues", name+":default", name+":extraction").Err()
 	})
 }
 

@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"hornero/internal/extraction/layout"
+	"hornero/internal/fiscal"
 	"hornero/internal/platform/calendar"
 )
 
@@ -75,7 +76,8 @@ func listDates(pages []*layout.Page) []printedDate {
 				continue
 			}
 			role := classifyDate(newLabel(getLeftText(match.Span, previousDatePattern)))
-			if textAbove := getTextAbove(match.Span); role == dateUnlabelled && !previousDatePattern.MatchString(textAbove) {
+			// A cell with digits, such as "Inicio de actividades: 02/89", has its own value and is not a heading.
+			if textAbove := getTextAbove(match.Span); role == dateUnlabelled && fiscal.KeepDigits(textAbove) == "" {
 				role = classifyDate(newLabel(textAbove))
 			}
 			if newLabel(match.GetPrefix()).hasAny("cesp") {

@@ -30,7 +30,9 @@ var (
 	labelledNumberPattern      = regexp.MustCompile(`(?:nr[o0]|numero|no)\D{0,8}(\d{8})(?:\D|$)`)
 	numberSignPattern          = regexp.MustCompile(`(?:^|[^a-z])(?:n[o?9]?|nro|num|numero|[abcm])[^a-z\d]*$`)
 	authorizationCodePattern   = regexp.MustCompile(`(?:^|\D)(\d{14}|\d{4}[ -]\d{10}|\d{13}-\d)(?:\D|$)`)
-	authorizationLabel         = regexp.MustCompile(`(?:^|[^a-z])c[. ]*a[. ]*(?:e[. ]*a?|[il1])[. ]*(?:n[a-z]{0,5})?(?:[^a-z]|$)`)
+	authorizationLabel         = regexp.MustCompile(
+		`(?:^|[^a-z])c[. ]*a[. ]*(?:e[. ]*a?|[il1])[. ]*(?:n[a-z]{0,5})?(?:[^a-z]|$)`,
+	)
 )
 
 func (r *resolver) readNumber() reading[voucherNumber] {

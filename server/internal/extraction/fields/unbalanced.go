@@ -12,7 +12,7 @@ func buildUnbalancedSolution(amounts []printedAmount, index baseIndex, totals []
 	if len(totals) > 0 && totals[0].score >= clearScore {
 		result.total = totals[0]
 	}
-	result.score = result.total.score + result.base.score/3
+	result.score = result.total.score + result.base.score/4
 
 	for _, amount := range sortByValue(indexByValue(amounts, roleTax)) {
 		if amount.kind != "" && amount.value < result.base.net.value {

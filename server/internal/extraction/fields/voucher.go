@@ -137,7 +137,7 @@ func (r *resolver) recordVoucher(letter reading[string], number layout.Span, has
 func (r *resolver) inferVoucher(letter string, kind reading[string], hasAuthorization bool) fiscal.Voucher {
 	var title label
 	if kind.span.Line != nil {
-		title = newLabel(kind.span.GetText())
+		title = newLabel(kind.span.GetPrefix() + kind.span.GetText())
 	}
 
 	var codes []int

@@ -25,7 +25,7 @@ func TestParsePayload_AcceptsIssuersDeviations(t *testing.T) {
 	for name, text := range map[string]string{
 		"standard":           valid,
 		"line breaks":        valid[:80] + "\r\n" + valid[80:] + "\n",
-		"other host":         "http://serviciosweb.afip.gob.ar/cae.aspx?p=" + base64.RawURLEncoding.EncodeToString([]byte(validJSON)),
+		"other host":         "http://afip.gov.ar/cae.aspx?p=" + base64.RawURLEncoding.EncodeToString([]byte(validJSON)),
 		"truncated":          valid[:len(valid)-21],
 		"numbers as strings": encodePayload(`{"fecha":"05/03/2026","cuit":"30-71234567-1","nroCmp":"1234","importe":"1.234,5"}`),
 		"invalid JSON":       encodePayload(`{"fecha":20260305,"cuit":30712345671,"nroCmp":00001234,"importe":1234,50}`),
