@@ -36,6 +36,12 @@ func TestUpload_DetectsTypeFromContent(t *testing.T) {
 	require.Equal(t, "application/pdf", file.GetString("content_type"))
 }
 
+func TestUpload_DecodesTheNameThatAPhoneSends(t *testing.T) {
+	file := apitest.CreateOrganization(t).Admin.UploadFile(t, "Recibo%20Acu%C3%B1a.pdf", pdfContent)
+
+	require.Equal(t, "Recibo Acuña.pdf", file.GetString("name"))
+}
+
 func TestUpload_RejectsEmptyFile(t *testing.T) {
 	apitest.CreateOrganization(t).Admin.UploadFile(t, "factura.pdf", nil).RequireFieldError(t, "file", "file_empty")
 }

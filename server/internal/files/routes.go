@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"io"
 	"net/http"
+	"net/url"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
@@ -45,10 +46,18 @@ func (s *Service) UploadFile(
 		return nil, apperror.InvalidField("file", "invalid", "read part named file: %v", err)
 	}
 
-	file, err := s.StoreFile(ctx, part.FileName(), data)
+	file, err := s.StoreFile(ctx, decodeFileName(part.FileName()), data)
 	return api.UploadFile201JSONResponse{
 		FileKey: file.Key, Name: file.Name, ContentType: file.ContentType, Size: file.Size,
 	}, err
+}
+
+// decodeFileName undoes the percent-encoding of RFC 7578, which React Native applies and curl does not.
+func decodeFileName(name string) string {
+	if decoded, err := url.PathUnescape(name); err == nil {
+		return decoded
+	}
+	return name
 }
 
 // GetFileLink handles GET /files/{key}.
@@ -61,11 +70,16 @@ func (s *Service) GetFileLink(
 	}
 
 	expiresAt := s.runner.Now().Add(linkLifetime).Truncate(time.Second)
-	url, err := s.signURL(ctx, file, expiresAt)
+	signedURL, err := s.signURL(ctx, file, expiresAt)
 	if err != nil {
 		return nil, fmt.Errorf("sign URL of file %s: %w", file.Key, err)
 	}
-	return api.GetFileLink200JSONResponse{URL: url, ExpiresAt: expiresAt, Name: file.Name, ContentType: file.ContentType}, nil
+	return api.GetFileLink200JSONResponse{
+		URL:         signedURL,
+		ExpiresAt:   expiresAt,
+		Name:        file.Name,
+		ContentType: file.ContentType,
+	}, nil
 }
 
 // GetFileContent handles GET /files/{key}/content.

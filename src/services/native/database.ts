@@ -6,12 +6,9 @@ export function openDatabase(): Database {
   const connection = open({name: 'hornero.sqlite'});
 
   return {
-    // transaction() waits its turn. A bare executeAsync could run inside a batch and be rolled back with it.
-    execute: <Row>(sql: string, params?: SqlValue[]) =>
-      connection.transaction(async transaction => {
-        const result = await transaction.executeAsync(sql, params);
-        return result.rows._array as Row[];
-      }),
+    async execute<Row>(sql: string, params?: SqlValue[]) {
+      return (await connection.executeAsync(sql, params)).rows._array as Row[];
+    },
 
     async executeBatch(statements) {
       if (statements.length > 0) {
