@@ -48,6 +48,7 @@ paths:
     post:
       operationId: voidInvoice
       tags: [invoices]
+      description: While a paid payment order includes the invoice, the answer is 409 `invoice_in_payment_order`.
       x-access: [invoices.void]
       requestBody:
         required: true
@@ -112,7 +113,8 @@ components:
             version: {$ref: './common.yaml#/components/schemas/Version'}
     Invoice:
       required: [id, company_id, supplier_id, supplier_tax_id, supplier_name, kind, type, voucher_code, point_of_sale,
-        number, date, due_date, currency, net, untaxed, exempt, vat_lines, withholdings, rounding, total, status, version]
+        number, date, due_date, currency, net, untaxed, exempt, vat_lines, withholdings, rounding, total, open_amount,
+        status, version]
       allOf:
         - $ref: '#/components/schemas/InvoiceFields'
         - type: object
@@ -122,6 +124,7 @@ components:
             supplier_id: {type: string, format: uuid}
             document_id: {type: string, format: uuid}
             file_key: {type: string, format: uuid}
+            open_amount: {$ref: './common.yaml#/components/schemas/NonNegativeMoney'}
             status: {$ref: '#/components/schemas/InvoiceStatus'}
             void_reason: {type: string}
             version: {$ref: './common.yaml#/components/schemas/Version'}

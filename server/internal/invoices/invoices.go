@@ -6,6 +6,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
 
 	"hornero/api/commonapi"
 	api "hornero/api/invoicesapi"
@@ -113,10 +114,18 @@ func mapInvoice(row db.ListInvoicesRow) api.Invoice {
 		Withholdings:   invoice.Withholdings,
 		Rounding:       money.NewAmount(invoice.Rounding),
 		Total:          money.NewAmount(invoice.Total),
+		OpenAmount:     money.NewAmount(getOpenAmount(invoice)),
 		CAE:            invoice.CAE,
 		CAEDue:         invoice.CAEDue,
 		Status:         api.InvoiceStatus(invoice.Status),
 		VoidReason:     invoice.VoidReason,
 		Version:        invoice.Version,
 	}
+}
+
+func getOpenAmount(invoice db.Invoice) decimal.Decimal {
+	if api.InvoiceStatus(invoice.Status) == api.InvoiceStatusVoid {
+		return decimal.Zero
+	}
+	return invoice.Total.Sub(invoice.SettledAmount)
 }

@@ -95,6 +95,9 @@ func voidInvoice(ctx context.Context, tx *command.Tx, id uuid.UUID, body commona
 	if _, err := account.LockAccount(ctx, tx, before.SupplierID); err != nil {
 		return api.Invoice{}, err
 	}
+	if err := requireNoPaidOrder(ctx, tx, id); err != nil {
+		return api.Invoice{}, err
+	}
 
 	rowCount, err := db.New(tx).VoidInvoice(ctx, db.VoidInvoiceParams{ID: id, Reason: body.Reason})
 	if err != nil {

@@ -36,3 +36,14 @@ SELECT id, company_id FROM invoices WHERE org_id = @org_id AND identity_key = @i
 -- name: VoidInvoice :execrows
 UPDATE invoices SET status = 'void', void_reason = @reason::text, version = version + 1
 WHERE id = @id AND status = 'approved';
+
+-- name: AddSettledAmounts :exec
+UPDATE invoices SET settled_amount = settled_amount + settlement.amount
+FROM (SELECT unnest(@ids::uuid[]) AS id, unnest(@amounts::numeric[]) AS amount) settlement
+WHERE invoices.id = settlement.id AND invoices.company_id = @company_id;
+
+-- name: FindPaidPaymentOrder :one
+SELECT o.id, o.number FROM payment_order_lines l JOIN payment_orders o ON o.id = l.payment_order_id
+WHERE l.invoice_id = @invoice_id AND o.status = 'paid'
+ORDER BY o.paid_at DESC
+LIMIT 1;
