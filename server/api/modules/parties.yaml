@@ -71,6 +71,21 @@ paths:
           description: Entries, newest first.
           content: {application/json: {schema: {$ref: '#/components/schemas/AccountEntryPage'}}}
         default: {$ref: './common.yaml#/components/responses/Failure'}
+  /suppliers/{id}/statement/pdf:
+    get:
+      operationId: getSupplierStatementPdf
+      tags: [parties]
+      x-access: [suppliers.view]
+      parameters:
+        - $ref: './common.yaml#/components/parameters/RecordID'
+        - $ref: './common.yaml#/components/parameters/DateFrom'
+        - $ref: './common.yaml#/components/parameters/DateTo'
+        - {name: currency, in: query, schema: {$ref: './common.yaml#/components/schemas/Currency'}}
+      responses:
+        '200':
+          description: The printed statement, of at most 5,000 entries per currency.
+          content: {application/pdf: {schema: {type: string, format: binary}}}
+        default: {$ref: './common.yaml#/components/responses/Failure'}
   /suppliers/{id}/adjust:
     parameters:
       - $ref: './common.yaml#/components/parameters/RecordID'
@@ -155,6 +170,21 @@ paths:
         '200':
           description: Entries, newest first.
           content: {application/json: {schema: {$ref: '#/components/schemas/AccountEntryPage'}}}
+        default: {$ref: './common.yaml#/components/responses/Failure'}
+  /customers/{id}/statement/pdf:
+    get:
+      operationId: getCustomerStatementPdf
+      tags: [parties]
+      x-access: [customers.view]
+      parameters:
+        - $ref: './common.yaml#/components/parameters/RecordID'
+        - $ref: './common.yaml#/components/parameters/DateFrom'
+        - $ref: './common.yaml#/components/parameters/DateTo'
+        - {name: currency, in: query, schema: {$ref: './common.yaml#/components/schemas/Currency'}}
+      responses:
+        '200':
+          description: The printed statement, of at most 5,000 entries per currency.
+          content: {application/pdf: {schema: {type: string, format: binary}}}
         default: {$ref: './common.yaml#/components/responses/Failure'}
   /customers/{id}/adjust:
     parameters:
