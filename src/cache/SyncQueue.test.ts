@@ -3,6 +3,7 @@ import {FaultyProxy} from '../../test/support/FaultyProxy';
 import {createTestMember, createTestOrganization} from '../../test/support/organization';
 import {startWorkspace} from '../../test/support/workspace';
 import type {Workspace} from '../store/Workspace';
+import type {NewWrite} from './SyncQueue';
 
 async function startOffline() {
   const organization = await createTestOrganization();
@@ -11,14 +12,14 @@ async function startOffline() {
   const running = await startWorkspace(device, organization.admin);
   device.connectivity.setOnline(false);
 
-  const queueCustomer = (name: string, orderingKey?: string) =>
+  const queueCustomer = (name: string, options: Partial<NewWrite> = {}) =>
     running.workspace.syncQueue.submitWrite({
       orgId: organization.id,
       kind: 'customer',
       method: 'post',
       route: '/customers',
       request: {body: {company_id: organization.companyId, name}},
-      orderingKey,
+      ...options,
     });
 
   /** Returns the names of the customers that the server then has. */
@@ -57,9 +58,9 @@ test('a write whose response is lost is stored once', async () => {
 
 test('a write that keeps getting 500 holds back only those with its ordering key', async () => {
   const {proxy, queueCustomer, reconnect} = await startOffline();
-  await queueCustomer('Failing', 'key-1');
-  await queueCustomer('Related', 'key-1');
-  await queueCustomer('Unrelated', 'key-2');
+  await queueCustomer('Failing', {orderingKey: 'key-1'});
+  await queueCustomer('Related', {orderingKey: 'key-1'});
+  await queueCustomer('Unrelated', {orderingKey: 'key-2'});
 
   proxy.chooseFault = (_request, body) => (body.includes('Failing') ? 'internal_error' : undefined);
 
@@ -77,4 +78,59 @@ test('a write survives sign-out and is replayed only as its own user', async () 
 
   const author = await startWorkspace(device, organization.admin);
   expect(await reconnect(author.workspace)).toEqual(['A']);
+});
+
+function getFirstWriteId({syncQueue}: Workspace) {
+  return syncQueue.store.listWrites()[0].id;
+}
+
+test('a write that was never sent can be replaced', async () => {
+  const {workspace, queueCustomer, reconnect} = await startOffline();
+  await queueCustomer('A');
+
+  await queueCustomer('B', {replacesId: getFirstWriteId(workspace)});
+
+  expect(await reconnect()).toEqual(['B']);
+});
+
+test('a write that was never sent can be discarded', async () => {
+  const {workspace, queueCustomer, reconnect} = await startOffline();
+  await queueCustomer('A');
+
+  await workspace.syncQueue.discardWrite(getFirstWriteId(workspace));
+
+  expect(await reconnect()).toEqual([]);
+});
+
+test('a write that is sent while its form is open is not stored again', async () => {
+  const {workspace, device, queueCustomer, reconnect} = await startOffline();
+  await queueCustomer('A');
+  const replacesId = getFirstWriteId(workspace);
+  device.connectivity.setOnline(true);
+
+  await expect(queueCustomer('B', {replacesId})).rejects.toThrow('write_already_sent');
+
+  expect(await reconnect()).toEqual(['A']);
+});
+
+test('a write whose outcome is unknown cannot be discarded', async () => {
+  const {workspace, proxy, queueCustomer, reconnect} = await startOffline();
+  await queueCustomer('A');
+  proxy.chooseFault = request => (request === 'POST /customers' ? 'lost_response' : undefined);
+  await reconnect();
+
+  await expect(workspace.syncQueue.discardWrite(getFirstWriteId(workspace))).rejects.toThrow(
+    'write_already_sent',
+  );
+});
+
+test('a write whose photo cannot be read does not hold back the others', async () => {
+  const {device, queueCustomer, reconnect} = await startOffline();
+  const file = device.fileStorage.writeCacheFile('photo.jpg', Buffer.from('photo'));
+  await queueCustomer('A', {attachment: {field: 'photo_key', file}});
+  await queueCustomer('B');
+
+  device.fileStorage.contents.clear();
+
+  expect(await reconnect()).toEqual(['B']);
 });

@@ -3,7 +3,7 @@ import {v4 as generateUuid} from 'uuid';
 import type {ApiClient} from '../api/client';
 import {ApiError, isRejection} from '../api/errors';
 import type {FileStorage, LocalFile} from '../services/types';
-import type {QueuedWrite} from './queuedWrite';
+import {isWriteDiscardable, isWriteEditable, type QueuedWrite} from './queuedWrite';
 import type {QueueStore} from './QueueStore';
 
 /** How long a form waits for the server before it reports its write as pending. */
@@ -15,7 +15,7 @@ type WriteRequest = Pick<QueuedWrite, 'orgId' | 'method' | 'route' | 'request'>;
 
 export type NewWrite = WriteRequest &
   Pick<QueuedWrite, 'kind' | 'orderingKey' | 'summary' | 'formValues'> & {
-    /** The id of the rejected write that this one corrects. */
+    /** The id of the rejected or unsent write that this one corrects. */
     replacesId?: string;
     attachment?: {field: string; file: LocalFile};
   };
@@ -42,6 +42,7 @@ export class SyncQueue {
     private readonly api: ApiClient,
     private readonly fileStorage: FileStorage,
     private readonly onWriteAccepted: () => void,
+    private readonly isOnline: () => boolean,
   ) {}
 
   start(): void {
@@ -62,13 +63,21 @@ export class SyncQueue {
       id: replacesId ?? generateUuid(),
       idempotencyKey: generateUuid(),
       createdAt: new Date().toISOString(),
+      isUnsent: true,
     };
     if (attachment) {
       const {name, contentType} = attachment.file;
       write.attachment = {field: attachment.field, storageKey: generateUuid(), name, contentType};
       await this.fileStorage.storeFile(write.attachment.storageKey, attachment.file);
     }
-    await this.store.saveWrite(write);
+    if (replacesId) {
+      // The server stores only successes, so the old key accepts a new body unless the old one was posted.
+      await this.changeWrite(replacesId, isWriteEditable, ({idempotencyKey}) =>
+        this.store.saveWrite({...write, idempotencyKey}),
+      );
+    } else {
+      await this.store.saveWrite(write);
+    }
 
     let timer: ReturnType<typeof setTimeout>;
     return new Promise<WriteOutcome<unknown>>((resolve, reject) => {
@@ -80,6 +89,11 @@ export class SyncQueue {
       clearTimeout(timer);
       this.waiters.delete(write.id);
     });
+  }
+
+  /** Deletes a write, unless it may have been posted. */
+  discardWrite(id: string): Promise<void> {
+    return this.changeWrite(id, isWriteDiscardable, write => this.store.deleteWrite(write));
   }
 
   async addUnconfirmedWrite(write: WriteRequest & {idempotencyKey: string}): Promise<void> {
@@ -107,6 +121,23 @@ export class SyncQueue {
     return this.lastReplay;
   }
 
+  /** Runs change between two passes, so that a pending write is never sent while it changes. */
+  private changeWrite(
+    id: string,
+    isAllowed: (write: QueuedWrite) => boolean,
+    change: (write: QueuedWrite) => Promise<void>,
+  ): Promise<void> {
+    const result = this.lastReplay.then(() => {
+      const write = this.store.findWrite(id);
+      if (!write || !isAllowed(write)) {
+        throw new ApiError(0, {code: 'write_already_sent'});
+      }
+      return change(write);
+    });
+    this.lastReplay = result.catch(() => undefined);
+    return result;
+  }
+
   private listPendingWrites(): QueuedWrite[] {
     return this.store.listWrites().filter(write => !write.rejection);
   }
@@ -125,20 +156,18 @@ export class SyncQueue {
     const blockedKeys = new Set<string>();
     for (const write of this.listPendingWrites()) {
       const orderingKey = write.orderingKey ?? write.id;
-      if (!this.isRunning || blockedKeys.has(orderingKey)) {
+      if (!this.isRunning || !this.isOnline() || blockedKeys.has(orderingKey)) {
         continue;
       }
       try {
         await this.sendWrite(write);
       } catch (error) {
-        if (!(error instanceof ApiError)) {
-          throw error;
-        }
         // The stored copy may have gained its file_key during the attempt.
         const stored = this.store.findWrite(write.id);
         if (!stored) {
           continue;
-        } else if (error.status === 500) {
+        } else if (!(error instanceof ApiError) || error.status === 500) {
+          // A local failure, such as an unreadable photo, concerns only this write, as a 500 does.
           blockedKeys.add(orderingKey);
           const serverErrorCount = (stored.serverErrorCount ?? 0) + 1;
           await this.store.saveWrite({...stored, serverErrorCount});
@@ -160,7 +189,13 @@ export class SyncQueue {
       const file = {uri: this.fileStorage.getFileUri(storageKey), name, contentType};
       const {file_key} = await api.uploadFile(await this.fileStorage.createUploadForm(file));
       request = {...request, body: {...request.body, [field]: file_key}};
-      await this.store.saveWrite({...write, request});
+    }
+    if (!this.isRunning) {
+      // The next workspace's queue has taken over during the upload, and sends its own file_key.
+      return;
+    }
+    if (write.isUnsent || request !== write.request) {
+      await this.store.saveWrite({...write, request, isUnsent: false});
     }
 
     const record = await api

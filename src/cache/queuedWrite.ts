@@ -27,4 +27,22 @@ export interface QueuedWrite<FormValues = unknown> {
   attachment?: {field: string; storageKey: string; name: string; contentType: string};
   rejection?: Pick<Schemas['Error'], 'code' | 'fields' | 'details'> & {status: number};
   serverErrorCount?: number;
+  /** True until the first attempt with a connection, from which the server may have the write. */
+  isUnsent?: boolean;
+}
+
+/** A write that fails this many times can be discarded: had it committed, its response would be replayed. */
+const DISCARDABLE_ERROR_COUNT = 5;
+
+/** Reports whether the server is known not to have write. */
+export function isWriteEditable(write: QueuedWrite): boolean {
+  return Boolean(write.rejection || write.isUnsent);
+}
+
+export function isWriteFailing(write: QueuedWrite): boolean {
+  return !write.rejection && (write.serverErrorCount ?? 0) >= DISCARDABLE_ERROR_COUNT;
+}
+
+export function isWriteDiscardable(write: QueuedWrite): boolean {
+  return isWriteEditable(write) || isWriteFailing(write);
 }

@@ -40,7 +40,7 @@ export function useQueuedWrites<FormValues>(kind?: QueuedWrite['kind']): QueuedW
   );
 }
 
-/** Returns the rejected write that a form is correcting, with its stored attachment as file. */
+/** Returns the rejected or unsent write that a form is correcting, with its stored attachment as file. */
 export function useRejectedWrite<FormValues>(
   id: string | undefined,
 ): (QueuedWrite<FormValues> & {file?: LocalFile}) | undefined {

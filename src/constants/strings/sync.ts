@@ -8,6 +8,7 @@ const es = {
   offlinePendingCount: 'Sin conexión. Cargas por enviar: {{count}}',
   rejectedCount: 'Cargas rechazadas para corregir: {{count}}',
   savedOffline: 'Guardado en el teléfono. Se envía cuando haya conexión.',
+  keepsFailing: 'No se pudo enviar después de varios intentos. Seguimos probando.',
   sendNow: 'Enviar ahora',
   emptyTitle: 'Todo está sincronizado',
   emptyHint: 'Lo que cargues sin señal aparece acá hasta que llegue al servidor.',
@@ -22,6 +23,8 @@ const es = {
     write_unconfirmed: 'Quedó pendiente y se reintenta sola. No la cargues de nuevo.',
     earlier_write_unconfirmed:
       'Había una operación como esta sin confirmar. Fijate si ya se registró antes de repetirla.',
+    write_already_sent:
+      'Esta carga ya se envió tal como estaba. Si tiene un error, hay que anularla.',
     idempotency_key_reused: 'Esta carga ya se había enviado con otros datos.',
   },
 };
@@ -36,6 +39,7 @@ const en: typeof es = {
   offlinePendingCount: 'Offline. Entries to send: {{count}}',
   rejectedCount: 'Rejected entries to fix: {{count}}',
   savedOffline: 'Saved on the phone. It will be sent when there is a connection.',
+  keepsFailing: 'It could not be sent after several attempts. We keep trying.',
   sendNow: 'Send now',
   emptyTitle: 'Everything is synced',
   emptyHint: 'What you enter without a signal appears here until it reaches the server.',
@@ -50,6 +54,8 @@ const en: typeof es = {
     write_unconfirmed: 'It is pending and will be retried. Do not enter it again.',
     earlier_write_unconfirmed:
       'An operation like this one was unconfirmed. Check whether it was recorded before repeating it.',
+    write_already_sent:
+      'This entry has already been sent as it was. If it is wrong, it has to be voided.',
     idempotency_key_reused: 'This entry had already been sent with other data.',
   },
 };
