@@ -15,8 +15,9 @@ var voidReason = apitest.Object{"reason": "Cargado por error"}
 
 // buildExpense returns the fields of an expense of 40.00 with overrides.
 func buildExpense(t *testing.T, org apitest.Organization, overrides apitest.Object) apitest.Object {
-	fields := apitest.Object{"date": "2026-03-01", "category_id": org.FindCategoryID(t, "out"), "amount": "40", "method": "cash"}
-	return fields.With(overrides)
+	return apitest.Object{
+		"date": "2026-03-01", "category_id": org.FindCategoryID(t, "out"), "amount": "40", "method": "cash",
+	}.With(overrides)
 }
 
 func TestCreateExpense_WithoutARegisterIsOwed(t *testing.T) {

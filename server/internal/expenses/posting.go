@@ -132,7 +132,9 @@ func getPayingRegister(
 	return register, register.RequireCurrency(optional.GetOr(body.Currency, register.Currency))
 }
 
-func reimburseExpense(ctx context.Context, tx *command.Tx, id uuid.UUID, body api.ExpenseReimbursement) (api.Expense, error) {
+func reimburseExpense(
+	ctx context.Context, tx *command.Tx, id uuid.UUID, body api.ExpenseReimbursement,
+) (api.Expense, error) {
 	before, err := lockExpense(ctx, tx, id, body.Version, api.ExpenseStatusOwed)
 	if err != nil {
 		return api.Expense{}, err

@@ -18,7 +18,9 @@ import (
 
 // SettleInvoices lowers the open amount of each invoice in amountsByID; a negative amount raises it again.
 // The caller holds the supplier's account lock and has checked the open amounts.
-func SettleInvoices(ctx context.Context, tx *command.Tx, companyID uuid.UUID, amountsByID map[uuid.UUID]decimal.Decimal) error {
+func SettleInvoices(
+	ctx context.Context, tx *command.Tx, companyID uuid.UUID, amountsByID map[uuid.UUID]decimal.Decimal,
+) error {
 	params := db.AddSettledAmountsParams{CompanyID: companyID}
 	for id, amount := range amountsByID {
 		params.IDs, params.Amounts = append(params.IDs, id), append(params.Amounts, amount)

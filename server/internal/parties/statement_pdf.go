@@ -20,7 +20,10 @@ import (
 )
 
 var (
-	printedKindNames     = map[commonapi.Entity]string{commonapi.EntitySupplier: "Proveedor", commonapi.EntityCustomer: "Cliente"}
+	printedKindNames = map[commonapi.Entity]string{
+		commonapi.EntitySupplier: "Proveedor",
+		commonapi.EntityCustomer: "Cliente",
+	}
 	printedCurrencyNames = map[commonapi.Currency]string{commonapi.CurrencyARS: "pesos", commonapi.CurrencyUSD: "dólares"}
 	printedSourceNames   = map[api.AccountSource]string{
 		api.AccountSourceOpeningBalance: "Saldo inicial",

@@ -141,7 +141,9 @@ func computeWithholdingAmount(entry api.PaymentOrderWithholdingEntry, fieldPrefi
 }
 
 // resolveExchangeRate returns rate for dollars paid from a register in pesos, and nil within one currency.
-func resolveExchangeRate(currency commonapi.Currency, register cash.Register, rate *decimal.Decimal) (*decimal.Decimal, error) {
+func resolveExchangeRate(
+	currency commonapi.Currency, register cash.Register, rate *decimal.Decimal,
+) (*decimal.Decimal, error) {
 	if currency != commonapi.CurrencyUSD || register.Currency != commonapi.CurrencyARS {
 		return nil, register.RequireCurrency(currency)
 	}

@@ -113,7 +113,9 @@ func (s *Service) UpdateCategory(
 	return api.UpdateCategory200JSONResponse(category), err
 }
 
-func updateCategory(ctx context.Context, tx *command.Tx, id uuid.UUID, body api.CashCategoryUpdate) (api.CashCategory, error) {
+func updateCategory(
+	ctx context.Context, tx *command.Tx, id uuid.UUID, body api.CashCategoryUpdate,
+) (api.CashCategory, error) {
 	before, err := db.New(tx).LockCategory(ctx, db.LockCategoryParams{ID: id, CompanyIDs: tx.Scope.CompanyIDs})
 	if err != nil {
 		return api.CashCategory{}, postgres.WrapLookupError(err, commonapi.EntityCategory, id)

@@ -94,7 +94,8 @@ func (r *registerReport) buildDocument() pdf.Document {
 			totalOut = totalOut.Sub(amount)
 		}
 		ledger.Entries = append(ledger.Entries, pdf.LedgerEntry{
-			Date: movement.BusinessDate, Details: describeMovement(movement), Amount: amount, Balance: movement.RunningBalance.Decimal,
+			Date: movement.BusinessDate, Details: describeMovement(movement),
+			Amount: amount, Balance: movement.RunningBalance.Decimal,
 		})
 	}
 
