@@ -83,6 +83,14 @@ function InvoiceAmounts({invoice}: {invoice: Invoice}) {
       ))}
       <DetailRow isTotal label={t('common.total')} value={formatAmount(invoice.total)} />
       <DetailRow
+        label={t('parties.openAmount')}
+        value={
+          invoice.status === 'approved' &&
+          invoice.open_amount !== invoice.total &&
+          formatAmount(invoice.open_amount)
+        }
+      />
+      <DetailRow
         label={t('invoices.fields.exchange_rate')}
         value={invoice.exchange_rate && formatDecimal(invoice.exchange_rate)}
       />

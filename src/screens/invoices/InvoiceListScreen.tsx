@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useInvoiceList} from '../../api/invoices';
+import {type Invoice, useInvoiceList} from '../../api/invoices';
 import {
   Badge,
   CompanyFilter,
@@ -14,7 +14,7 @@ import {
 import {useCompanyTag, useHasPermission} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/types';
 import {formatDate} from '../../utils/dates';
-import {formatMoney} from '../../utils/decimals';
+import {formatMoney, toDecimal} from '../../utils/decimals';
 import {formatVoucherNumber} from '../../utils/fiscal';
 
 export function InvoiceListScreen({navigation, route}: ScreenProps<'InvoiceList'>): ReactElement {
@@ -49,15 +49,26 @@ export function InvoiceListScreen({navigation, route}: ScreenProps<'InvoiceList'
               `${t(`invoices.kinds.${invoice.kind}`)} ${formatVoucherNumber(invoice)}`,
               getCompanyTag(invoice.company_id),
             ]}
-            badge={
-              invoice.status === 'void' && (
-                <Badge tone="neutral" label={t('invoices.statuses.void')} />
-              )
-            }
+            badge={invoice.open_amount !== invoice.total && <SettlementBadge invoice={invoice} />}
             onPress={() => navigation.navigate('Invoice', {id: invoice.id})}
           />
         )}
       />
     </Screen>
+  );
+}
+
+/** Says why less than the invoice's total is open. */
+function SettlementBadge({invoice}: {invoice: Invoice}) {
+  const {t} = useTranslation();
+  const amount = formatMoney(invoice.open_amount, invoice.currency);
+
+  if (invoice.status === 'void') {
+    return <Badge tone="neutral" label={t('invoices.statuses.void')} />;
+  }
+  return toDecimal(invoice.open_amount).eq(0) ? (
+    <Badge tone="success" label={t('parties.settled')} />
+  ) : (
+    <Badge tone="warning" label={t('parties.openAmountOf', {amount})} />
   );
 }

@@ -14,8 +14,9 @@ import {
 } from '../../components';
 import {useHasPermission} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/types';
-import {formatMoney} from '../../utils/decimals';
+import {formatMoney, toDecimal} from '../../utils/decimals';
 import {formatVoucherNumber} from '../../utils/fiscal';
+import {PaymentOrderLinks} from '../payables/PaymentOrderLinks';
 import {InvoiceDetails} from './InvoiceDetails';
 
 export function InvoiceScreen({navigation, route}: ScreenProps<'Invoice'>): ReactElement {
@@ -59,6 +60,14 @@ export function InvoiceScreen({navigation, route}: ScreenProps<'Invoice'>): Reac
                 />
               )}
               <InvoiceDetails invoice={invoice} />
+              <PaymentOrderLinks
+                listFilters={{supplier_id: invoice.supplier_id, invoice_id: id}}
+                prefill={
+                  toDecimal(invoice.open_amount).gt(0) && {
+                    invoice: {...invoice, reference: formatVoucherNumber(invoice)},
+                  }
+                }
+              />
             </ScrollBody>
             <ActionBar>
               {canVoid && invoice.status === 'approved' && (

@@ -6,6 +6,7 @@ import {ActionBar, Button, QueryView, Screen, ScrollBody} from '../../components
 import {useHasPermission} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/types';
 import {PartyDetails} from '../parties/PartyDetails';
+import {PaymentOrderLinks} from '../payables/PaymentOrderLinks';
 
 export function SupplierScreen({navigation, route}: ScreenProps<'Supplier'>): ReactElement {
   const {t} = useTranslation();
@@ -23,6 +24,7 @@ export function SupplierScreen({navigation, route}: ScreenProps<'Supplier'>): Re
           <>
             <ScrollBody>
               <PartyDetails party={supplier} />
+              <PaymentOrderLinks listFilters={{supplier_id: id}} prefill={{supplier}} />
               {canViewInvoices && (
                 <Button
                   variant="outline"

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSupplierQuery, useSupplierStatement} from '../../api/suppliers';
 import {Screen} from '../../components';
 import type {ScreenProps} from '../../navigation/types';
+import {ShareStatementButton} from '../parties/ShareStatementButton';
 import {Statement, type StatementFilters} from '../parties/Statement';
 
 export function SupplierStatementScreen({route}: ScreenProps<'SupplierStatement'>): ReactElement {
@@ -14,7 +15,9 @@ export function SupplierStatementScreen({route}: ScreenProps<'SupplierStatement'
   const entries = useSupplierStatement(id, filters);
 
   return (
-    <Screen title={t('parties.statement')}>
+    <Screen
+      title={t('parties.statement')}
+      actions={<ShareStatementButton kind="supplier" id={id} filters={filters} />}>
       <Statement
         party={supplier}
         entries={entries}

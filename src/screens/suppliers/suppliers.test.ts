@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {createFakeDevice} from '../../../test/fakes/device';
 import {fillField, openModule, pressButton, renderApp, restartApp} from '../../../test/support/app';
@@ -62,4 +62,17 @@ test('opens offline and shows the cached list with its age', async () => {
 
   expect(await screen.findByText('Molinos del Salado')).toBeVisible();
   expect(await screen.findByText(/^Datos guardados el /)).toBeVisible();
+});
+
+test('the statement opens in the share sheet as a PDF', async () => {
+  const {device} = await openSupplier();
+  await pressButton('Cuenta corriente');
+
+  await pressButton('Compartir');
+
+  await waitFor(() =>
+    expect(device.shareSheet.files).toMatchObject([
+      {name: 'cuenta-corriente.pdf', contentType: 'application/pdf'},
+    ]),
+  );
 });

@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useDownloadShare} from '../../api/files';
+import {IconButton} from '../../components';
+import type {StatementFilters} from './Statement';
+
+interface ShareStatementButtonProps {
+  kind: 'supplier' | 'customer';
+  id: string;
+  filters: StatementFilters;
+}
+
+/** The top bar action that shares a statement as a PDF, with the filters on screen. */
+export function ShareStatementButton({kind, id, filters}: ShareStatementButtonProps): ReactElement {
+  const {t} = useTranslation();
+  const sharePdf = useDownloadShare(`/${kind}s/{id}/statement/pdf`);
+
+  return (
+    <IconButton
+      icon="share-variant"
+      label={t('common.share')}
+      onPress={() => sharePdf({path: {id}, query: filters}, t('parties.statementFileName'))}
+    />
+  );
+}
