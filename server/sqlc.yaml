@@ -33,7 +33,7 @@ sql:
         emit_pointers_for_null_types: true
         emit_empty_slices: true
         initialisms: [id, ars, usd, cae, vat, sku, url, qr]
-        rename: {ids: IDs, company_ids: CompanyIDs, owner_ids: OwnerIDs, candidate_company_ids: CandidateCompanyIDs}
+        rename: {ids: IDs, company_ids: CompanyIDs, owner_ids: OwnerIDs, invoice_ids: InvoiceIDs, candidate_company_ids: CandidateCompanyIDs}
   - {<<: *package, queries: internal/auth/queries.sql, gen: {go: {<<: *go, out: internal/auth/db}}}
   - {<<: *package, queries: internal/command/queries.sql, gen: {go: {<<: *go, out: internal/command/db}}}
   - {<<: *package, queries: internal/documents/queries.sql, gen: {go: {<<: *go, out: internal/documents/db}}}
@@ -43,3 +43,7 @@ sql:
   - {<<: *package, queries: internal/organizations/queries.sql, gen: {go: {<<: *go, out: internal/organizations/db}}}
   - {<<: *package, queries: internal/parties/queries.sql, gen: {go: {<<: *go, out: internal/parties/db}}}
   - {<<: *package, queries: internal/platform/jobs/queries.sql, gen: {go: {<<: *go, out: internal/platform/jobs/db}}}
+  - {<<: *package, queries: internal/expenses/queries.sql, gen: {go: {<<: *go, out: internal/expenses/db}}}
+  - {<<: *package, queries: internal/ledger/cash/queries.sql, gen: {go: {<<: *go, out: internal/ledger/cash/db}}}
+  - {<<: *package, queries: internal/payables/queries.sql, gen: {go: {<<: *go, out: internal/payables/db}}}
+  - {<<: *package, queries: internal/treasury/queries.sql, gen: {go: {<<: *go, out: internal/treasury/db}}}

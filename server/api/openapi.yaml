@@ -14,6 +14,8 @@ tags:
     x-displayName: auth
   - name: documents
     x-displayName: documents
+  - name: expenses
+    x-displayName: expenses
   - name: files
     x-displayName: files
   - name: invoices
@@ -22,8 +24,12 @@ tags:
     x-displayName: organizations
   - name: parties
     x-displayName: parties
+  - name: payables
+    x-displayName: payables
   - name: system
     x-displayName: system
+  - name: treasury
+    x-displayName: treasury
 paths:
   /audit-events:
     servers: []
@@ -351,6 +357,157 @@ paths:
                 $ref: '#/components/schemas/Document'
         default:
           $ref: '#/components/responses/Failure'
+  /expenses:
+    servers: []
+    get:
+      operationId: listExpenses
+      tags:
+        - expenses
+      description: Without `expenses.view_all`, only the caller's own.
+      x-access:
+        - expenses.create
+        - expenses.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - name: user_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: status
+          in: query
+          schema:
+            $ref: '#/components/schemas/ExpenseStatus'
+      responses:
+        '200':
+          description: Expenses, latest date first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExpensePage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createExpense
+      tags:
+        - expenses
+      x-access:
+        - expenses.create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExpenseCreation'
+      responses:
+        '201':
+          description: The expense.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+        default:
+          $ref: '#/components/responses/Failure'
+  /expenses/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getExpense
+      tags:
+        - expenses
+      x-access:
+        - expenses.create
+        - expenses.view_all
+      responses:
+        '200':
+          description: The expense.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+        default:
+          $ref: '#/components/responses/Failure'
+  /expenses/{id}/reimburse:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: reimburseExpense
+      tags:
+        - expenses
+      x-access:
+        - expenses.reimburse
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExpenseReimbursement'
+      responses:
+        '200':
+          description: The reimbursed expense.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+        default:
+          $ref: '#/components/responses/Failure'
+  /expenses/{id}/void:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: voidExpense
+      tags:
+        - expenses
+      x-access:
+        - expenses.void
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+      responses:
+        '200':
+          description: The voided expense.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+        default:
+          $ref: '#/components/responses/Failure'
+  /expense-totals:
+    servers: []
+    get:
+      operationId: getExpenseTotals
+      tags:
+        - expenses
+      x-access:
+        - expenses.create
+        - expenses.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - name: user_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '200':
+          description: What is still to be reimbursed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExpenseTotals'
+        default:
+          $ref: '#/components/responses/Failure'
   /files:
     servers: []
     post:
@@ -514,6 +671,7 @@ paths:
       operationId: voidInvoice
       tags:
         - invoices
+      description: While a paid payment order includes the invoice, the answer is 409 `invoice_in_payment_order`.
       x-access:
         - invoices.void
       requestBody:
@@ -996,6 +1154,32 @@ paths:
                 $ref: '#/components/schemas/AccountEntryPage'
         default:
           $ref: '#/components/responses/Failure'
+  /suppliers/{id}/statement/pdf:
+    servers: []
+    get:
+      operationId: getSupplierStatementPdf
+      tags:
+        - parties
+      x-access:
+        - suppliers.view
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - name: currency
+          in: query
+          schema:
+            $ref: '#/components/schemas/Currency'
+      responses:
+        '200':
+          description: The printed statement, of at most 5,000 entries per currency.
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
   /suppliers/{id}/adjust:
     servers: []
     parameters:
@@ -1139,6 +1323,32 @@ paths:
                 $ref: '#/components/schemas/AccountEntryPage'
         default:
           $ref: '#/components/responses/Failure'
+  /customers/{id}/statement/pdf:
+    servers: []
+    get:
+      operationId: getCustomerStatementPdf
+      tags:
+        - parties
+      x-access:
+        - customers.view
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - name: currency
+          in: query
+          schema:
+            $ref: '#/components/schemas/Currency'
+      responses:
+        '200':
+          description: The printed statement, of at most 5,000 entries per currency.
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
   /customers/{id}/adjust:
     servers: []
     parameters:
@@ -1162,6 +1372,326 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Party'
+        default:
+          $ref: '#/components/responses/Failure'
+  /payment-orders:
+    servers: []
+    get:
+      operationId: listPaymentOrders
+      tags:
+        - payables
+      x-access:
+        - payment_orders.view
+        - payment_orders.prepare
+        - payment_orders.approve
+        - payment_orders.pay
+        - payment_orders.void
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - name: status
+          in: query
+          schema:
+            $ref: '#/components/schemas/PaymentOrderStatus'
+        - name: supplier_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: invoice_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '200':
+          description: Payment orders, last prepared first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentOrderPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createPaymentOrder
+      tags:
+        - payables
+      x-access:
+        - payment_orders.prepare
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentOrderCreation'
+      responses:
+        '201':
+          description: The draft.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentOrder'
+        default:
+          $ref: '#/components/responses/Failure'
+  /payment-orders/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getPaymentOrder
+      tags:
+        - payables
+      x-access:
+        - payment_orders.view
+        - payment_orders.prepare
+        - payment_orders.approve
+        - payment_orders.pay
+        - payment_orders.void
+      responses:
+        '200':
+          description: The payment order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentOrder'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updatePaymentOrder
+      tags:
+        - payables
+      x-access:
+        - payment_orders.prepare
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentOrderUpdate'
+      responses:
+        '200':
+          description: The draft.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentOrder'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deletePaymentOrder
+      tags:
+        - payables
+      x-access:
+        - payment_orders.prepare
+      responses:
+        '204':
+          description: The caller's own draft is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
+  /payment-orders/{id}/approve:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: approvePaymentOrder
+      tags:
+        - payables
+      x-access:
+        - payment_orders.approve
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+      responses:
+        '200':
+          description: The approved order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentOrder'
+        default:
+          $ref: '#/components/responses/Failure'
+  /payment-orders/{id}/pay:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: payPaymentOrder
+      tags:
+        - payables
+      description: Takes `net_paid` from the register, and credits the supplier with it and with each withholding.
+      x-access:
+        - payment_orders.pay
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentOrderPayment'
+      responses:
+        '200':
+          description: The paid order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentOrder'
+        default:
+          $ref: '#/components/responses/Failure'
+  /payment-orders/{id}/void:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: voidPaymentOrder
+      tags:
+        - payables
+      x-access:
+        - payment_orders.void
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+      responses:
+        '200':
+          description: The voided order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentOrder'
+        default:
+          $ref: '#/components/responses/Failure'
+  /payment-orders/{id}/pdf:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getPaymentOrderPdf
+      tags:
+        - payables
+      x-access:
+        - payment_orders.view
+        - payment_orders.prepare
+        - payment_orders.approve
+        - payment_orders.pay
+        - payment_orders.void
+      responses:
+        '200':
+          description: The printed order.
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+  /payment-order-counts:
+    servers: []
+    get:
+      operationId: countPaymentOrders
+      tags:
+        - payables
+      x-access:
+        - payment_orders.view
+        - payment_orders.prepare
+        - payment_orders.approve
+        - payment_orders.pay
+        - payment_orders.void
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+      responses:
+        '200':
+          description: The orders that wait for an approval or a payment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentOrderCounts'
+        default:
+          $ref: '#/components/responses/Failure'
+  /open-invoices:
+    servers: []
+    get:
+      operationId: listOpenInvoices
+      tags:
+        - payables
+      description: '`date_from` and `date_to` bound the due date.'
+      x-access:
+        - payment_orders.view
+        - payment_orders.prepare
+        - payment_orders.approve
+        - payment_orders.pay
+        - payment_orders.void
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - name: supplier_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: debts_only
+          in: query
+          description: Leaves out credit notes.
+          schema:
+            type: boolean
+      responses:
+        '200':
+          description: Invoices and notes with an open amount, earliest due date first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayableInvoicePage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /open-invoice-totals:
+    servers: []
+    get:
+      operationId: getOpenInvoiceTotals
+      tags:
+        - payables
+      x-access:
+        - payment_orders.view
+        - payment_orders.prepare
+        - payment_orders.approve
+        - payment_orders.pay
+        - payment_orders.void
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+      responses:
+        '200':
+          description: The open amounts.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpenInvoiceTotals'
+        default:
+          $ref: '#/components/responses/Failure'
+  /suppliers/{id}/credit:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getSupplierCredit
+      tags:
+        - payables
+      x-access:
+        - payment_orders.prepare
+      responses:
+        '200':
+          description: What was paid or credited on account and can still be applied to invoices.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Balances'
         default:
           $ref: '#/components/responses/Failure'
   /healthz:
@@ -1216,6 +1746,494 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SyncToken'
+        default:
+          $ref: '#/components/responses/Failure'
+  /registers:
+    servers: []
+    get:
+      operationId: listRegisters
+      tags:
+        - treasury
+      description: Without `cash.view_all` or `cash.manage`, only the caller's own registers.
+      x-access:
+        - cash.view
+        - cash.view_all
+        - cash.create
+        - cash.transfer
+        - cash.manage
+        - payment_orders.prepare
+        - expenses.create
+        - expenses.reimburse
+        - payments.collect
+        - hr.manage
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/ArchivedFilter'
+        - name: selectable
+          in: query
+          description: Adds, without `balance`, the registers that the caller may only choose in a form.
+          schema:
+            type: boolean
+      responses:
+        '200':
+          description: Registers by name.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RegisterPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createRegister
+      tags:
+        - treasury
+      x-access:
+        - cash.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegisterCreation'
+      responses:
+        '201':
+          description: The register.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Register'
+        default:
+          $ref: '#/components/responses/Failure'
+  /registers/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getRegister
+      tags:
+        - treasury
+      x-access:
+        - cash.view
+        - cash.view_all
+        - cash.create
+        - cash.transfer
+        - cash.manage
+      responses:
+        '200':
+          description: The register.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Register'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateRegister
+      tags:
+        - treasury
+      x-access:
+        - cash.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegisterUpdate'
+      responses:
+        '200':
+          description: The register.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Register'
+        default:
+          $ref: '#/components/responses/Failure'
+  /registers/{id}/adjust:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: adjustRegister
+      tags:
+        - treasury
+      description: A cash count. It posts the difference between `counted_balance` and the balance.
+      x-access:
+        - cash.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CashCount'
+      responses:
+        '200':
+          description: The register with its new balance.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Register'
+        default:
+          $ref: '#/components/responses/Failure'
+  /registers/{id}/pdf:
+    servers: []
+    get:
+      operationId: getRegisterPdf
+      tags:
+        - treasury
+      x-access:
+        - cash.view
+        - cash.view_all
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - name: category_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: direction
+          in: query
+          schema:
+            $ref: '#/components/schemas/CashDirection'
+      responses:
+        '200':
+          description: The register report, of at most 5,000 movements.
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+  /categories:
+    servers: []
+    get:
+      operationId: listCategories
+      tags:
+        - treasury
+      x-access:
+        - cash.view
+        - cash.view_all
+        - cash.create
+        - cash.manage
+        - expenses.create
+        - expenses.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/ArchivedFilter'
+        - name: kind
+          in: query
+          schema:
+            $ref: '#/components/schemas/CashDirection'
+      responses:
+        '200':
+          description: Categories by name.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CashCategoryPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createCategory
+      tags:
+        - treasury
+      x-access:
+        - cash.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CashCategoryCreation'
+      responses:
+        '201':
+          description: The category.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CashCategory'
+        default:
+          $ref: '#/components/responses/Failure'
+  /categories/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getCategory
+      tags:
+        - treasury
+      x-access:
+        - cash.view
+        - cash.view_all
+        - cash.create
+        - cash.manage
+        - expenses.create
+        - expenses.view_all
+      responses:
+        '200':
+          description: The category.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CashCategory'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateCategory
+      tags:
+        - treasury
+      x-access:
+        - cash.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CashCategoryUpdate'
+      responses:
+        '200':
+          description: The category.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CashCategory'
+        default:
+          $ref: '#/components/responses/Failure'
+  /cash-movements:
+    servers: []
+    get:
+      operationId: listCashMovements
+      tags:
+        - treasury
+      x-access:
+        - cash.view
+        - cash.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - name: register_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: category_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - $ref: '#/components/parameters/DirectionFilter'
+        - $ref: '#/components/parameters/CategorizedFilter'
+      responses:
+        '200':
+          description: Movements, latest day first and, within a day, last posted first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CashMovementPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createCashMovement
+      tags:
+        - treasury
+      x-access:
+        - cash.create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CashMovementCreation'
+      responses:
+        '201':
+          description: The movement.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CashMovement'
+        default:
+          $ref: '#/components/responses/Failure'
+  /cash-movements/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getCashMovement
+      tags:
+        - treasury
+      x-access:
+        - cash.view
+        - cash.view_all
+      responses:
+        '200':
+          description: The movement.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CashMovement'
+        default:
+          $ref: '#/components/responses/Failure'
+  /cash-movements/{id}/void:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: voidCashMovement
+      tags:
+        - treasury
+      description: |
+        Voiding either movement of a transfer voids the transfer. A movement that another record posted gets
+        409 `movement_has_source`, and is reversed by voiding that record.
+      x-access:
+        - cash.void
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+      responses:
+        '200':
+          description: The voided movement.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CashMovement'
+        default:
+          $ref: '#/components/responses/Failure'
+  /cash-totals:
+    servers: []
+    get:
+      operationId: getCashTotals
+      tags:
+        - treasury
+      x-access:
+        - cash.view
+        - cash.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - name: register_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: category_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - $ref: '#/components/parameters/DirectionFilter'
+        - $ref: '#/components/parameters/CategorizedFilter'
+      responses:
+        '200':
+          description: The totals of the movements that the same filters list.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CashTotals'
+        default:
+          $ref: '#/components/responses/Failure'
+  /transfers:
+    servers: []
+    get:
+      operationId: listTransfers
+      tags:
+        - treasury
+      x-access:
+        - cash.view
+        - cash.view_all
+        - cash.transfer
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Transfers from or to the companies, last entered first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransferPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createTransfer
+      tags:
+        - treasury
+      x-access:
+        - cash.transfer
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TransferCreation'
+      responses:
+        '201':
+          description: The transfer.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+        default:
+          $ref: '#/components/responses/Failure'
+  /transfers/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getTransfer
+      tags:
+        - treasury
+      x-access:
+        - cash.view
+        - cash.view_all
+        - cash.transfer
+      responses:
+        '200':
+          description: The transfer.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+        default:
+          $ref: '#/components/responses/Failure'
+  /transfers/{id}/void:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: voidTransfer
+      tags:
+        - treasury
+      x-access:
+        - cash.void
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+      responses:
+        '200':
+          description: The voided transfer.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
         default:
           $ref: '#/components/responses/Failure'
 components:
@@ -1282,6 +2300,18 @@ components:
         type: integer
         format: int64
         minimum: 0
+    DirectionFilter:
+      name: direction
+      in: query
+      description: A reversal counts under the direction of the movement that it reverses.
+      schema:
+        $ref: '#/components/schemas/CashDirection'
+    CategorizedFilter:
+      name: categorized
+      in: query
+      description: Leaves out transfers and opening balances, which have no category.
+      schema:
+        type: boolean
   responses:
     Failure:
       description: The request failed.
@@ -2081,6 +3111,142 @@ components:
               format: uuid
             version:
               $ref: '#/components/schemas/Version'
+    ExpenseStatus:
+      type: string
+      description: '`paid` came out of a register when it was entered. `owed` becomes `reimbursed`.'
+      enum:
+        - owed
+        - paid
+        - reimbursed
+        - void
+    Expense:
+      type: object
+      required:
+        - id
+        - company_id
+        - number
+        - user_id
+        - user_name
+        - date
+        - category_id
+        - category_name
+        - amount
+        - currency
+        - method
+        - note
+        - status
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        user_id:
+          type: string
+          format: uuid
+        user_name:
+          type: string
+        date:
+          type: string
+          format: date
+        category_id:
+          type: string
+          format: uuid
+        category_name:
+          type: string
+        amount:
+          $ref: '#/components/schemas/PositiveMoney'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        note:
+          type: string
+        photo_key:
+          type: string
+          format: uuid
+        register_id:
+          type: string
+          format: uuid
+        register_name:
+          type: string
+        reimbursed_on:
+          type: string
+          format: date
+        status:
+          $ref: '#/components/schemas/ExpenseStatus'
+        void_reason:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+    ExpensePage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Expense'
+        next_cursor:
+          type: string
+          nullable: true
+    ExpenseCreation:
+      type: object
+      description: |
+        The expense belongs to its category's company. `currency` defaults to the register's, or else to the
+        company's. A `register_id` other than the caller's own needs `cash.view_all` and `cash.create`.
+      required:
+        - date
+        - category_id
+        - amount
+        - method
+      properties:
+        date:
+          type: string
+          format: date
+        category_id:
+          type: string
+          format: uuid
+        amount:
+          $ref: '#/components/schemas/PositiveMoney'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        note:
+          $ref: '#/components/schemas/Note'
+        photo_key:
+          type: string
+          format: uuid
+        register_id:
+          type: string
+          format: uuid
+    ExpenseReimbursement:
+      type: object
+      required:
+        - register_id
+      properties:
+        register_id:
+          type: string
+          format: uuid
+        version:
+          $ref: '#/components/schemas/Version'
+    ExpenseTotals:
+      type: object
+      required:
+        - owed
+        - owed_count
+      properties:
+        owed:
+          $ref: '#/components/schemas/Balances'
+        owed_count:
+          type: integer
     StoredFile:
       type: object
       required:
@@ -2137,6 +3303,7 @@ components:
         - withholdings
         - rounding
         - total
+        - open_amount
         - status
         - version
       allOf:
@@ -2158,6 +3325,8 @@ components:
             file_key:
               type: string
               format: uuid
+            open_amount:
+              $ref: '#/components/schemas/NonNegativeMoney'
             status:
               $ref: '#/components/schemas/InvoiceStatus'
             void_reason:
@@ -2650,6 +3819,329 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PaymentOrderStatus:
+      type: string
+      enum:
+        - draft
+        - approved
+        - paid
+        - void
+    PayableInvoice:
+      type: object
+      required:
+        - id
+        - company_id
+        - supplier_id
+        - supplier_name
+        - kind
+        - reference
+        - date
+        - due_date
+        - currency
+        - net
+        - total
+        - open_amount
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        supplier_id:
+          type: string
+          format: uuid
+        supplier_name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/InvoiceKind'
+        reference:
+          type: string
+          description: The letter and number.
+        date:
+          type: string
+          format: date
+        due_date:
+          type: string
+          format: date
+        currency:
+          $ref: '#/components/schemas/Currency'
+        net:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        total:
+          $ref: '#/components/schemas/PositiveMoney'
+        open_amount:
+          $ref: '#/components/schemas/NonNegativeMoney'
+    PayableInvoicePage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayableInvoice'
+        next_cursor:
+          type: string
+          nullable: true
+    OpenInvoiceTotals:
+      type: object
+      required:
+        - overdue
+        - upcoming
+        - credit_notes
+      properties:
+        overdue:
+          $ref: '#/components/schemas/Balances'
+        upcoming:
+          $ref: '#/components/schemas/Balances'
+        credit_notes:
+          $ref: '#/components/schemas/Balances'
+    PaymentOrderLine:
+      type: object
+      required:
+        - invoice
+        - amount
+      properties:
+        invoice:
+          $ref: '#/components/schemas/PayableInvoice'
+        amount:
+          $ref: '#/components/schemas/PositiveMoney'
+    PartialInvoiceAmount:
+      type: object
+      required:
+        - invoice_id
+        - amount
+      properties:
+        invoice_id:
+          type: string
+          format: uuid
+        amount:
+          $ref: '#/components/schemas/PositiveMoney'
+    PaymentOrderWithholdingEntry:
+      type: object
+      description: Either `base` and `rate`, or `amount`, in the register's currency.
+      required:
+        - kind
+      properties:
+        kind:
+          $ref: '#/components/schemas/WithholdingKind'
+        base:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        rate:
+          $ref: '#/components/schemas/Percent'
+        amount:
+          $ref: '#/components/schemas/PositiveMoney'
+    PaymentOrderWithholding:
+      type: object
+      required:
+        - id
+        - kind
+        - amount
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/WithholdingKind'
+        base:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        rate:
+          $ref: '#/components/schemas/Percent'
+        amount:
+          $ref: '#/components/schemas/NonNegativeMoney'
+    PaymentOrderFields:
+      type: object
+      description: |
+        `on_account` is paid besides the invoices, and `credit_applied` uses what earlier orders paid on account.
+        Both are in the order's currency: that of its invoices or, with none, `currency` or else the register's.
+        `exchange_rate`, in pesos per dollar, is required to pay dollars from a register in pesos.
+      properties:
+        register_id:
+          type: string
+          format: uuid
+        invoice_ids:
+          type: array
+          maxItems: 500
+          items:
+            type: string
+            format: uuid
+        partial_amounts:
+          type: array
+          description: An invoice of `invoice_ids` that is not listed here is paid its whole open amount.
+          maxItems: 500
+          items:
+            $ref: '#/components/schemas/PartialInvoiceAmount'
+        on_account:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        credit_applied:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        exchange_rate:
+          $ref: '#/components/schemas/ExchangeRate'
+        withholdings:
+          type: array
+          maxItems: 50
+          items:
+            $ref: '#/components/schemas/PaymentOrderWithholdingEntry'
+        note:
+          $ref: '#/components/schemas/Note'
+    PaymentOrderCreation:
+      required:
+        - supplier_id
+        - register_id
+      allOf:
+        - $ref: '#/components/schemas/PaymentOrderFields'
+        - type: object
+          properties:
+            supplier_id:
+              type: string
+              format: uuid
+    PaymentOrderUpdate:
+      allOf:
+        - $ref: '#/components/schemas/PaymentOrderFields'
+        - type: object
+          properties:
+            version:
+              $ref: '#/components/schemas/Version'
+    PaymentOrderPayment:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+          description: Today when omitted.
+        version:
+          $ref: '#/components/schemas/Version'
+    PaymentOrder:
+      type: object
+      description: |
+        `total`, in `currency`, is what the supplier's account is credited with. `gross_amount` is that total in
+        `register_currency`, and `net_paid` is `gross_amount` less the withholdings.
+      required:
+        - id
+        - company_id
+        - number
+        - date
+        - supplier_id
+        - supplier_name
+        - supplier_tax_id
+        - register_id
+        - register_name
+        - register_currency
+        - currency
+        - invoice_ids
+        - lines
+        - on_account
+        - credit_applied
+        - total
+        - gross_amount
+        - withholdings
+        - net_paid
+        - note
+        - status
+        - created_by
+        - created_by_name
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        date:
+          type: string
+          format: date
+          description: The day on which it was prepared.
+        supplier_id:
+          type: string
+          format: uuid
+        supplier_name:
+          type: string
+        supplier_tax_id:
+          type: string
+        register_id:
+          type: string
+          format: uuid
+        register_name:
+          type: string
+        register_currency:
+          $ref: '#/components/schemas/Currency'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        exchange_rate:
+          $ref: '#/components/schemas/ExchangeRate'
+        invoice_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentOrderLine'
+        on_account:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        credit_applied:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        total:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        gross_amount:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        withholdings:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentOrderWithholding'
+        net_paid:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        note:
+          type: string
+        status:
+          $ref: '#/components/schemas/PaymentOrderStatus'
+        created_by:
+          type: string
+          format: uuid
+        created_by_name:
+          type: string
+        approved_by_name:
+          type: string
+        paid_by_name:
+          type: string
+        paid_on:
+          type: string
+          format: date
+        void_reason:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+    PaymentOrderPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentOrder'
+        next_cursor:
+          type: string
+          nullable: true
+    PaymentOrderCounts:
+      type: object
+      required:
+        - draft
+        - approved
+      properties:
+        draft:
+          type: integer
+        approved:
+          type: integer
     SyncToken:
       type: object
       required:
@@ -2665,3 +4157,438 @@ components:
       properties:
         status:
           type: string
+    RegisterKind:
+      type: string
+      enum:
+        - cash
+        - bank
+        - checks
+    CashDirection:
+      type: string
+      enum:
+        - in
+        - out
+    CashPostingStatus:
+      type: string
+      enum:
+        - posted
+        - void
+    CashSource:
+      type: string
+      enum:
+        - opening_balance
+        - adjustment
+        - transfer
+        - payment_order
+        - expense
+        - payment
+        - hr_notice
+    CashCategoryKey:
+      type: string
+      description: Marks a category that the server assigns to the movements of other records.
+      enum:
+        - customer_payments
+        - supplier_payments
+        - salary_advances
+        - cash_surplus
+        - cash_shortage
+    RegisterDefaultMethods:
+      type: array
+      description: The non-cash methods for which the register is its company's default in its currency.
+      uniqueItems: true
+      maxItems: 3
+      items:
+        $ref: '#/components/schemas/PaymentMethod'
+    Register:
+      type: object
+      description: '`balance` is absent unless the register is the caller''s own or the role has `cash.view_all`.'
+      required:
+        - id
+        - company_id
+        - name
+        - kind
+        - currency
+        - default_methods
+        - archived
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/RegisterKind'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        user_id:
+          type: string
+          format: uuid
+        user_name:
+          type: string
+        default_methods:
+          $ref: '#/components/schemas/RegisterDefaultMethods'
+        balance:
+          $ref: '#/components/schemas/MoneyTotal'
+        archived:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+    RegisterPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Register'
+        next_cursor:
+          type: string
+          nullable: true
+    RegisterCreation:
+      type: object
+      required:
+        - company_id
+        - name
+        - currency
+      properties:
+        company_id:
+          type: string
+          format: uuid
+        name:
+          $ref: '#/components/schemas/Name'
+        kind:
+          $ref: '#/components/schemas/RegisterKind'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        user_id:
+          type: string
+          format: uuid
+        default_methods:
+          $ref: '#/components/schemas/RegisterDefaultMethods'
+        opening_balance:
+          $ref: '#/components/schemas/RegisterOpeningBalance'
+    RegisterOpeningBalance:
+      type: object
+      required:
+        - amount
+      properties:
+        amount:
+          $ref: '#/components/schemas/Money'
+        date:
+          type: string
+          format: date
+    RegisterUpdate:
+      type: object
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        kind:
+          $ref: '#/components/schemas/RegisterKind'
+        user_id:
+          type: string
+          format: uuid
+          nullable: true
+          x-go-type: nullable.Nullable[openapi_types.UUID]
+          x-go-type-skip-optional-pointer: true
+        default_methods:
+          $ref: '#/components/schemas/RegisterDefaultMethods'
+        archived:
+          type: boolean
+          description: Only an empty register can be archived.
+        version:
+          $ref: '#/components/schemas/Version'
+    CashCount:
+      type: object
+      description: When `expected_balance` is no longer the balance, the answer is 409 `balance_changed`.
+      required:
+        - counted_balance
+        - reason
+      properties:
+        counted_balance:
+          $ref: '#/components/schemas/Money'
+        expected_balance:
+          $ref: '#/components/schemas/Money'
+        reason:
+          $ref: '#/components/schemas/Reason'
+    CashCategory:
+      type: object
+      required:
+        - id
+        - company_id
+        - name
+        - kind
+        - archived
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        kind:
+          $ref: '#/components/schemas/CashDirection'
+        key:
+          $ref: '#/components/schemas/CashCategoryKey'
+        archived:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+    CashCategoryPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/CashCategory'
+        next_cursor:
+          type: string
+          nullable: true
+    CashCategoryCreation:
+      type: object
+      required:
+        - company_id
+        - name
+        - kind
+      properties:
+        company_id:
+          type: string
+          format: uuid
+        name:
+          $ref: '#/components/schemas/Name'
+        kind:
+          $ref: '#/components/schemas/CashDirection'
+    CashCategoryUpdate:
+      type: object
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        archived:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+    CashMovement:
+      type: object
+      description: '`running_balance` is the balance of its register after it, and is present only in lists.'
+      required:
+        - id
+        - company_id
+        - register_id
+        - register_name
+        - currency
+        - date
+        - business_date
+        - direction
+        - amount
+        - note
+        - reference
+        - status
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        register_id:
+          type: string
+          format: uuid
+        register_name:
+          type: string
+        currency:
+          $ref: '#/components/schemas/Currency'
+        date:
+          type: string
+          format: date-time
+        business_date:
+          type: string
+          format: date
+          description: The day of `date` in the organization's time zone.
+        direction:
+          $ref: '#/components/schemas/CashDirection'
+        amount:
+          $ref: '#/components/schemas/PositiveMoney'
+        running_balance:
+          $ref: '#/components/schemas/MoneyTotal'
+        category_id:
+          type: string
+          format: uuid
+        category_name:
+          type: string
+        note:
+          type: string
+        source_type:
+          $ref: '#/components/schemas/CashSource'
+        source_id:
+          type: string
+          format: uuid
+        reference:
+          type: string
+          description: The source's document number.
+        transfer_id:
+          type: string
+          format: uuid
+        reverses_id:
+          type: string
+          format: uuid
+        user_name:
+          type: string
+        status:
+          $ref: '#/components/schemas/CashPostingStatus'
+        void_reason:
+          type: string
+    CashMovementPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/CashMovement'
+        next_cursor:
+          type: string
+          nullable: true
+    CashMovementCreation:
+      type: object
+      required:
+        - register_id
+        - direction
+        - category_id
+        - amount
+      properties:
+        register_id:
+          type: string
+          format: uuid
+        direction:
+          $ref: '#/components/schemas/CashDirection'
+        category_id:
+          type: string
+          format: uuid
+        amount:
+          $ref: '#/components/schemas/PositiveMoney'
+        date:
+          type: string
+          format: date-time
+        note:
+          $ref: '#/components/schemas/Note'
+    CashTotals:
+      type: object
+      description: A reversal reduces the total of the movement that it reverses.
+      required:
+        - in
+        - out
+      properties:
+        in:
+          $ref: '#/components/schemas/Balances'
+        out:
+          $ref: '#/components/schemas/Balances'
+    Transfer:
+      type: object
+      required:
+        - id
+        - company_id
+        - to_company_id
+        - number
+        - date
+        - from_register
+        - from_register_name
+        - from_currency
+        - to_register
+        - to_register_name
+        - to_currency
+        - amount_from
+        - rate
+        - amount_to
+        - note
+        - status
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+          description: The company of `from_register`.
+        to_company_id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        date:
+          type: string
+          format: date
+        from_register:
+          type: string
+          format: uuid
+        from_register_name:
+          type: string
+        from_currency:
+          $ref: '#/components/schemas/Currency'
+        to_register:
+          type: string
+          format: uuid
+        to_register_name:
+          type: string
+        to_currency:
+          $ref: '#/components/schemas/Currency'
+        amount_from:
+          $ref: '#/components/schemas/PositiveMoney'
+        rate:
+          $ref: '#/components/schemas/ExchangeRate'
+        amount_to:
+          $ref: '#/components/schemas/PositiveMoney'
+        note:
+          type: string
+        status:
+          $ref: '#/components/schemas/CashPostingStatus'
+        void_reason:
+          type: string
+    TransferPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transfer'
+        next_cursor:
+          type: string
+          nullable: true
+    TransferCreation:
+      type: object
+      description: '`amount_to` is `amount_from` × `rate`, rounded to cents. `rate` is required between currencies.'
+      required:
+        - from_register
+        - to_register
+        - amount_from
+      properties:
+        from_register:
+          type: string
+          format: uuid
+        to_register:
+          type: string
+          format: uuid
+        amount_from:
+          $ref: '#/components/schemas/PositiveMoney'
+        rate:
+          $ref: '#/components/schemas/ExchangeRate'
+        date:
+          type: string
+          format: date
+        note:
+          $ref: '#/components/schemas/Note'

@@ -1,8 +1,19 @@
+import {expensesModule} from '../screens/expenses/module';
 import {filesModule} from '../screens/files/module';
 import {invoicesModule} from '../screens/invoices/module';
+import {payablesModule} from '../screens/payables/module';
 import {suppliersModule} from '../screens/suppliers/module';
 import {syncModule} from '../screens/sync/module';
+import {treasuryModule} from '../screens/treasury/module';
 import type {AppModule} from './types';
 
 /** The registry behind the navigator, the tabs and the Home grid, in the order of the tiles. */
-export const modules: AppModule[] = [invoicesModule, suppliersModule, syncModule, filesModule];
+export const modules: AppModule[] = [
+  invoicesModule,
+  treasuryModule,
+  payablesModule,
+  suppliersModule,
+  expensesModule,
+  syncModule,
+  filesModule,
+];

@@ -33,6 +33,7 @@ export class Workspace {
       userApi,
       fileStorage,
       () => this.queryClient.invalidateQueries(),
+      () => runtime.connection.getState().isOnline,
     );
   }
 

@@ -23,12 +23,18 @@ var viewAllPermissions = map[api.Entity][]api.Permission{
 	api.EntitySupplier: {api.PermissionSuppliersView},
 	api.EntityCustomer: {api.PermissionCustomersView},
 
-	api.EntityRegister:     {api.PermissionCashViewAll},
-	api.EntityCategory:     {api.PermissionCashView, api.PermissionCashViewAll, api.PermissionCashManage},
+	api.EntityRegister: {api.PermissionCashViewAll},
+	api.EntityCategory: {
+		api.PermissionCashView, api.PermissionCashViewAll, api.PermissionCashCreate, api.PermissionCashManage,
+		api.PermissionExpensesCreate, api.PermissionExpensesViewAll,
+	},
 	api.EntityCashMovement: {api.PermissionCashViewAll},
 	api.EntityTransfer:     {api.PermissionCashViewAll},
-	api.EntityPaymentOrder: {api.PermissionPaymentOrdersView},
-	api.EntityExpense:      {api.PermissionExpensesViewAll},
+	api.EntityPaymentOrder: {
+		api.PermissionPaymentOrdersView, api.PermissionPaymentOrdersPrepare, api.PermissionPaymentOrdersApprove,
+		api.PermissionPaymentOrdersPay, api.PermissionPaymentOrdersVoid,
+	},
+	api.EntityExpense: {api.PermissionExpensesViewAll},
 
 	api.EntityProduct:          {api.PermissionProductsView},
 	api.EntityPriceList:        {api.PermissionProductsPrices, api.PermissionOrdersCreate},

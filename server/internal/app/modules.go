@@ -10,15 +10,19 @@ import (
 	"hornero/internal/auth"
 	"hornero/internal/command"
 	"hornero/internal/documents"
+	"hornero/internal/expenses"
 	"hornero/internal/extraction"
 	"hornero/internal/files"
 	"hornero/internal/invoices"
 	"hornero/internal/ledger/account"
+	"hornero/internal/ledger/cash"
 	"hornero/internal/organizations"
 	"hornero/internal/parties"
+	"hornero/internal/payables"
 	"hornero/internal/platform/blob"
 	"hornero/internal/platform/jobs"
 	"hornero/internal/platform/postgres"
+	"hornero/internal/treasury"
 )
 
 // Modules holds the service of each module.
@@ -26,10 +30,13 @@ type Modules struct {
 	Audit         *audit.Service
 	Auth          *auth.Service
 	Documents     *documents.Service
+	Expenses      *expenses.Service
 	Files         *files.Service
 	Invoices      *invoices.Service
 	Organizations *organizations.Service
 	Parties       *parties.Service
+	Payables      *payables.Service
+	Treasury      *treasury.Service
 }
 
 func newModules(runner *command.Runner, store blob.Store, config Config, options Options) *Modules {
@@ -38,11 +45,15 @@ func newModules(runner *command.Runner, store blob.Store, config Config, options
 	m.Audit = audit.NewService(runner)
 	m.Auth = auth.NewService(runner, config.SecretKey, options.PasswordCost)
 	m.Parties = parties.NewService(runner)
-	m.Organizations = organizations.NewService(runner, m.Auth)
+	m.Organizations = organizations.NewService(runner, m.Auth, treasury.CreateDefaultCategories)
 	m.Invoices = invoices.NewService(runner)
 	m.Documents = documents.NewService(runner, m.Files, extraction.NewExtractor(options.Recognizer))
+	m.Treasury = treasury.NewService(runner)
+	m.Expenses = expenses.NewService(runner)
+	m.Payables = payables.NewService(runner)
 
 	m.Files.RegisterOwner(commonapi.EntityDocument, m.Documents.AuthorizeRead)
+	m.Files.RegisterOwner(commonapi.EntityExpense, m.Expenses.AuthorizeRead)
 	return m
 }
 
@@ -63,4 +74,6 @@ type LedgerCheck struct {
 // LedgerChecks are what `hornero verify-balances` runs.
 var LedgerChecks = []LedgerCheck{
 	{RecordName: "party", ListInconsistent: account.ListInconsistentAccounts},
+	{RecordName: "register", ListInconsistent: cash.ListInconsistentRegisters},
+	{RecordName: "invoice", ListInconsistent: payables.ListInconsistentInvoices},
 }

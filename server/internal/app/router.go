@@ -9,11 +9,14 @@ import (
 	"hornero/api/auditapi"
 	"hornero/api/authapi"
 	"hornero/api/documentsapi"
+	"hornero/api/expensesapi"
 	"hornero/api/filesapi"
 	"hornero/api/invoicesapi"
 	"hornero/api/organizationsapi"
 	"hornero/api/partiesapi"
+	"hornero/api/payablesapi"
 	"hornero/api/systemapi"
+	"hornero/api/treasuryapi"
 	"hornero/internal/platform/apperror"
 )
 
@@ -62,4 +65,7 @@ func registerRoutes(router gin.IRouter, app *App) {
 	organizationsapi.RegisterHandlers(router,
 		organizationsapi.NewStrictHandlerWithOptions(m.Organizations, nil, strictOptions))
 	partiesapi.RegisterHandlers(router, partiesapi.NewStrictHandlerWithOptions(m.Parties, nil, strictOptions))
+	treasuryapi.RegisterHandlers(router, treasuryapi.NewStrictHandlerWithOptions(m.Treasury, nil, strictOptions))
+	expensesapi.RegisterHandlers(router, expensesapi.NewStrictHandlerWithOptions(m.Expenses, nil, strictOptions))
+	payablesapi.RegisterHandlers(router, payablesapi.NewStrictHandlerWithOptions(m.Payables, nil, strictOptions))
 }

@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, FlatList, StyleSheet} from 'react-native';
+import {ActivityIndicator, FlatList, ScrollView, StyleSheet} from 'react-native';
 
 import type {ListQuery} from '../../api/queries';
 import {colors, spacing} from '../../constants/theme';
@@ -48,6 +48,15 @@ export function PagedList<Item extends {id: string}>({
     ? {icon: 'magnify', title: t('common.noResults'), hint: t('common.noResultsHint')}
     : empty;
 
+  // The header holds queued writes, which stay in view while the server's rows are not loaded.
+  if (header && query.data === undefined) {
+    return (
+      <ScrollView style={styles.list} contentContainerStyle={styles.content}>
+        {header}
+        <QueryView query={query}>{() => null}</QueryView>
+      </ScrollView>
+    );
+  }
   return (
     <QueryView query={query}>
       {items => (

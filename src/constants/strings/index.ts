@@ -1,25 +1,31 @@
 import {auth} from './auth';
 import {common} from './common';
+import {expenses} from './expenses';
 import {files} from './files';
 import {home} from './home';
 import {invoices} from './invoices';
 import {parties} from './parties';
+import {payables} from './payables';
 import {settings} from './settings';
 import {suppliers} from './suppliers';
 import {switcher} from './switcher';
 import {sync} from './sync';
+import {treasury} from './treasury';
 
 const catalogs = {
   auth,
   common,
+  expenses,
   files,
   home,
   invoices,
   parties,
+  payables,
   settings,
   suppliers,
   switcher,
   sync,
+  treasury,
 };
 
 type Strings = {[Name in keyof typeof catalogs]: (typeof catalogs)[Name]['es']};
