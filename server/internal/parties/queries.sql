@@ -43,3 +43,24 @@ WHERE id = @id;
 
 -- name: HasInvoices :one
 SELECT EXISTS (SELECT FROM invoices WHERE supplier_id = @supplier_id);
+
+-- name: ListCompanyParties :many
+SELECT sqlc.embed(parties), a.ars_balance, a.usd_balance
+FROM parties JOIN accounts a ON a.party_id = parties.id
+WHERE parties.company_id = @company_id AND parties.kind = @kind
+ORDER BY parties.search_text, parties.id;
+
+-- name: UpsertParties :execrows
+-- A party is skipped when someone else has changed it since it was read.
+INSERT INTO parties (company_id, kind, id, name, tax_id, address, phone, email, payment_term_days, version)
+SELECT @company_id::uuid, @kind::text, r.id, r.name, nullif(r.tax_id, ''), r.address, r.phone, r.email,
+    r.payment_term_days, r.version
+FROM (
+    SELECT unnest(@ids::uuid[]) AS id, unnest(@names::text[]) AS name, unnest(@tax_id_values::text[]) AS tax_id,
+        unnest(@addresses::text[]) AS address, unnest(@phones::text[]) AS phone, unnest(@emails::text[]) AS email,
+        unnest(@payment_term_days::integer[]) AS payment_term_days, unnest(@versions::integer[]) AS version
+) r
+ON CONFLICT (id) DO UPDATE
+SET name = excluded.name, tax_id = excluded.tax_id, address = excluded.address, phone = excluded.phone,
+    email = excluded.email, payment_term_days = excluded.payment_term_days, version = excluded.version
+WHERE parties.version = excluded.version - 1;

@@ -64,3 +64,22 @@ SELECT coalesce(t.party_id, d.party_id)
 FROM account_daily_totals t
 FULL JOIN entry_days d ON d.party_id = t.party_id AND d.date = t.date AND d.currency = t.currency
 WHERE t.total IS DISTINCT FROM d.total;
+
+-- name: InsertAccounts :exec
+-- An opening balance is the only entry of its day and currency, so it is also that day's total.
+WITH openings AS (
+    SELECT unnest(@ids::uuid[]) AS id, unnest(@party_ids::uuid[]) AS party_id, unnest(@dates::date[]) AS date,
+        unnest(@currencies::text[]) AS currency, unnest(@amounts::numeric[]) AS amount
+), new_accounts AS (
+    INSERT INTO accounts (party_id, ars_balance, usd_balance)
+    SELECT o.party_id, sum(o.amount) FILTER (WHERE o.currency = 'ARS'), sum(o.amount) FILTER (WHERE o.currency = 'USD')
+    FROM openings o GROUP BY o.party_id
+), daily_totals AS (
+    INSERT INTO account_daily_totals (party_id, date, currency, total)
+    SELECT o.party_id, o.date, o.currency, o.amount FROM openings o WHERE o.amount <> 0
+)
+INSERT INTO account_entries (
+    id, company_id, party_id, date, due_date, currency, amount, day_running_total, source_type, source_id, reference, note
+)
+SELECT o.id, @company_id::uuid, o.party_id, o.date, o.date, o.currency, o.amount, o.amount, 'opening_balance', o.party_id, '', ''
+FROM openings o WHERE o.amount <> 0;
