@@ -1,0 +1,61 @@
+const es = {
+  title: 'Ingresos de mercadería',
+  tabTitle: 'Ingresos',
+  receipt: 'Ingreso de mercadería',
+  receiptNumber: 'Ingreso #{{number}}',
+  create: 'Nuevo ingreso',
+  createFromInvoice: 'Ingresar la mercadería',
+  searchPlaceholder: 'Buscar por proveedor, número o nota',
+  emptyTitle: 'Todavía no hay ingresos',
+  emptyHint: 'Registrá lo que entregan los proveedores para sumarlo al stock.',
+  invoice: 'Factura (opcional)',
+  noInvoices: 'Este proveedor no tiene facturas aprobadas.',
+  lines: 'Productos ({{count}})',
+  addLine: 'Agregar producto',
+  unitCost: 'Costo c/u (opcional)',
+  costEach: '{{amount}} c/u',
+  totalCost: 'Costo total',
+  noteHint: 'Por ejemplo, el número de remito.',
+  submit: 'Sumar al stock',
+  saved: 'Mercadería sumada al stock',
+  voidTitle: 'Anular el ingreso #{{number}}',
+  voidEffect: 'Se resta del stock todo lo que este ingreso sumó.',
+  voided: 'Ingreso anulado',
+  errors: {
+    invoice_not_receivable: 'La factura fue anulada o no es de este proveedor.',
+    presentation_unknown:
+      'Esa presentación de {{name}} ya no existe. Quitá la línea y agregala de nuevo.',
+  },
+};
+
+const en: typeof es = {
+  title: 'Merchandise receipts',
+  tabTitle: 'Receipts',
+  receipt: 'Merchandise receipt',
+  receiptNumber: 'Receipt #{{number}}',
+  create: 'New receipt',
+  createFromInvoice: 'Receive the merchandise',
+  searchPlaceholder: 'Search by supplier, number or note',
+  emptyTitle: 'No receipts yet',
+  emptyHint: 'Record what suppliers deliver to add it to stock.',
+  invoice: 'Invoice (optional)',
+  noInvoices: 'This supplier has no approved invoices.',
+  lines: 'Products ({{count}})',
+  addLine: 'Add product',
+  unitCost: 'Unit cost (optional)',
+  costEach: '{{amount}} each',
+  totalCost: 'Total cost',
+  noteHint: "Such as the delivery note's number.",
+  submit: 'Add to stock',
+  saved: 'Merchandise added to stock',
+  voidTitle: 'Void receipt #{{number}}',
+  voidEffect: 'Everything that this receipt added is taken from stock.',
+  voided: 'Receipt voided',
+  errors: {
+    invoice_not_receivable: 'The invoice was voided or is not from this supplier.',
+    presentation_unknown:
+      'That presentation of {{name}} no longer exists. Remove the line and add it again.',
+  },
+};
+
+export const receipts = {es, en};

@@ -1,0 +1,115 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {
+  isOpenOrder,
+  type ProductionOrder,
+  useOpenProductionOrders,
+  useProductionOrderList,
+} from '../../api/production';
+import {
+  ActionBar,
+  Button,
+  Card,
+  CompanyFilter,
+  FieldRow,
+  FilterBand,
+  PagedList,
+  QueuedWriteRows,
+  Screen,
+  SearchBox,
+  StatusTabs,
+} from '../../components';
+import {useHasPermission} from '../../hooks/useSession';
+import {useQueuedWrites} from '../../hooks/useSyncQueue';
+import {useAppNavigation} from '../../navigation/types';
+import {OrderProgress} from './OrderProgress';
+
+const tabs = ['open', 'done', 'cancelled'] as const;
+
+export function ProductionOrderListScreen(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const canManage = useHasPermission('production.manage');
+  const canViewRecipes = useHasPermission('production.view', 'production.manage');
+  const [search, setSearch] = useState('');
+  const [tab, setTab] = useState<(typeof tabs)[number]>('open');
+  const isOpenTab = tab === 'open';
+  const openOrders = useOpenProductionOrders(search);
+  const finishedOrders = useProductionOrderList(
+    {search, status: isOpenTab ? undefined : tab},
+    !isOpenTab,
+  );
+  const queuedReports = useQueuedWrites('production_report');
+
+  return (
+    <Screen title={t('production.title')}>
+      <FilterBand>
+        <CompanyFilter />
+      </FilterBand>
+      <SearchBox placeholder={t('production.searchPlaceholder')} onSearch={setSearch} />
+      <StatusTabs
+        tabs={tabs.map(value => ({value, label: t(`production.tabs.${value}`)}))}
+        value={tab}
+        onChange={setTab}
+      />
+      <PagedList
+        layout="cards"
+        query={isOpenTab ? openOrders : finishedOrders}
+        isFiltered={search !== '' || !isOpenTab}
+        header={queuedReports.length > 0 ? <QueuedWriteRows writes={queuedReports} /> : null}
+        empty={{
+          icon: 'clipboard-list-outline',
+          title: t('production.emptyTitle'),
+          hint: t('production.emptyHint'),
+        }}
+        renderItem={order => <OrderCard order={order} />}
+      />
+      <ActionBar>
+        {canViewRecipes && (
+          <Button
+            variant="outline"
+            label={t('production.recipes')}
+            onPress={() => navigation.navigate('RecipeList')}
+          />
+        )}
+        {canManage && (
+          <Button
+            icon="plus"
+            label={t('production.createOrder')}
+            onPress={() => navigation.navigate('ProductionOrderForm')}
+          />
+        )}
+      </ActionBar>
+    </Screen>
+  );
+}
+
+function OrderCard({order}: {order: ProductionOrder}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const canReport = useHasPermission('production.report') && isOpenOrder(order);
+  const openOrder = () => navigation.navigate('ProductionOrder', {id: order.id});
+
+  return (
+    <Card onPress={canReport ? undefined : openOrder}>
+      <OrderProgress order={order} />
+      {canReport && (
+        <FieldRow>
+          <Button
+            variant="outline"
+            label={t('production.viewOrder')}
+            accessibilityLabel={`${t('production.viewOrder')}: ${order.product_name}`}
+            onPress={openOrder}
+          />
+          <Button
+            variant="success"
+            label={t('production.createReport')}
+            accessibilityLabel={`${t('production.createReport')}: ${order.product_name}`}
+            onPress={() => navigation.navigate('ProductionReportForm', {order})}
+          />
+        </FieldRow>
+      )}
+    </Card>
+  );
+}
