@@ -60,6 +60,17 @@ export class ReferenceStore {
     return sync;
   }
 
+  /** Synchronizes source unless the phone has a copy, so that a missing copy is never shown as an empty list. */
+  async ensureCopy(source: ReferenceSource): Promise<void> {
+    if ((await this.loadToken(source)) !== undefined) {
+      return;
+    }
+    await this.lastSyncByKind.get(source.kind);
+    if ((await this.loadToken(source)) === undefined) {
+      await this.syncSource(source);
+    }
+  }
+
   async listItems<Item>(
     source: ReferenceSource<Item>,
     {companyId, groupKey, search = ''}: ReferenceFilter,
@@ -86,23 +97,25 @@ export class ReferenceStore {
     return rows.map(row => JSON.parse(row.data));
   }
 
+  /** Returns the token of the last synchronization: 0 for a source that is not incremental. */
+  private async loadToken(source: ReferenceSource): Promise<number | undefined> {
+    const [stored] = await this.database.execute<{token: number}>(
+      'SELECT token FROM reference_tokens WHERE scope = ? AND kind = ?',
+      [this.scopeKey, source.kind],
+    );
+    return stored?.token;
+  }
+
   private async fetchChanges(source: ReferenceSource, generation: number): Promise<void> {
     const key = [this.scopeKey, source.kind];
-    const statements: SqlStatement[] = [];
-    let changedSince: number | undefined;
+    const token = source.isIncremental ? (await this.api.get('/sync-token', {})).token : 0;
+    const storedToken = await this.loadToken(source);
+    // A stored token ahead of the server's means that its database was restored.
+    const changedSince = storedToken && storedToken <= token ? storedToken : undefined;
 
-    if (source.isIncremental) {
-      const {token} = await this.api.get('/sync-token', {});
-      const [stored] = await this.database.execute<{token: number}>(
-        'SELECT token FROM reference_tokens WHERE scope = ? AND kind = ? AND token <= ?',
-        [...key, token],
-      );
-      changedSince = stored?.token;
-      statements.push({
-        sql: 'INSERT OR REPLACE INTO reference_tokens VALUES (?, ?, ?)',
-        params: [...key, token],
-      });
-    }
+    const statements: SqlStatement[] = [
+      {sql: 'INSERT OR REPLACE INTO reference_tokens VALUES (?, ?, ?)', params: [...key, token]},
+    ];
     if (changedSince === undefined) {
       statements.push({
         sql: 'DELETE FROM reference_records WHERE scope = ? AND kind = ?',

@@ -10,7 +10,7 @@ import {flattenPages, type ListQuery, type RecordQuery} from '../api/queries';
 import type {ReferenceFilter, ReferenceSource} from '../cache/ReferenceStore';
 import {useWorkspace} from '../store/contexts';
 import type {Workspace} from '../store/Workspace';
-import {hasPermission, useMembership} from './useSession';
+import {hasPermission, useHasPermission, useMembership} from './useSession';
 
 const PAGE_SIZE = 50;
 
@@ -47,13 +47,17 @@ export function useReferenceList<Item>(
   filter: ReferenceFilter,
 ): ListQuery<Item> {
   const {referenceStore} = useWorkspace();
+  const canRead = useHasPermission(...source.permissions);
   useReferenceSync([source]);
 
   return useInfiniteQuery({
     queryKey: ['reference', source.kind, 'list', filter],
-    queryFn: async ({pageParam: offset}) => ({
-      items: await referenceStore.listItems(source, filter, {offset, limit: PAGE_SIZE}),
-    }),
+    queryFn: async ({pageParam: offset}) => {
+      if (canRead) {
+        await referenceStore.ensureCopy(source);
+      }
+      return {items: await referenceStore.listItems(source, filter, {offset, limit: PAGE_SIZE})};
+    },
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) =>
       page.items.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
