@@ -33,7 +33,9 @@ sql:
         emit_pointers_for_null_types: true
         emit_empty_slices: true
         initialisms: [id, ars, usd, cae, vat, sku, url, qr]
-        rename: {ids: IDs, company_ids: CompanyIDs, owner_ids: OwnerIDs, candidate_company_ids: CandidateCompanyIDs}
+        rename: {ids: IDs, company_ids: CompanyIDs, owner_ids: OwnerIDs, candidate_company_ids: CandidateCompanyIDs,
+          product_ids: ProductIDs, presentation_ids: PresentationIDs, reversed_ids: ReversedIDs, skus: SKUs,
+          updated_product_ids: UpdatedProductIDs, ingredient_ids: IngredientIDs, party_ids: PartyIDs}
   - {<<: *package, queries: internal/auth/queries.sql, gen: {go: {<<: *go, out: internal/auth/db}}}
   - {<<: *package, queries: internal/command/queries.sql, gen: {go: {<<: *go, out: internal/command/db}}}
   - {<<: *package, queries: internal/documents/queries.sql, gen: {go: {<<: *go, out: internal/documents/db}}}
@@ -43,3 +45,7 @@ sql:
   - {<<: *package, queries: internal/organizations/queries.sql, gen: {go: {<<: *go, out: internal/organizations/db}}}
   - {<<: *package, queries: internal/parties/queries.sql, gen: {go: {<<: *go, out: internal/parties/db}}}
   - {<<: *package, queries: internal/platform/jobs/queries.sql, gen: {go: {<<: *go, out: internal/platform/jobs/db}}}
+  - {<<: *package, queries: internal/catalog/queries.sql, gen: {go: {<<: *go, out: internal/catalog/db}}}
+  - {<<: *package, queries: internal/ledger/stock/queries.sql, gen: {go: {<<: *go, out: internal/ledger/stock/db}}}
+  - {<<: *package, queries: internal/production/queries.sql, gen: {go: {<<: *go, out: internal/production/db}}}
+  - {<<: *package, queries: internal/receipts/queries.sql, gen: {go: {<<: *go, out: internal/receipts/db}}}

@@ -12,6 +12,8 @@ tags:
     x-displayName: audit
   - name: auth
     x-displayName: auth
+  - name: catalog
+    x-displayName: catalog
   - name: documents
     x-displayName: documents
   - name: files
@@ -22,6 +24,12 @@ tags:
     x-displayName: organizations
   - name: parties
     x-displayName: parties
+  - name: production
+    x-displayName: production
+  - name: receipts
+    x-displayName: receipts
+  - name: spreadsheets
+    x-displayName: spreadsheets
   - name: system
     x-displayName: system
 paths:
@@ -174,6 +182,441 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Membership'
+        default:
+          $ref: '#/components/responses/Failure'
+  /products:
+    servers: []
+    get:
+      operationId: listProducts
+      tags:
+        - catalog
+      description: With `changed_since`, rows are in id order and only `company_id` filters them.
+      x-access:
+        - products.view
+        - products.manage
+        - products.prices
+        - products.adjust
+        - orders.create
+        - production.manage
+        - receipts.create
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/ArchivedFilter'
+        - $ref: '#/components/parameters/ChangedSince'
+        - name: low_stock
+          in: query
+          description: Only products with `is_low_stock`.
+          schema:
+            type: boolean
+      responses:
+        '200':
+          description: Products by name.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createProduct
+      tags:
+        - catalog
+      x-access:
+        - products.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProductCreation'
+      responses:
+        '201':
+          description: The product.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+        default:
+          $ref: '#/components/responses/Failure'
+  /products/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getProduct
+      tags:
+        - catalog
+      x-access:
+        - products.view
+        - products.manage
+        - products.prices
+        - products.adjust
+        - orders.create
+        - production.manage
+        - receipts.create
+      responses:
+        '200':
+          description: The product.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateProduct
+      tags:
+        - catalog
+      x-access:
+        - products.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProductUpdate'
+      responses:
+        '200':
+          description: The product.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+        default:
+          $ref: '#/components/responses/Failure'
+  /products/{id}/adjust:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: adjustStock
+      tags:
+        - catalog
+      x-access:
+        - products.adjust
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StockAdjustment'
+      responses:
+        '200':
+          description: The product, with `warnings`.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+        default:
+          $ref: '#/components/responses/Failure'
+  /products/{id}/stock-movements:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: listStockMovements
+      tags:
+        - catalog
+      x-access:
+        - products.view
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+      responses:
+        '200':
+          description: Movements, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StockMovementPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /presentations/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    patch:
+      operationId: updatePresentation
+      tags:
+        - catalog
+      x-access:
+        - products.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PresentationUpdate'
+      responses:
+        '200':
+          description: The presentation.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Presentation'
+        default:
+          $ref: '#/components/responses/Failure'
+  /price-lists:
+    servers: []
+    get:
+      operationId: listPriceLists
+      tags:
+        - catalog
+      x-access:
+        - products.prices
+        - orders.create
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/ArchivedFilter'
+        - $ref: '#/components/parameters/ChangedSince'
+      responses:
+        '200':
+          description: Price lists by name.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceListPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createPriceList
+      tags:
+        - catalog
+      x-access:
+        - products.prices
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PriceListCreation'
+      responses:
+        '201':
+          description: The price list.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceList'
+        default:
+          $ref: '#/components/responses/Failure'
+  /price-lists/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getPriceList
+      tags:
+        - catalog
+      x-access:
+        - products.prices
+        - orders.create
+      responses:
+        '200':
+          description: The price list.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceList'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updatePriceList
+      tags:
+        - catalog
+      x-access:
+        - products.prices
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PriceListUpdate'
+      responses:
+        '200':
+          description: The price list.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceList'
+        default:
+          $ref: '#/components/responses/Failure'
+  /price-lists/{id}/pdf:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: downloadPriceList
+      tags:
+        - catalog
+      x-access:
+        - products.prices
+        - orders.create
+      responses:
+        '200':
+          description: The current prices.
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+  /price-lists/{id}/preview-reprice:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: previewReprice
+      tags:
+        - catalog
+      x-access:
+        - products.prices
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Reprice'
+      responses:
+        '200':
+          description: What `reprice` would change. Nothing is saved.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RepricePreview'
+        default:
+          $ref: '#/components/responses/Failure'
+  /price-lists/{id}/reprice:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: repriceList
+      tags:
+        - catalog
+      x-access:
+        - products.prices
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Reprice'
+      responses:
+        '200':
+          description: The price list, with a new version.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceList'
+        default:
+          $ref: '#/components/responses/Failure'
+  /price-items:
+    servers: []
+    get:
+      operationId: listPriceItems
+      tags:
+        - catalog
+      description: With `changed_since`, rows are in id order and only `company_id` filters them.
+      x-access:
+        - products.prices
+        - orders.create
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/ChangedSince'
+        - name: list_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: product_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '200':
+          description: Prices by product name.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceItemPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: setPrice
+      tags:
+        - catalog
+      description: Posting a price again replaces it.
+      x-access:
+        - products.prices
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PriceEntry'
+      responses:
+        '201':
+          description: The price.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceItem'
+        default:
+          $ref: '#/components/responses/Failure'
+  /price-items/{id}/remove:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: removePrice
+      tags:
+        - catalog
+      description: Takes the presentation off the list until its price is posted again.
+      x-access:
+        - products.prices
+      responses:
+        '200':
+          description: The archived price.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceItem'
+        default:
+          $ref: '#/components/responses/Failure'
+  /price-items/{id}/history:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: listPriceHistory
+      tags:
+        - catalog
+      x-access:
+        - products.prices
+        - orders.create
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Every price that the item has had, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceHistoryEntryPage'
         default:
           $ref: '#/components/responses/Failure'
   /documents:
@@ -1164,6 +1607,548 @@ paths:
                 $ref: '#/components/schemas/Party'
         default:
           $ref: '#/components/responses/Failure'
+  /recipes:
+    servers: []
+    get:
+      operationId: listRecipes
+      tags:
+        - production
+      x-access:
+        - production.view
+        - production.manage
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/ArchivedFilter'
+      responses:
+        '200':
+          description: Recipes by product name.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecipePage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createRecipe
+      tags:
+        - production
+      description: A recipe that contains its own product, directly or through others, gets 422 `recipe_cycle`.
+      x-access:
+        - production.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecipeCreation'
+      responses:
+        '201':
+          description: The recipe.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recipe'
+        default:
+          $ref: '#/components/responses/Failure'
+  /recipes/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getRecipe
+      tags:
+        - production
+      x-access:
+        - production.view
+        - production.manage
+      responses:
+        '200':
+          description: The recipe.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recipe'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateRecipe
+      tags:
+        - production
+      x-access:
+        - production.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecipeUpdate'
+      responses:
+        '200':
+          description: The recipe.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recipe'
+        default:
+          $ref: '#/components/responses/Failure'
+  /recipes/{id}/cost:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getRecipeCost
+      tags:
+        - production
+      x-access:
+        - production.view
+        - production.manage
+      responses:
+        '200':
+          description: The cost at the latest purchase costs.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecipeCost'
+        default:
+          $ref: '#/components/responses/Failure'
+  /production-orders:
+    servers: []
+    get:
+      operationId: listProductionOrders
+      tags:
+        - production
+      x-access:
+        - production.view
+        - production.manage
+        - production.report
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - name: status
+          in: query
+          schema:
+            $ref: '#/components/schemas/ProductionOrderStatus'
+        - name: open
+          in: query
+          description: Only planned orders and those in progress.
+          schema:
+            type: boolean
+      responses:
+        '200':
+          description: Orders, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductionOrderPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createProductionOrder
+      tags:
+        - production
+      x-access:
+        - production.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProductionOrderCreation'
+      responses:
+        '201':
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductionOrder'
+        default:
+          $ref: '#/components/responses/Failure'
+  /production-orders/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getProductionOrder
+      tags:
+        - production
+      x-access:
+        - production.view
+        - production.manage
+        - production.report
+      responses:
+        '200':
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductionOrder'
+        default:
+          $ref: '#/components/responses/Failure'
+  /production-orders/{id}/close:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: closeProductionOrder
+      tags:
+        - production
+      description: Completes an order in progress short of its target.
+      x-access:
+        - production.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+      responses:
+        '200':
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductionOrder'
+        default:
+          $ref: '#/components/responses/Failure'
+  /production-orders/{id}/cancel:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: cancelProductionOrder
+      tags:
+        - production
+      description: Only a planned order can be cancelled.
+      x-access:
+        - production.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+      responses:
+        '200':
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductionOrder'
+        default:
+          $ref: '#/components/responses/Failure'
+  /production-reports:
+    servers: []
+    get:
+      operationId: listProductionReports
+      tags:
+        - production
+      x-access:
+        - production.view
+        - production.manage
+        - production.report
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - name: order_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '200':
+          description: Reports, last entered first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductionReportPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createProductionReport
+      tags:
+        - production
+      x-access:
+        - production.report
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProductionReportCreation'
+      responses:
+        '201':
+          description: The report, with `warnings`.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductionReport'
+        default:
+          $ref: '#/components/responses/Failure'
+  /production-reports/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getProductionReport
+      tags:
+        - production
+      x-access:
+        - production.view
+        - production.manage
+        - production.report
+      responses:
+        '200':
+          description: The report.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductionReport'
+        default:
+          $ref: '#/components/responses/Failure'
+  /production-reports/{id}/void:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: voidProductionReport
+      tags:
+        - production
+      x-access:
+        - production.void
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+      responses:
+        '200':
+          description: The voided report, with `warnings`.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductionReport'
+        default:
+          $ref: '#/components/responses/Failure'
+  /receipts:
+    servers: []
+    get:
+      operationId: listReceipts
+      tags:
+        - receipts
+      x-access:
+        - receipts.view
+        - receipts.create
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - name: invoice_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '200':
+          description: Receipts, last entered first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceiptPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createReceipt
+      tags:
+        - receipts
+      x-access:
+        - receipts.create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReceiptCreation'
+      responses:
+        '201':
+          description: The receipt.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Receipt'
+        default:
+          $ref: '#/components/responses/Failure'
+  /receipts/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getReceipt
+      tags:
+        - receipts
+      x-access:
+        - receipts.view
+        - receipts.create
+      responses:
+        '200':
+          description: The receipt.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Receipt'
+        default:
+          $ref: '#/components/responses/Failure'
+  /receipts/{id}/void:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: voidReceipt
+      tags:
+        - receipts
+      x-access:
+        - receipts.void
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+      responses:
+        '200':
+          description: The voided receipt, with `warnings`.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Receipt'
+        default:
+          $ref: '#/components/responses/Failure'
+  /suppliers/{id}/receipt-invoices:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: listReceiptInvoices
+      tags:
+        - receipts
+      x-access:
+        - receipts.create
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+      responses:
+        '200':
+          description: The supplier's approved invoices, without amounts, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceiptInvoicePage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /spreadsheet-imports:
+    servers: []
+    post:
+      operationId: importSpreadsheet
+      tags:
+        - spreadsheets
+      description: Needs the list's `manage` permission. With any refused row it saves nothing and answers 422 `import_refused`.
+      x-access:
+        - products.manage
+        - customers.manage
+        - suppliers.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportRequest'
+      responses:
+        '201':
+          description: What was imported.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportResult'
+        default:
+          $ref: '#/components/responses/Failure'
+  /spreadsheet-imports/preview:
+    servers: []
+    post:
+      operationId: previewImport
+      tags:
+        - spreadsheets
+      x-access:
+        - products.manage
+        - customers.manage
+        - suppliers.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportRequest'
+      responses:
+        '200':
+          description: What the import would do. Nothing is saved.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportResult'
+        default:
+          $ref: '#/components/responses/Failure'
+  /spreadsheet-exports:
+    servers: []
+    get:
+      operationId: exportSpreadsheet
+      tags:
+        - spreadsheets
+      description: Needs the list's `view` or `manage` permission.
+      x-access:
+        - products.view
+        - customers.view
+        - suppliers.view
+        - products.manage
+        - customers.manage
+        - suppliers.manage
+      parameters:
+        - name: kind
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/SpreadsheetKind'
+        - name: company_id
+          in: query
+          required: true
+          schema:
+            type: string
+            format: uuid
+        - name: language
+          in: query
+          schema:
+            $ref: '#/components/schemas/SpreadsheetLanguage'
+        - name: template
+          in: query
+          description: Only the header row.
+          schema:
+            type: boolean
+      responses:
+        '200':
+          description: The active records, in a form that imports back.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
   /healthz:
     servers: []
     get:
@@ -1785,6 +2770,521 @@ components:
         - driver
         - hr_officer
         - employee
+    SKU:
+      type: string
+      maxLength: 60
+      description: Unique in the company, ignoring case. It may be empty.
+    BaseUnit:
+      type: string
+      minLength: 1
+      maxLength: 30
+      pattern: \S
+    Product:
+      type: object
+      required:
+        - id
+        - company_id
+        - name
+        - sku
+        - base_unit
+        - vat_rate
+        - stock
+        - min_stock
+        - is_low_stock
+        - presentations
+        - archived
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        sku:
+          type: string
+        base_unit:
+          type: string
+        vat_rate:
+          $ref: '#/components/schemas/Percent'
+        stock:
+          $ref: '#/components/schemas/StockLevel'
+        min_stock:
+          $ref: '#/components/schemas/NonNegativeQuantity'
+        is_low_stock:
+          type: boolean
+          description: '`stock` is below `min_stock`.'
+        presentations:
+          type: array
+          description: The active ones.
+          items:
+            $ref: '#/components/schemas/Presentation'
+        archived:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+        warnings:
+          $ref: '#/components/schemas/StockWarnings'
+    ProductPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Product'
+        next_cursor:
+          type: string
+          nullable: true
+    ProductCreation:
+      type: object
+      description: Without `presentations` the product gets one of factor 1. `opening_stock` needs `products.adjust`.
+      required:
+        - company_id
+        - name
+        - base_unit
+      properties:
+        company_id:
+          type: string
+          format: uuid
+        name:
+          $ref: '#/components/schemas/Name'
+        sku:
+          $ref: '#/components/schemas/SKU'
+        base_unit:
+          $ref: '#/components/schemas/BaseUnit'
+        vat_rate:
+          $ref: '#/components/schemas/Percent'
+        min_stock:
+          $ref: '#/components/schemas/NonNegativeQuantity'
+        presentations:
+          type: array
+          maxItems: 500
+          items:
+            $ref: '#/components/schemas/PresentationEntry'
+        opening_stock:
+          $ref: '#/components/schemas/OpeningStock'
+    ProductUpdate:
+      type: object
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        sku:
+          $ref: '#/components/schemas/SKU'
+        base_unit:
+          $ref: '#/components/schemas/BaseUnit'
+        vat_rate:
+          $ref: '#/components/schemas/Percent'
+        min_stock:
+          $ref: '#/components/schemas/NonNegativeQuantity'
+        presentations:
+          type: array
+          description: An entry without `id` is added. A presentation that is left out is archived.
+          minItems: 1
+          maxItems: 500
+          items:
+            $ref: '#/components/schemas/PresentationEntry'
+        archived:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+    Presentation:
+      type: object
+      description: A way to buy or sell a product. It holds `factor` base units.
+      required:
+        - id
+        - product_id
+        - name
+        - factor
+      properties:
+        id:
+          type: string
+          format: uuid
+        product_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        factor:
+          $ref: '#/components/schemas/PositiveQuantity'
+    PresentationEntry:
+      type: object
+      required:
+        - name
+        - factor
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          $ref: '#/components/schemas/Name'
+        factor:
+          $ref: '#/components/schemas/PositiveQuantity'
+    PresentationUpdate:
+      type: object
+      description: '`version` is the product''s.'
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        factor:
+          $ref: '#/components/schemas/PositiveQuantity'
+        version:
+          $ref: '#/components/schemas/Version'
+    StockLevel:
+      type: string
+      format: decimal
+      description: A sum in base units. Only in responses.
+    OpeningStock:
+      type: object
+      required:
+        - qty
+      properties:
+        qty:
+          $ref: '#/components/schemas/Quantity'
+        date:
+          type: string
+          format: date
+    StockAdjustment:
+      type: object
+      description: '`qty` is added to the stock; `counted_qty` replaces it. Send exactly one.'
+      required:
+        - reason
+      properties:
+        qty:
+          $ref: '#/components/schemas/Quantity'
+        counted_qty:
+          $ref: '#/components/schemas/NonNegativeQuantity'
+        date:
+          type: string
+          format: date
+        reason:
+          $ref: '#/components/schemas/Reason'
+    StockSource:
+      type: string
+      enum:
+        - opening_balance
+        - adjustment
+        - receipt
+        - production_report
+        - order
+    StockMovement:
+      type: object
+      required:
+        - id
+        - date
+        - qty
+        - running_stock
+        - source_type
+        - reference
+        - note
+        - is_reversal
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        qty:
+          $ref: '#/components/schemas/Quantity'
+        running_stock:
+          $ref: '#/components/schemas/StockLevel'
+        source_type:
+          $ref: '#/components/schemas/StockSource'
+        source_id:
+          type: string
+          format: uuid
+        reference:
+          type: string
+        note:
+          type: string
+        is_reversal:
+          type: boolean
+    StockMovementPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/StockMovement'
+        next_cursor:
+          type: string
+          nullable: true
+    StockWarning:
+      type: object
+      required:
+        - code
+        - product_id
+        - product_name
+        - base_unit
+        - stock
+      properties:
+        code:
+          type: string
+          enum:
+            - negative_stock
+        product_id:
+          type: string
+          format: uuid
+        product_name:
+          type: string
+        base_unit:
+          type: string
+        stock:
+          $ref: '#/components/schemas/StockLevel'
+    StockWarnings:
+      type: array
+      description: Only in the response of a write that moves stock. It names the products that it left below zero.
+      items:
+        $ref: '#/components/schemas/StockWarning'
+    PriceList:
+      type: object
+      required:
+        - id
+        - company_id
+        - name
+        - currency
+        - includes_vat
+        - archived
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        currency:
+          $ref: '#/components/schemas/Currency'
+        includes_vat:
+          type: boolean
+        archived:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+    PriceListPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PriceList'
+        next_cursor:
+          type: string
+          nullable: true
+    PriceListCreation:
+      type: object
+      required:
+        - company_id
+        - name
+        - currency
+      properties:
+        company_id:
+          type: string
+          format: uuid
+        name:
+          $ref: '#/components/schemas/Name'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        includes_vat:
+          type: boolean
+          description: True when omitted.
+        copy_from_id:
+          type: string
+          format: uuid
+          description: A list of the same company and currency whose prices are copied.
+    PriceListUpdate:
+      type: object
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        includes_vat:
+          type: boolean
+        archived:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+    PriceItem:
+      type: object
+      required:
+        - id
+        - company_id
+        - list_id
+        - list_name
+        - currency
+        - product_id
+        - product_name
+        - sku
+        - base_unit
+        - vat_rate
+        - presentation_id
+        - presentation_name
+        - factor
+        - price
+        - archived
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        list_id:
+          type: string
+          format: uuid
+        list_name:
+          type: string
+        currency:
+          $ref: '#/components/schemas/Currency'
+        product_id:
+          type: string
+          format: uuid
+        product_name:
+          type: string
+        sku:
+          type: string
+        base_unit:
+          type: string
+        vat_rate:
+          $ref: '#/components/schemas/Percent'
+        presentation_id:
+          type: string
+          format: uuid
+        presentation_name:
+          type: string
+        factor:
+          $ref: '#/components/schemas/PositiveQuantity'
+        price:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        archived:
+          type: boolean
+          description: The price was removed, or its product or presentation is archived.
+    PriceItemPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PriceItem'
+        next_cursor:
+          type: string
+          nullable: true
+    PriceEntry:
+      type: object
+      required:
+        - list_id
+        - presentation_id
+        - price
+      properties:
+        list_id:
+          type: string
+          format: uuid
+        presentation_id:
+          type: string
+          format: uuid
+        price:
+          $ref: '#/components/schemas/NonNegativeMoney'
+    PriceHistoryEntry:
+      type: object
+      required:
+        - id
+        - price
+        - at
+        - user_name
+      properties:
+        id:
+          type: string
+        price:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        at:
+          type: string
+          format: date-time
+        user_name:
+          type: string
+    PriceHistoryEntryPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PriceHistoryEntry'
+        next_cursor:
+          type: string
+          nullable: true
+    Reprice:
+      type: object
+      description: |
+        Changes by `percent` the prices that match `search` and `presentation_ids`, or else the whole list, and rounds
+        each to the nearest multiple of `rounding_step` (0.01 when omitted). A price stays as it is when rounding
+        would move it against `percent` or to zero.
+      required:
+        - percent
+      properties:
+        percent:
+          type: string
+          format: decimal
+          pattern: ^(\d{1,4}|-\d{1,2})(\.\d{1,4})?$
+        rounding_step:
+          $ref: '#/components/schemas/PositiveMoney'
+        search:
+          type: string
+          maxLength: 200
+        presentation_ids:
+          type: array
+          minItems: 1
+          maxItems: 500
+          items:
+            type: string
+            format: uuid
+        version:
+          $ref: '#/components/schemas/Version'
+    RepricePreview:
+      type: object
+      required:
+        - changed_count
+        - unchanged_count
+        - changes
+        - version
+      properties:
+        changed_count:
+          type: integer
+        unchanged_count:
+          type: integer
+        changes:
+          type: array
+          description: The first 50.
+          items:
+            $ref: '#/components/schemas/PriceChange'
+        version:
+          $ref: '#/components/schemas/Version'
+    PriceChange:
+      type: object
+      required:
+        - item
+        - new_price
+      properties:
+        item:
+          $ref: '#/components/schemas/PriceItem'
+        new_price:
+          $ref: '#/components/schemas/MoneyTotal'
     DocumentStatus:
       type: string
       enum:
@@ -2650,6 +4150,613 @@ components:
         next_cursor:
           type: string
           nullable: true
+    RecipeLineEntry:
+      type: object
+      required:
+        - product_id
+        - qty
+      properties:
+        product_id:
+          type: string
+          format: uuid
+        qty:
+          $ref: '#/components/schemas/PositiveQuantity'
+    RecipeLineEntries:
+      type: array
+      minItems: 1
+      maxItems: 500
+      items:
+        $ref: '#/components/schemas/RecipeLineEntry'
+    RecipeLine:
+      type: object
+      required:
+        - product_id
+        - product_name
+        - base_unit
+        - qty
+      properties:
+        product_id:
+          type: string
+          format: uuid
+        product_name:
+          type: string
+        base_unit:
+          type: string
+        qty:
+          $ref: '#/components/schemas/PositiveQuantity'
+    Recipe:
+      type: object
+      description: '`lines` make `yield` base units of the product.'
+      required:
+        - id
+        - company_id
+        - product_id
+        - product_name
+        - base_unit
+        - yield
+        - lines
+        - archived
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        product_id:
+          type: string
+          format: uuid
+        product_name:
+          type: string
+        base_unit:
+          type: string
+        yield:
+          $ref: '#/components/schemas/PositiveQuantity'
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipeLine'
+        archived:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+    RecipePage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Recipe'
+        next_cursor:
+          type: string
+          nullable: true
+    RecipeCreation:
+      type: object
+      required:
+        - product_id
+        - yield
+        - lines
+      properties:
+        product_id:
+          type: string
+          format: uuid
+        yield:
+          $ref: '#/components/schemas/PositiveQuantity'
+        lines:
+          $ref: '#/components/schemas/RecipeLineEntries'
+    RecipeUpdate:
+      type: object
+      properties:
+        yield:
+          $ref: '#/components/schemas/PositiveQuantity'
+        lines:
+          $ref: '#/components/schemas/RecipeLineEntries'
+        archived:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+    RecipeCost:
+      type: object
+      description: An ingredient costs what its latest receipt says or, without one, what its newest recipe costs.
+      required:
+        - unit_cost
+        - batch_cost
+        - missing_product_names
+      properties:
+        unit_cost:
+          $ref: '#/components/schemas/Balances'
+        batch_cost:
+          $ref: '#/components/schemas/Balances'
+        missing_product_names:
+          type: array
+          description: The ingredients with no cost.
+          items:
+            type: string
+    ProductionOrderStatus:
+      type: string
+      enum:
+        - planned
+        - in_progress
+        - done
+        - cancelled
+    ProductionIngredient:
+      type: object
+      description: '`qty` makes the order''s `yield`. `required_qty` makes what an open order still has to produce.'
+      required:
+        - product_id
+        - product_name
+        - base_unit
+        - qty
+        - required_qty
+        - stock
+      properties:
+        product_id:
+          type: string
+          format: uuid
+        product_name:
+          type: string
+        base_unit:
+          type: string
+        qty:
+          $ref: '#/components/schemas/PositiveQuantity'
+        required_qty:
+          $ref: '#/components/schemas/StockLevel'
+        stock:
+          $ref: '#/components/schemas/StockLevel'
+    ProductionOrder:
+      type: object
+      description: '`yield` and `ingredients` are the recipe as it was when the order was created.'
+      required:
+        - id
+        - company_id
+        - number
+        - date
+        - recipe_id
+        - product_id
+        - product_name
+        - base_unit
+        - yield
+        - ingredients
+        - target_qty
+        - produced_qty
+        - status
+        - note
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        date:
+          type: string
+          format: date
+        recipe_id:
+          type: string
+          format: uuid
+        product_id:
+          type: string
+          format: uuid
+        product_name:
+          type: string
+        base_unit:
+          type: string
+        yield:
+          $ref: '#/components/schemas/PositiveQuantity'
+        ingredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProductionIngredient'
+        target_qty:
+          $ref: '#/components/schemas/PositiveQuantity'
+        produced_qty:
+          $ref: '#/components/schemas/NonNegativeQuantity'
+        status:
+          $ref: '#/components/schemas/ProductionOrderStatus'
+        note:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+    ProductionOrderPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProductionOrder'
+        next_cursor:
+          type: string
+          nullable: true
+    ProductionOrderCreation:
+      type: object
+      required:
+        - recipe_id
+        - target_qty
+      properties:
+        recipe_id:
+          type: string
+          format: uuid
+        target_qty:
+          $ref: '#/components/schemas/PositiveQuantity'
+        date:
+          type: string
+          format: date
+          description: The day for which it is planned. Today when omitted.
+        note:
+          $ref: '#/components/schemas/Note'
+    ProductionReport:
+      type: object
+      required:
+        - id
+        - company_id
+        - order_id
+        - order_number
+        - product_name
+        - base_unit
+        - date
+        - qty
+        - note
+        - user_name
+        - status
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        order_id:
+          type: string
+          format: uuid
+        order_number:
+          type: integer
+        product_name:
+          type: string
+        base_unit:
+          type: string
+        date:
+          type: string
+          format: date
+        qty:
+          $ref: '#/components/schemas/PositiveQuantity'
+        note:
+          type: string
+        user_name:
+          type: string
+        status:
+          type: string
+          enum:
+            - posted
+            - void
+        void_reason:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+        warnings:
+          $ref: '#/components/schemas/StockWarnings'
+    ProductionReportPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProductionReport'
+        next_cursor:
+          type: string
+          nullable: true
+    ProductionReportCreation:
+      type: object
+      required:
+        - order_id
+        - qty
+      properties:
+        order_id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        qty:
+          $ref: '#/components/schemas/PositiveQuantity'
+        note:
+          $ref: '#/components/schemas/Note'
+    ReceiptLineEntry:
+      type: object
+      description: '`qty` and `unit_cost` are per presentation.'
+      required:
+        - product_id
+        - presentation_id
+        - qty
+      properties:
+        product_id:
+          type: string
+          format: uuid
+        presentation_id:
+          type: string
+          format: uuid
+        qty:
+          $ref: '#/components/schemas/PositiveQuantity'
+        unit_cost:
+          $ref: '#/components/schemas/NonNegativeMoney'
+    ReceiptLine:
+      type: object
+      description: '`presentation_name` and `factor` are as they were when the receipt was posted.'
+      required:
+        - product_id
+        - product_name
+        - base_unit
+        - presentation_id
+        - presentation_name
+        - factor
+        - qty
+      properties:
+        product_id:
+          type: string
+          format: uuid
+        product_name:
+          type: string
+        base_unit:
+          type: string
+        presentation_id:
+          type: string
+          format: uuid
+        presentation_name:
+          type: string
+        factor:
+          $ref: '#/components/schemas/PositiveQuantity'
+        qty:
+          $ref: '#/components/schemas/PositiveQuantity'
+        unit_cost:
+          $ref: '#/components/schemas/NonNegativeMoney'
+    Receipt:
+      type: object
+      required:
+        - id
+        - company_id
+        - number
+        - supplier_id
+        - supplier_name
+        - date
+        - currency
+        - lines
+        - total_cost
+        - note
+        - status
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        supplier_id:
+          type: string
+          format: uuid
+        supplier_name:
+          type: string
+        invoice_id:
+          type: string
+          format: uuid
+        invoice_number:
+          type: string
+        date:
+          type: string
+          format: date
+        currency:
+          $ref: '#/components/schemas/Currency'
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceiptLine'
+        total_cost:
+          $ref: '#/components/schemas/MoneyTotal'
+        note:
+          type: string
+        status:
+          type: string
+          enum:
+            - posted
+            - void
+        void_reason:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+        warnings:
+          $ref: '#/components/schemas/StockWarnings'
+    ReceiptPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Receipt'
+        next_cursor:
+          type: string
+          nullable: true
+    ReceiptCreation:
+      type: object
+      description: '`currency` is that of the costs: by default the invoice''s, or ARS.'
+      required:
+        - supplier_id
+        - lines
+      properties:
+        supplier_id:
+          type: string
+          format: uuid
+        invoice_id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        currency:
+          $ref: '#/components/schemas/Currency'
+        note:
+          $ref: '#/components/schemas/Note'
+        lines:
+          type: array
+          minItems: 1
+          maxItems: 500
+          items:
+            $ref: '#/components/schemas/ReceiptLineEntry'
+    ReceiptInvoice:
+      type: object
+      required:
+        - id
+        - number
+        - date
+        - currency
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+        date:
+          type: string
+          format: date
+        currency:
+          $ref: '#/components/schemas/Currency'
+    ReceiptInvoicePage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceiptInvoice'
+        next_cursor:
+          type: string
+          nullable: true
+    SpreadsheetKind:
+      type: string
+      enum:
+        - products
+        - customers
+        - suppliers
+    SpreadsheetLanguage:
+      type: string
+      enum:
+        - es
+        - en
+      description: Spanish when omitted.
+    ImportRequest:
+      type: object
+      required:
+        - company_id
+        - kind
+        - file_key
+      properties:
+        company_id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/SpreadsheetKind'
+        file_key:
+          type: string
+          format: uuid
+          description: An XLSX or CSV file that the caller uploaded.
+    ImportOutcome:
+      type: string
+      enum:
+        - created
+        - updated
+        - unchanged
+    ImportRecord:
+      type: object
+      required:
+        - row
+        - name
+        - outcome
+      properties:
+        row:
+          type: integer
+        name:
+          type: string
+        outcome:
+          $ref: '#/components/schemas/ImportOutcome'
+    ImportProblem:
+      type: object
+      required:
+        - row
+        - column
+        - header
+        - value
+        - code
+      properties:
+        row:
+          type: integer
+        column:
+          type: string
+          description: The column's letter.
+        header:
+          type: string
+        value:
+          type: string
+        code:
+          type: string
+    ImportResult:
+      type: object
+      required:
+        - created_count
+        - updated_count
+        - unchanged_count
+        - refused_count
+        - records
+        - problems
+        - ignored_headers
+        - new_price_lists
+      properties:
+        created_count:
+          type: integer
+        updated_count:
+          type: integer
+        unchanged_count:
+          type: integer
+        refused_count:
+          type: integer
+          description: The rows with a problem.
+        records:
+          type: array
+          description: The first 100 of each outcome.
+          items:
+            $ref: '#/components/schemas/ImportRecord'
+        problems:
+          type: array
+          description: The first 100.
+          items:
+            $ref: '#/components/schemas/ImportProblem'
+        ignored_headers:
+          type: array
+          items:
+            type: string
+        new_price_lists:
+          type: array
+          description: The lists that price columns create.
+          items:
+            type: string
     SyncToken:
       type: object
       required:

@@ -1,8 +1,23 @@
+import {catalogModule} from '../screens/catalog/module';
 import {filesModule} from '../screens/files/module';
 import {invoicesModule} from '../screens/invoices/module';
+import {pricesModule} from '../screens/prices/module';
+import {productionModule} from '../screens/production/module';
+import {receiptsModule} from '../screens/receipts/module';
+import {spreadsheetsModule} from '../screens/spreadsheets/module';
 import {suppliersModule} from '../screens/suppliers/module';
 import {syncModule} from '../screens/sync/module';
 import type {AppModule} from './types';
 
 /** The registry behind the navigator, the tabs and the Home grid, in the order of the tiles. */
-export const modules: AppModule[] = [invoicesModule, suppliersModule, syncModule, filesModule];
+export const modules: AppModule[] = [
+  invoicesModule,
+  suppliersModule,
+  productionModule,
+  receiptsModule,
+  catalogModule,
+  pricesModule,
+  spreadsheetsModule,
+  syncModule,
+  filesModule,
+];

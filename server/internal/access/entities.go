@@ -30,7 +30,7 @@ var viewAllPermissions = map[api.Entity][]api.Permission{
 	api.EntityPaymentOrder: {api.PermissionPaymentOrdersView},
 	api.EntityExpense:      {api.PermissionExpensesViewAll},
 
-	api.EntityProduct:          {api.PermissionProductsView},
+	api.EntityProduct:          {api.PermissionProductsView, api.PermissionOrdersCreate},
 	api.EntityPriceList:        {api.PermissionProductsPrices, api.PermissionOrdersCreate},
 	api.EntityRecipe:           {api.PermissionProductionView},
 	api.EntityProductionOrder:  {api.PermissionProductionView},

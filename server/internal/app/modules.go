@@ -8,28 +8,37 @@ import (
 	"hornero/api/commonapi"
 	"hornero/internal/audit"
 	"hornero/internal/auth"
+	"hornero/internal/catalog"
 	"hornero/internal/command"
 	"hornero/internal/documents"
 	"hornero/internal/extraction"
 	"hornero/internal/files"
 	"hornero/internal/invoices"
 	"hornero/internal/ledger/account"
+	"hornero/internal/ledger/stock"
 	"hornero/internal/organizations"
 	"hornero/internal/parties"
 	"hornero/internal/platform/blob"
 	"hornero/internal/platform/jobs"
 	"hornero/internal/platform/postgres"
+	"hornero/internal/production"
+	"hornero/internal/receipts"
+	"hornero/internal/spreadsheets"
 )
 
 // Modules holds the service of each module.
 type Modules struct {
 	Audit         *audit.Service
 	Auth          *auth.Service
+	Catalog       *catalog.Service
 	Documents     *documents.Service
 	Files         *files.Service
 	Invoices      *invoices.Service
 	Organizations *organizations.Service
 	Parties       *parties.Service
+	Production    *production.Service
+	Receipts      *receipts.Service
+	Spreadsheets  *spreadsheets.Service
 }
 
 func newModules(runner *command.Runner, store blob.Store, config Config, options Options) *Modules {
@@ -41,6 +50,10 @@ func newModules(runner *command.Runner, store blob.Store, config Config, options
 	m.Organizations = organizations.NewService(runner, m.Auth)
 	m.Invoices = invoices.NewService(runner)
 	m.Documents = documents.NewService(runner, m.Files, extraction.NewExtractor(options.Recognizer))
+	m.Catalog = catalog.NewService(runner)
+	m.Production = production.NewService(runner)
+	m.Receipts = receipts.NewService(runner)
+	m.Spreadsheets = spreadsheets.NewService(runner, m.Files)
 
 	m.Files.RegisterOwner(commonapi.EntityDocument, m.Documents.AuthorizeRead)
 	return m
@@ -63,4 +76,5 @@ type LedgerCheck struct {
 // LedgerChecks are what `hornero verify-balances` runs.
 var LedgerChecks = []LedgerCheck{
 	{RecordName: "party", ListInconsistent: account.ListInconsistentAccounts},
+	{RecordName: "product", ListInconsistent: stock.ListInconsistentProducts},
 }

@@ -8,11 +8,15 @@ import (
 
 	"hornero/api/auditapi"
 	"hornero/api/authapi"
+	"hornero/api/catalogapi"
 	"hornero/api/documentsapi"
 	"hornero/api/filesapi"
 	"hornero/api/invoicesapi"
 	"hornero/api/organizationsapi"
 	"hornero/api/partiesapi"
+	"hornero/api/productionapi"
+	"hornero/api/receiptsapi"
+	"hornero/api/spreadsheetsapi"
 	"hornero/api/systemapi"
 	"hornero/internal/platform/apperror"
 )
@@ -62,4 +66,8 @@ func registerRoutes(router gin.IRouter, app *App) {
 	organizationsapi.RegisterHandlers(router,
 		organizationsapi.NewStrictHandlerWithOptions(m.Organizations, nil, strictOptions))
 	partiesapi.RegisterHandlers(router, partiesapi.NewStrictHandlerWithOptions(m.Parties, nil, strictOptions))
+	catalogapi.RegisterHandlers(router, catalogapi.NewStrictHandlerWithOptions(m.Catalog, nil, strictOptions))
+	productionapi.RegisterHandlers(router, productionapi.NewStrictHandlerWithOptions(m.Production, nil, strictOptions))
+	receiptsapi.RegisterHandlers(router, receiptsapi.NewStrictHandlerWithOptions(m.Receipts, nil, strictOptions))
+	spreadsheetsapi.RegisterHandlers(router, spreadsheetsapi.NewStrictHandlerWithOptions(m.Spreadsheets, nil, strictOptions))
 }

@@ -1,22 +1,32 @@
 import {auth} from './auth';
+import {catalog} from './catalog';
 import {common} from './common';
 import {files} from './files';
 import {home} from './home';
 import {invoices} from './invoices';
 import {parties} from './parties';
+import {prices} from './prices';
+import {production} from './production';
+import {receipts} from './receipts';
 import {settings} from './settings';
+import {spreadsheets} from './spreadsheets';
 import {suppliers} from './suppliers';
 import {switcher} from './switcher';
 import {sync} from './sync';
 
 const catalogs = {
   auth,
+  catalog,
   common,
   files,
   home,
   invoices,
   parties,
+  prices,
+  production,
+  receipts,
   settings,
+  spreadsheets,
   suppliers,
   switcher,
   sync,
@@ -25,7 +35,7 @@ const catalogs = {
 type Strings = {[Name in keyof typeof catalogs]: (typeof catalogs)[Name]['es']};
 
 function selectLanguage(language: 'es' | 'en'): Strings {
-  const entries = Object.entries(catalogs).map(([name, catalog]) => [name, catalog[language]]);
+  const entries = Object.entries(catalogs).map(([name, texts]) => [name, texts[language]]);
   return Object.fromEntries(entries);
 }
 

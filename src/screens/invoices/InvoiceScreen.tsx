@@ -16,6 +16,7 @@ import {useHasPermission} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney} from '../../utils/decimals';
 import {formatVoucherNumber} from '../../utils/fiscal';
+import {InvoiceReceipts} from '../receipts/InvoiceReceipts';
 import {InvoiceDetails} from './InvoiceDetails';
 
 export function InvoiceScreen({navigation, route}: ScreenProps<'Invoice'>): ReactElement {
@@ -59,6 +60,7 @@ export function InvoiceScreen({navigation, route}: ScreenProps<'Invoice'>): Reac
                 />
               )}
               <InvoiceDetails invoice={invoice} />
+              <InvoiceReceipts invoice={invoice} />
             </ScrollBody>
             <ActionBar>
               {canVoid && invoice.status === 'approved' && (
