@@ -1,14 +1,23 @@
 import type {LocalServer} from '../server/LocalServer';
+import {seedCatalog} from './catalog';
 import {seedExpenses} from './expenses';
 import {seedInvoices} from './invoices';
 import {seedOrganizations} from './organizations';
 import {seedPayables} from './payables';
+import {seedProduction} from './production';
 import {seedTreasury} from './treasury';
 
 /** Fills an empty database through the API. */
 export async function seedDemoData(server: LocalServer): Promise<void> {
   const demo = await seedOrganizations(server);
-  for (const seedModule of [seedInvoices, seedTreasury, seedPayables, seedExpenses]) {
+  for (const seedModule of [
+    seedInvoices,
+    seedTreasury,
+    seedPayables,
+    seedExpenses,
+    seedCatalog,
+    seedProduction,
+  ]) {
     await seedModule(demo);
   }
 }

@@ -1,7 +1,12 @@
+import {catalogModule} from '../screens/catalog/module';
 import {expensesModule} from '../screens/expenses/module';
 import {filesModule} from '../screens/files/module';
 import {invoicesModule} from '../screens/invoices/module';
 import {payablesModule} from '../screens/payables/module';
+import {pricesModule} from '../screens/prices/module';
+import {productionModule} from '../screens/production/module';
+import {receiptsModule} from '../screens/receipts/module';
+import {spreadsheetsModule} from '../screens/spreadsheets/module';
 import {suppliersModule} from '../screens/suppliers/module';
 import {syncModule} from '../screens/sync/module';
 import {treasuryModule} from '../screens/treasury/module';
@@ -14,6 +19,11 @@ export const modules: AppModule[] = [
   payablesModule,
   suppliersModule,
   expensesModule,
+  productionModule,
+  receiptsModule,
+  catalogModule,
+  pricesModule,
+  spreadsheetsModule,
   syncModule,
   filesModule,
 ];

@@ -36,7 +36,7 @@ var viewAllPermissions = map[api.Entity][]api.Permission{
 	},
 	api.EntityExpense: {api.PermissionExpensesViewAll},
 
-	api.EntityProduct:          {api.PermissionProductsView},
+	api.EntityProduct:          {api.PermissionProductsView, api.PermissionOrdersCreate},
 	api.EntityPriceList:        {api.PermissionProductsPrices, api.PermissionOrdersCreate},
 	api.EntityRecipe:           {api.PermissionProductionView},
 	api.EntityProductionOrder:  {api.PermissionProductionView},

@@ -8,6 +8,7 @@ import (
 	"hornero/api/commonapi"
 	"hornero/internal/audit"
 	"hornero/internal/auth"
+	"hornero/internal/catalog"
 	"hornero/internal/command"
 	"hornero/internal/documents"
 	"hornero/internal/expenses"
@@ -16,12 +17,16 @@ import (
 	"hornero/internal/invoices"
 	"hornero/internal/ledger/account"
 	"hornero/internal/ledger/cash"
+	"hornero/internal/ledger/stock"
 	"hornero/internal/organizations"
 	"hornero/internal/parties"
 	"hornero/internal/payables"
 	"hornero/internal/platform/blob"
 	"hornero/internal/platform/jobs"
 	"hornero/internal/platform/postgres"
+	"hornero/internal/production"
+	"hornero/internal/receipts"
+	"hornero/internal/spreadsheets"
 	"hornero/internal/treasury"
 )
 
@@ -29,6 +34,7 @@ import (
 type Modules struct {
 	Audit         *audit.Service
 	Auth          *auth.Service
+	Catalog       *catalog.Service
 	Documents     *documents.Service
 	Expenses      *expenses.Service
 	Files         *files.Service
@@ -37,6 +43,9 @@ type Modules struct {
 	Parties       *parties.Service
 	Payables      *payables.Service
 	Treasury      *treasury.Service
+	Production    *production.Service
+	Receipts      *receipts.Service
+	Spreadsheets  *spreadsheets.Service
 }
 
 func newModules(runner *command.Runner, store blob.Store, config Config, options Options) *Modules {
@@ -51,6 +60,10 @@ func newModules(runner *command.Runner, store blob.Store, config Config, options
 	m.Treasury = treasury.NewService(runner)
 	m.Expenses = expenses.NewService(runner)
 	m.Payables = payables.NewService(runner)
+	m.Catalog = catalog.NewService(runner)
+	m.Production = production.NewService(runner)
+	m.Receipts = receipts.NewService(runner)
+	m.Spreadsheets = spreadsheets.NewService(runner, m.Files)
 
 	m.Files.RegisterOwner(commonapi.EntityDocument, m.Documents.AuthorizeRead)
 	m.Files.RegisterOwner(commonapi.EntityExpense, m.Expenses.AuthorizeRead)
@@ -76,4 +89,5 @@ var LedgerChecks = []LedgerCheck{
 	{RecordName: "party", ListInconsistent: account.ListInconsistentAccounts},
 	{RecordName: "register", ListInconsistent: cash.ListInconsistentRegisters},
 	{RecordName: "invoice", ListInconsistent: payables.ListInconsistentInvoices},
+	{RecordName: "product", ListInconsistent: stock.ListInconsistentProducts},
 }

@@ -8,6 +8,7 @@ import (
 
 	"hornero/api/auditapi"
 	"hornero/api/authapi"
+	"hornero/api/catalogapi"
 	"hornero/api/documentsapi"
 	"hornero/api/expensesapi"
 	"hornero/api/filesapi"
@@ -15,6 +16,9 @@ import (
 	"hornero/api/organizationsapi"
 	"hornero/api/partiesapi"
 	"hornero/api/payablesapi"
+	"hornero/api/productionapi"
+	"hornero/api/receiptsapi"
+	"hornero/api/spreadsheetsapi"
 	"hornero/api/systemapi"
 	"hornero/api/treasuryapi"
 	"hornero/internal/platform/apperror"
@@ -68,4 +72,8 @@ func registerRoutes(router gin.IRouter, app *App) {
 	treasuryapi.RegisterHandlers(router, treasuryapi.NewStrictHandlerWithOptions(m.Treasury, nil, strictOptions))
 	expensesapi.RegisterHandlers(router, expensesapi.NewStrictHandlerWithOptions(m.Expenses, nil, strictOptions))
 	payablesapi.RegisterHandlers(router, payablesapi.NewStrictHandlerWithOptions(m.Payables, nil, strictOptions))
+	catalogapi.RegisterHandlers(router, catalogapi.NewStrictHandlerWithOptions(m.Catalog, nil, strictOptions))
+	productionapi.RegisterHandlers(router, productionapi.NewStrictHandlerWithOptions(m.Production, nil, strictOptions))
+	receiptsapi.RegisterHandlers(router, receiptsapi.NewStrictHandlerWithOptions(m.Receipts, nil, strictOptions))
+	spreadsheetsapi.RegisterHandlers(router, spreadsheetsapi.NewStrictHandlerWithOptions(m.Spreadsheets, nil, strictOptions))
 }

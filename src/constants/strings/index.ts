@@ -1,4 +1,5 @@
 import {auth} from './auth';
+import {catalog} from './catalog';
 import {common} from './common';
 import {expenses} from './expenses';
 import {files} from './files';
@@ -6,7 +7,11 @@ import {home} from './home';
 import {invoices} from './invoices';
 import {parties} from './parties';
 import {payables} from './payables';
+import {prices} from './prices';
+import {production} from './production';
+import {receipts} from './receipts';
 import {settings} from './settings';
+import {spreadsheets} from './spreadsheets';
 import {suppliers} from './suppliers';
 import {switcher} from './switcher';
 import {sync} from './sync';
@@ -14,6 +19,7 @@ import {treasury} from './treasury';
 
 const catalogs = {
   auth,
+  catalog,
   common,
   expenses,
   files,
@@ -21,7 +27,11 @@ const catalogs = {
   invoices,
   parties,
   payables,
+  prices,
+  production,
+  receipts,
   settings,
+  spreadsheets,
   suppliers,
   switcher,
   sync,
@@ -31,7 +41,7 @@ const catalogs = {
 type Strings = {[Name in keyof typeof catalogs]: (typeof catalogs)[Name]['es']};
 
 function selectLanguage(language: 'es' | 'en'): Strings {
-  const entries = Object.entries(catalogs).map(([name, catalog]) => [name, catalog[language]]);
+  const entries = Object.entries(catalogs).map(([name, texts]) => [name, texts[language]]);
   return Object.fromEntries(entries);
 }
 

@@ -17,6 +17,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {formatMoney, toDecimal} from '../../utils/decimals';
 import {formatVoucherNumber} from '../../utils/fiscal';
 import {PaymentOrderLinks} from '../payables/PaymentOrderLinks';
+import {InvoiceReceipts} from '../receipts/InvoiceReceipts';
 import {InvoiceDetails} from './InvoiceDetails';
 
 export function InvoiceScreen({navigation, route}: ScreenProps<'Invoice'>): ReactElement {
@@ -68,6 +69,7 @@ export function InvoiceScreen({navigation, route}: ScreenProps<'Invoice'>): Reac
                   }
                 }
               />
+              <InvoiceReceipts invoice={invoice} />
             </ScrollBody>
             <ActionBar>
               {canVoid && invoice.status === 'approved' && (
