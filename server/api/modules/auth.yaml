@@ -40,6 +40,64 @@ paths:
       responses:
         '204': {description: The session has ended.}
         default: {$ref: './common.yaml#/components/responses/Failure'}
+  /auth/change-password:
+    post:
+      operationId: changePassword
+      tags: [auth]
+      x-access: [authenticated]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/PasswordChange'}}}
+      responses:
+        '204': {description: The password is changed and the other devices are signed out.}
+        default: {$ref: './common.yaml#/components/responses/Failure'}
+  /auth/forgot-password:
+    post:
+      operationId: requestPasswordReset
+      tags: [auth]
+      description: A server without `SMTP_URL` answers 409 `mail_unavailable`.
+      x-access: [public]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ResetCodeRequest'}}}
+      responses:
+        '204': {description: A reset code will be mailed.}
+        default: {$ref: './common.yaml#/components/responses/Failure'}
+  /auth/reset-password:
+    post:
+      operationId: resetPassword
+      tags: [auth]
+      description: Takes a mailed code, an administrator's or the operator's.
+      x-access: [public]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/PasswordReset'}}}
+      responses:
+        '204': {description: The password is changed and every device is signed out.}
+        default: {$ref: './common.yaml#/components/responses/Failure'}
+  /devices:
+    get:
+      operationId: listDevices
+      tags: [auth]
+      x-access: [authenticated]
+      parameters:
+        - $ref: './common.yaml#/components/parameters/Cursor'
+        - $ref: './common.yaml#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The caller's sessions, newest first.
+          content: {application/json: {schema: {$ref: '#/components/schemas/DevicePage'}}}
+        default: {$ref: './common.yaml#/components/responses/Failure'}
+  /devices/{id}:
+    parameters:
+      - $ref: './common.yaml#/components/parameters/RecordID'
+    delete:
+      operationId: signOutDevice
+      tags: [auth]
+      x-access: [authenticated]
+      responses:
+        '204': {description: The session has ended.}
+        default: {$ref: './common.yaml#/components/responses/Failure'}
   /session:
     get:
       operationId: getAccount
@@ -79,6 +137,40 @@ components:
       required: [refresh_token]
       properties:
         refresh_token: {type: string, maxLength: 2000}
+    SingleUseCode: {type: string, minLength: 1, maxLength: 100, description: 'Ignores letter case, spaces and dashes.'}
+    PasswordChange:
+      type: object
+      required: [current_password, password]
+      properties:
+        current_password: {type: string, minLength: 1, maxLength: 200}
+        password: {$ref: '#/components/schemas/NewPassword'}
+    ResetCodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+    PasswordReset:
+      type: object
+      required: [email, code, password]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+        code: {$ref: '#/components/schemas/SingleUseCode'}
+        password: {$ref: '#/components/schemas/NewPassword'}
+    Device:
+      type: object
+      required: [id, name, signed_in_at, last_used_at, is_current]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        signed_in_at: {type: string, format: date-time}
+        last_used_at: {type: string, format: date-time, description: When the device last renewed its tokens.}
+        is_current: {type: boolean}
+    DevicePage:
+      type: object
+      required: [items, next_cursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Device'}}
+        next_cursor: {type: string, nullable: true}
     SwitchRequest:
       type: object
       required: [org_id]

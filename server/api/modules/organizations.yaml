@@ -82,6 +82,40 @@ paths:
           description: The user, with `invitation_code`.
           content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}
         default: {$ref: './common.yaml#/components/responses/Failure'}
+  /users/{id}/reset-password:
+    parameters:
+      - $ref: './common.yaml#/components/parameters/RecordID'
+    post:
+      operationId: issueResetCode
+      tags: [organizations]
+      description: An account that is also in another organization gets 409 `account_shared`.
+      x-access: [users.manage]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: './common.yaml#/components/schemas/ActionRequest'}}}
+      responses:
+        '200':
+          description: The user, with `reset_code`.
+          content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}
+        default: {$ref: './common.yaml#/components/responses/Failure'}
+  /first-steps:
+    get:
+      operationId: getFirstSteps
+      tags: [organizations]
+      x-access: [companies.manage]
+      responses:
+        '200':
+          description: The organization's progress through its setup.
+          content: {application/json: {schema: {$ref: '#/components/schemas/FirstSteps'}}}
+        default: {$ref: './common.yaml#/components/responses/Failure'}
+  /first-steps/dismiss:
+    post:
+      operationId: dismissFirstSteps
+      tags: [organizations]
+      x-access: [companies.manage]
+      responses:
+        '204': {description: The checklist is hidden for the whole organization.}
+        default: {$ref: './common.yaml#/components/responses/Failure'}
   /members:
     get:
       operationId: listMembers
@@ -95,6 +129,7 @@ paths:
         - $ref: './common.yaml#/components/parameters/Limit'
         - $ref: './common.yaml#/components/parameters/Search'
         - {name: permission, in: query, schema: {$ref: './common.yaml#/components/schemas/Permission'}}
+        - {name: include_inactive, in: query, description: Also lists deactivated users., schema: {type: boolean}}
       responses:
         '200':
           description: Members by name.
@@ -216,7 +251,7 @@ components:
       required: [email, code, password]
       properties:
         email: {$ref: './auth.yaml#/components/schemas/Email'}
-        code: {type: string, minLength: 1, maxLength: 100}
+        code: {$ref: './auth.yaml#/components/schemas/SingleUseCode'}
         password: {$ref: './auth.yaml#/components/schemas/NewPassword'}
         device_name: {$ref: './common.yaml#/components/schemas/Name'}
     CompanyIDList: {type: array, minItems: 1, maxItems: 200, uniqueItems: true, items: {type: string, format: uuid}}
@@ -236,6 +271,7 @@ components:
         invitation_pending: {type: boolean}
         invitation_expires_at: {type: string, format: date-time}
         invitation_code: {type: string, description: Only in the response that issues it.}
+        reset_code: {type: string, description: Only in the response that issues it. Valid for 24 hours.}
         version: {$ref: './common.yaml#/components/schemas/Version'}
     UserPage:
       type: object
@@ -332,3 +368,10 @@ components:
         base_currency: {$ref: './common.yaml#/components/schemas/Currency'}
         address: {type: string, maxLength: 300}
         version: {$ref: './common.yaml#/components/schemas/Version'}
+    FirstStep: {type: string, enum: [company, user, register, product, customer, document]}
+    FirstSteps:
+      type: object
+      required: [completed, is_dismissed]
+      properties:
+        completed: {type: array, items: {$ref: '#/components/schemas/FirstStep'}}
+        is_dismissed: {type: boolean}

@@ -12,6 +12,9 @@ RETURNING id;
 -- name: LockUser :one
 SELECT * FROM users WHERE id = @id FOR NO KEY UPDATE;
 
+-- name: LockUserByEmail :one
+SELECT * FROM users WHERE email = lower(@email) FOR NO KEY UPDATE;
+
 -- name: UpdatePasswordHash :exec
 UPDATE users SET password_hash = @password_hash WHERE id = @id;
 
@@ -48,6 +51,32 @@ UPDATE sessions SET last_used_at = @now WHERE id = @id;
 -- name: DeleteSession :one
 DELETE FROM sessions WHERE id = @id AND user_id = @user_id RETURNING *;
 
+-- name: DeleteOtherSessions :exec
+DELETE FROM sessions WHERE user_id = @user_id AND id <> @id;
+
+-- name: ListSessions :many
+SELECT * FROM sessions WHERE user_id = @user_id AND id < @after_id::uuid ORDER BY id DESC LIMIT @row_limit::integer;
+
+-- name: InsertResetCode :exec
+INSERT INTO password_reset_codes (user_id, code_hash, issuer_org_id, expires_at)
+VALUES (@user_id, @code_hash, @issuer_org_id, @expires_at);
+
+-- name: GetResetCodeIssuer :one
+SELECT issuer_org_id FROM password_reset_codes WHERE user_id = @user_id AND code_hash = @code_hash AND expires_at > @now;
+
+-- name: CountValidResetCodes :one
+SELECT count(*) FROM password_reset_codes WHERE user_id = @user_id AND expires_at > @now;
+
+-- name: DeleteResetCodes :exec
+DELETE FROM password_reset_codes WHERE user_id = @user_id;
+
+-- name: HasOtherMembership :one
+-- A deactivated membership and an open invitation count, because either can become active.
+SELECT EXISTS (
+    SELECT FROM memberships
+    WHERE user_id = @user_id AND org_id <> @org_id AND (accepted_at IS NOT NULL OR invitation_expires_at > @now::timestamptz)
+);
+
 -- name: InsertRefreshToken :exec
 INSERT INTO refresh_tokens (session_id, token_hash, parent_hash) VALUES (@session_id, @token_hash, @parent_hash);
 
@@ -72,5 +101,6 @@ WHERE at > @since AND (email = lower(@email) OR client_address = @client_address
 DELETE FROM failed_attempts WHERE id = @id;
 
 -- name: DeleteExpiredRows :exec
-WITH deleted_attempts AS (DELETE FROM failed_attempts WHERE at < @attempts_before)
+WITH deleted_attempts AS (DELETE FROM failed_attempts WHERE at < @attempts_before),
+    deleted_codes AS (DELETE FROM password_reset_codes WHERE expires_at < @now)
 DELETE FROM sessions WHERE last_used_at < @sessions_before;

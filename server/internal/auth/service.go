@@ -14,6 +14,7 @@ import (
 	"hornero/internal/platform/apperror"
 	"hornero/internal/platform/calendar"
 	"hornero/internal/platform/jobs"
+	"hornero/internal/platform/mail"
 	"hornero/internal/platform/postgres"
 	"hornero/internal/platform/secrets"
 )
@@ -21,15 +22,17 @@ import (
 // Service implements the auth routes.
 type Service struct {
 	runner       *command.Runner
+	outbox       *mail.Outbox
 	accessKey    secrets.Key
 	refreshKey   secrets.Key
 	passwordCost int
 }
 
 // NewService returns a service that hashes passwords with the bcrypt cost passwordCost.
-func NewService(runner *command.Runner, secretKey string, passwordCost int) *Service {
+func NewService(runner *command.Runner, outbox *mail.Outbox, secretKey string, passwordCost int) *Service {
 	return &Service{
 		runner:       runner,
+		outbox:       outbox,
 		accessKey:    secrets.DeriveKey(secretKey, "access_token"),
 		refreshKey:   secrets.DeriveKey(secretKey, "refresh_token"),
 		passwordCost: passwordCost,
@@ -71,12 +74,12 @@ func (s *Service) LoadScope(ctx context.Context, userID, sessionID uuid.UUID, or
 	return scope, err
 }
 
-// DefineCleanupJob returns the job that deletes expired sessions and failed attempts.
+// DefineCleanupJob returns the job that deletes expired sessions, reset codes and failed attempts.
 func (s *Service) DefineCleanupJob() jobs.Definition {
 	return jobs.DefineCleanup("delete_sessions", func(ctx context.Context) error {
 		now := s.runner.Now()
 		return db.New(s.runner.Pool).DeleteExpiredRows(ctx, db.DeleteExpiredRowsParams{
-			AttemptsBefore: now.Add(-attemptWindow), SessionsBefore: now.Add(-refreshTokenLifetime),
+			Now: now, AttemptsBefore: now.Add(-attemptWindow), SessionsBefore: now.Add(-refreshTokenLifetime),
 		})
 	})
 }

@@ -33,7 +33,7 @@ func (s *Service) LogIn(ctx context.Context, request api.LogInRequestObject) (ap
 	return api.LogIn200JSONResponse(login), err
 }
 
-// LogOut handles POST /auth/logout.
+// LogOut handles POST /auth/logout. A session that has already ended is not an error.
 func (s *Service) LogOut(ctx context.Context, request api.LogOutRequestObject) (api.LogOutResponseObject, error) {
 	claims, err := s.verifyToken(s.refreshKey, request.Body.RefreshToken)
 	if err != nil {
@@ -41,7 +41,10 @@ func (s *Service) LogOut(ctx context.Context, request api.LogOutRequestObject) (
 	}
 	return api.LogOut204Response{}, command.Execute(ctx, s.runner, func(tx *command.Tx) error {
 		tx.Scope.UserID = claims.UserID
-		return endSession(ctx, tx, claims.SessionID)
+		if err := endSession(ctx, tx, claims.SessionID); apperror.GetCode(err) != "not_found" {
+			return err
+		}
+		return nil
 	})
 }
 
@@ -87,26 +90,31 @@ func (s *Service) StartSession(
 }
 
 func (s *Service) verifyCredentials(ctx context.Context, email, password string) (uuid.UUID, error) {
-	user, err := db.New(s.runner.Pool).GetUserByEmail(ctx, email)
-	switch {
-	case postgres.IsNoRows(err):
-		return uuid.Nil, apperror.New(http.StatusNotFound, "account_unknown", "no account has this email")
-	case err != nil:
-		return uuid.Nil, fmt.Errorf("find account by email: %w", err)
-	case user.PasswordHash == nil:
-		return uuid.Nil, apperror.Unauthorized("invitation_pending", "account has not accepted an invitation")
+	user, err := requireActivatedAccount(db.New(s.runner.Pool).GetUserByEmail(ctx, email))
+	if err != nil {
+		return uuid.Nil, err
 	}
 	return user.ID, verifyPassword(user, password)
 }
 
-// endSession deletes a session of the transaction's user. One that has already ended is not an error.
+// requireActivatedAccount takes the result of a lookup by email, and fails unless the account has a password.
+func requireActivatedAccount(user db.User, lookupError error) (db.User, error) {
+	switch {
+	case postgres.IsNoRows(lookupError):
+		return db.User{}, apperror.New(http.StatusNotFound, "account_unknown", "no account has this email")
+	case lookupError != nil:
+		return db.User{}, fmt.Errorf("find account by email: %w", lookupError)
+	case user.PasswordHash == nil:
+		return db.User{}, apperror.Unauthorized("invitation_pending", "account has not accepted an invitation")
+	}
+	return user, nil
+}
+
+// endSession deletes a session of the transaction's user.
 func endSession(ctx context.Context, tx *command.Tx, sessionID uuid.UUID) error {
 	session, err := db.New(tx).DeleteSession(ctx, db.DeleteSessionParams{ID: sessionID, UserID: tx.Scope.UserID})
-	if postgres.IsNoRows(err) {
-		return nil
-	}
 	if err != nil {
-		return fmt.Errorf("delete session %s: %w", sessionID, err)
+		return postgres.WrapLookupError(err, commonapi.EntitySession, sessionID)
 	}
 
 	account, err := loadAccount(ctx, tx, session.UserID)

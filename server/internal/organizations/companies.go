@@ -102,6 +102,8 @@ func (s *Service) createCompany(ctx context.Context, tx *command.Tx, body api.Co
 	if err != nil {
 		return api.Company{}, fmt.Errorf("add company %s to its creator's membership: %w", row.ID, err)
 	}
+	publishAccessChange(tx, tx.Scope.UserID)
+
 	for _, initializeCompany := range s.companyInitializers {
 		if err := initializeCompany(ctx, tx, row.ID); err != nil {
 			return api.Company{}, err

@@ -11,6 +11,7 @@ import (
 	"hornero/internal/command"
 	"hornero/internal/organizations/db"
 	"hornero/internal/platform/apperror"
+	"hornero/internal/platform/live"
 )
 
 // isUnrestricted reports whether the caller administers every company and permission of the organization.
@@ -68,4 +69,9 @@ func requireAdministrator(ctx context.Context, tx *command.Tx) error {
 		return apperror.Invalid("last_administrator", "no active user would have users.manage and roles.manage")
 	}
 	return nil
+}
+
+// publishAccessChange makes the WebSockets and the apps of userIDs reload their membership after the commit.
+func publishAccessChange(tx *command.Tx, userIDs ...uuid.UUID) {
+	tx.PublishEvent(live.Event{Entity: commonapi.EntityUser, OwnerIDs: userIDs})
 }

@@ -39,7 +39,7 @@ func (s *Service) CreateUser(
 	ctx context.Context, request api.CreateUserRequestObject,
 ) (api.CreateUserResponseObject, error) {
 	result, err := command.Run(ctx, s.runner, func(tx *command.Tx) (invitation, error) {
-		return createUser(ctx, tx, *request.Body)
+		return s.createUser(ctx, tx, *request.Body)
 	})
 	return api.CreateUser201JSONResponse(result.buildResponse()), err
 }
@@ -49,7 +49,7 @@ func (s *Service) ReinviteUser(
 	ctx context.Context, request api.ReinviteUserRequestObject,
 ) (api.ReinviteUserResponseObject, error) {
 	result, err := command.Run(ctx, s.runner, func(tx *command.Tx) (invitation, error) {
-		return reinviteUser(ctx, tx, request.ID, request.Body.Version)
+		return s.reinviteUser(ctx, tx, request.ID, request.Body.Version)
 	})
 	return api.ReinviteUser200JSONResponse(result.buildResponse()), err
 }
@@ -68,7 +68,7 @@ func (s *Service) AcceptInvitation(
 	return api.AcceptInvitation200JSONResponse(login), err
 }
 
-func createUser(ctx context.Context, tx *command.Tx, body api.UserCreation) (invitation, error) {
+func (s *Service) createUser(ctx context.Context, tx *command.Tx, body api.UserCreation) (invitation, error) {
 	if err := lockOrganization(ctx, tx); err != nil {
 		return invitation{}, err
 	}
@@ -98,10 +98,13 @@ func createUser(ctx context.Context, tx *command.Tx, body api.UserCreation) (inv
 	}
 
 	user, err := recordUserChange(ctx, tx, userID, commonapi.VerbCreate, nil)
-	return invitation{User: user, code: code}, err
+	if err != nil {
+		return invitation{}, err
+	}
+	return invitation{User: user, code: code}, s.mailInvitation(ctx, tx, user, code)
 }
 
-func reinviteUser(ctx context.Context, tx *command.Tx, id uuid.UUID, version *int) (invitation, error) {
+func (s *Service) reinviteUser(ctx context.Context, tx *command.Tx, id uuid.UUID, version *int) (invitation, error) {
 	before, err := lockUser(ctx, tx, id, version)
 	if err != nil {
 		return invitation{}, err
@@ -122,7 +125,10 @@ func reinviteUser(ctx context.Context, tx *command.Tx, id uuid.UUID, version *in
 	}
 
 	user, err := recordUserChange(ctx, tx, id, commonapi.VerbInvite, before)
-	return invitation{User: user, code: code}, err
+	if err != nil {
+		return invitation{}, err
+	}
+	return invitation{User: user, code: code}, s.mailInvitation(ctx, tx, user, code)
 }
 
 func (s *Service) acceptInvitation(

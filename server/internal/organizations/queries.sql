@@ -1,6 +1,29 @@
 -- name: InsertOrganization :exec
 INSERT INTO organizations (id, name, time_zone) VALUES (@id, @name, @time_zone);
 
+-- name: GetOrganization :one
+SELECT * FROM organizations WHERE id = @id;
+
+-- name: GetFirstSteps :one
+-- A step of another module is named after its entity, and is complete once that entity has an audit event.
+-- The inequality forces one probe of audit_events_by_entity; with EXISTS the planner may scan the table.
+SELECT o.first_steps_dismissed, ARRAY(
+    SELECT 'company' WHERE EXISTS (SELECT FROM companies c WHERE c.org_id = o.id AND c.address <> '')
+    UNION ALL
+    SELECT 'user' WHERE (SELECT count(*) FROM memberships m WHERE m.org_id = o.id) > 1
+    UNION ALL
+    SELECT first_event.entity
+    FROM unnest(ARRAY['register', 'product', 'customer', 'document']) AS step
+    CROSS JOIN LATERAL (
+        SELECT e.entity FROM audit_events e WHERE e.org_id = o.id AND e.entity >= step ORDER BY e.entity LIMIT 1
+    ) first_event
+    WHERE first_event.entity = step
+)::text[] AS completed
+FROM organizations o WHERE o.id = @id;
+
+-- name: DismissFirstSteps :one
+UPDATE organizations SET first_steps_dismissed = true WHERE id = @id RETURNING name;
+
 -- name: LockOrganization :exec
 SELECT FROM organizations WHERE id = @id FOR NO KEY UPDATE;
 
@@ -52,8 +75,9 @@ WHERE r.org_id = @org_id AND (r.search_text, r.id) > (@after_name::text, @after_
 ORDER BY r.search_text, r.id
 LIMIT @row_limit::integer;
 
--- name: UpdateRole :exec
-UPDATE roles SET name = @name, permissions = @permissions, version = version + 1 WHERE id = @id;
+-- name: UpdateRole :one
+UPDATE roles r SET name = @name, permissions = @permissions, version = r.version + 1 WHERE r.id = @id
+RETURNING ARRAY(SELECT m.user_id FROM memberships m WHERE m.org_id = r.org_id AND m.role_id = r.id)::uuid[] AS user_ids;
 
 -- name: DeleteRole :exec
 DELETE FROM roles WHERE id = @id;
@@ -80,7 +104,7 @@ LIMIT @row_limit::integer;
 -- name: ListMembers :many
 SELECT m.user_id, m.full_name, m.search_text
 FROM memberships m JOIN roles r ON r.id = m.role_id
-WHERE m.org_id = @org_id AND m.active AND m.company_ids && @company_ids::uuid[]
+WHERE m.org_id = @org_id AND (m.active OR @includes_inactive::boolean) AND m.company_ids && @company_ids::uuid[]
     AND (m.search_text, m.user_id) > (@after_name::text, @after_id::uuid)
     AND (sqlc.narg(permission)::text IS NULL OR sqlc.narg(permission)::text = ANY(r.permissions))
     AND (sqlc.narg(search)::text IS NULL OR m.search_text LIKE normalize_search(sqlc.narg(search)))

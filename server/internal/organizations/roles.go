@@ -96,7 +96,7 @@ func updateRole(ctx context.Context, tx *command.Tx, id uuid.UUID, body api.Role
 	}
 
 	name := optional.GetOr(body.Name, before.Name)
-	err = db.New(tx).UpdateRole(ctx, db.UpdateRoleParams{
+	userIDs, err := db.New(tx).UpdateRole(ctx, db.UpdateRoleParams{
 		ID: id, Name: name, Permissions: optional.GetOr(body.Permissions, before.Permissions),
 	})
 	if err != nil {
@@ -105,6 +105,7 @@ func updateRole(ctx context.Context, tx *command.Tx, id uuid.UUID, body api.Role
 	if err := requireAdministrator(ctx, tx); err != nil {
 		return api.Role{}, err
 	}
+	publishAccessChange(tx, userIDs...)
 	return recordRoleChange(ctx, tx, id, commonapi.VerbUpdate, before)
 }
 

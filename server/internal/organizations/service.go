@@ -14,6 +14,7 @@ import (
 	"hornero/internal/command"
 	"hornero/internal/organizations/db"
 	"hornero/internal/platform/calendar"
+	"hornero/internal/platform/mail"
 	"hornero/internal/platform/postgres"
 )
 
@@ -24,12 +25,15 @@ type CompanyInitializer func(ctx context.Context, tx *command.Tx, companyID uuid
 type Service struct {
 	runner              *command.Runner
 	auth                *auth.Service
+	outbox              *mail.Outbox
 	companyInitializers []CompanyInitializer
 }
 
 // NewService returns a service that runs companyInitializers for each new company.
-func NewService(runner *command.Runner, authService *auth.Service, companyInitializers ...CompanyInitializer) *Service {
-	return &Service{runner: runner, auth: authService, companyInitializers: companyInitializers}
+func NewService(
+	runner *command.Runner, authService *auth.Service, outbox *mail.Outbox, companyInitializers ...CompanyInitializer,
+) *Service {
+	return &Service{runner: runner, auth: authService, outbox: outbox, companyInitializers: companyInitializers}
 }
 
 // OrganizationCreation holds the arguments of `hornero create-organization`.
@@ -87,7 +91,7 @@ func (s *Service) createOrganization(
 	if err != nil {
 		return CreatedOrganization{}, err
 	}
-	invitation, err := createUser(ctx, tx, api.UserCreation{
+	invitation, err := s.createUser(ctx, tx, api.UserCreation{
 		Email:      creation.AdminEmail,
 		FullName:   creation.AdminName,
 		RoleID:     administratorRoleID,

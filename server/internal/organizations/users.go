@@ -55,13 +55,14 @@ func (s *Service) ListMembers(
 		return nil, err
 	}
 	rows, err := db.New(s.runner.Pool).ListMembers(ctx, db.ListMembersParams{
-		OrgID:      scope.OrgID,
-		CompanyIDs: scope.FilterCompanies(params.CompanyID),
-		Permission: optional.Convert[string](params.Permission),
-		Search:     postgres.BuildSearchPattern(params.Search),
-		AfterName:  page.After.Name,
-		AfterID:    page.After.ID,
-		RowLimit:   page.RowLimit,
+		OrgID:            scope.OrgID,
+		CompanyIDs:       scope.FilterCompanies(params.CompanyID),
+		IncludesInactive: optional.GetOr(params.IncludeInactive, false),
+		Permission:       optional.Convert[string](params.Permission),
+		Search:           postgres.BuildSearchPattern(params.Search),
+		AfterName:        page.After.Name,
+		AfterID:          page.After.ID,
+		RowLimit:         page.RowLimit,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list members: %w", err)

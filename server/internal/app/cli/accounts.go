@@ -48,6 +48,33 @@ func newCreateOrganizationCommand(options app.Options) *cobra.Command {
 	return command
 }
 
+func newResetPasswordCommand(options app.Options) *cobra.Command {
+	command := &cobra.Command{
+		Use:   "reset-password",
+		Short: "Print a single-use code with which an account's owner chooses a new password",
+		Args:  cobra.NoArgs,
+	}
+	email := command.Flags().String("email", "", "email of the account")
+
+	command.RunE = func(command *cobra.Command, _ []string) error {
+		if validator.New().Var(*email, "email") != nil {
+			return fmt.Errorf("--email is %q, expected an email address", *email)
+		}
+		server, err := openApp(command.Context(), options)
+		if err != nil {
+			return err
+		}
+		defer server.Close()
+
+		code, err := server.Modules.Auth.IssueOperatorResetCode(command.Context(), *email)
+		if err != nil {
+			return err
+		}
+		return json.NewEncoder(command.OutOrStdout()).Encode(map[string]string{"reset_code": code})
+	}
+	return command
+}
+
 func validateCreation(creation organizations.OrganizationCreation) error {
 	const nameRule, nameDescription = "required,max=200", "1 to 200 characters"
 	validate := validator.New()
