@@ -47,20 +47,21 @@ func (s *Service) ListAuditEvents(
 
 	actionEntity, verb := splitAction(params.Action)
 	rows, err := db.New(s.runner.Pool).ListAuditEvents(ctx, db.ListAuditEventsParams{
-		OrgID:                scope.OrgID,
-		CompanyIDs:           scope.FilterCompanies(params.CompanyID),
-		IncludesOrganization: params.CompanyID == nil,
-		ViewAllEntities:      scope.ListViewAllEntities(),
-		CallerID:             scope.UserID,
-		FromAt:               optional.GetOr(params.DateFrom, calendar.MinDate).GetStart(scope.Location),
-		Entity:               optional.Convert[string](params.Entity),
-		EntityID:             params.EntityID,
-		UserID:               params.UserID,
-		ActionEntity:         actionEntity,
-		Verb:                 verb,
-		AfterAt:              page.After.At,
-		AfterID:              page.After.ID,
-		RowLimit:             page.RowLimit,
+		OrgID:           scope.OrgID,
+		CompanyIDs:      scope.CompanyIDs,
+		SeesAllUsers:    scope.HasPermission(commonapi.PermissionRolesManage),
+		ViewAllEntities: scope.ListViewAllEntities(),
+		CallerID:        scope.UserID,
+		FromAt:          optional.GetOr(params.DateFrom, calendar.MinDate).GetStart(scope.Location),
+		CompanyID:       params.CompanyID,
+		Entity:          optional.Convert[string](params.Entity),
+		EntityID:        params.EntityID,
+		UserID:          params.UserID,
+		ActionEntity:    actionEntity,
+		Verb:            verb,
+		AfterAt:         page.After.At,
+		AfterID:         page.After.ID,
+		RowLimit:        page.RowLimit,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list audit events: %w", err)
