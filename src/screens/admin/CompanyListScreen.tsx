@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useCompanyList} from '../../api/administration';
+import {ActionBar, Badge, Button, LedgerRow, PagedList, Screen} from '../../components';
+import {useHasPermission} from '../../hooks/useSession';
+import type {ScreenProps} from '../../navigation/types';
+import {formatTaxId} from '../../utils/fiscal';
+
+export function CompanyListScreen({navigation}: ScreenProps<'CompanyList'>): ReactElement {
+  const {t} = useTranslation();
+  const canManage = useHasPermission('companies.manage');
+  const companies = useCompanyList();
+
+  return (
+    <Screen title={t('admin.companies.title')}>
+      <PagedList
+        query={companies}
+        empty={{icon: 'domain', title: t('common.noResults')}}
+        renderItem={company => (
+          <LedgerRow
+            title={company.legal_name}
+            details={[formatTaxId(company.tax_id), company.address]}
+            badge={
+              !company.address && (
+                <Badge tone="warning" label={t('admin.companies.missingAddress')} />
+              )
+            }
+            onPress={() => navigation.navigate('Company', {id: company.id})}
+          />
+        )}
+      />
+      <ActionBar>
+        {canManage && (
+          <Button
+            icon="plus"
+            label={t('admin.companies.create')}
+            onPress={() => navigation.navigate('CompanyForm')}
+          />
+        )}
+      </ActionBar>
+    </Screen>
+  );
+}
