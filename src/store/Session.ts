@@ -76,6 +76,11 @@ export class Session {
     }
   }
 
+  async signIn(email: string, password: string): Promise<void> {
+    const body = {email, password, device_name: this.services.deviceName};
+    await this.startSession(await this.publicApi.post('/auth/login', {body}));
+  }
+
   async startSession(login: Schemas['Login']): Promise<void> {
     await this.tokens.storeTokens(login);
     const {user, memberships} = login;

@@ -13,25 +13,23 @@ import {
 } from '../../components';
 import type {ScreenProps} from '../../navigation/types';
 import {useRuntime} from '../../store/contexts';
-import {buildTextSchema, yup} from '../../utils/validation';
+import {yup} from '../../utils/validation';
 import {AuthLayout} from './AuthLayout';
 import {EmailField} from './EmailField';
+import {emailSchema} from './schemas';
 
 const schema = yup.object({
-  email: buildTextSchema(254).required().email(),
+  email: emailSchema,
   password: yup.string().required(),
 });
 
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement {
   const {t} = useTranslation();
-  const {session, services} = useRuntime();
+  const {session} = useRuntime();
   const {hasExpired} = useStore(session.state);
   const form = useAppForm(schema, {email: '', password: ''});
 
-  const signIn = useSubmit(form, async values => {
-    const body = {...values, device_name: services.deviceName};
-    await session.startSession(await session.publicApi.post('/auth/login', {body}));
-  });
+  const signIn = useSubmit(form, ({email, password}) => session.signIn(email, password));
 
   return (
     <AuthLayout>
@@ -49,6 +47,11 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement 
       <Button label={t('auth.signIn')} onPress={signIn} />
       <Button
         variant="text"
+        label={t('auth.forgotPassword')}
+        onPress={() => navigation.navigate('ForgotPassword', {email: form.getValues('email')})}
+      />
+      <Button
+        variant="outline"
         label={t('auth.haveInvitation')}
         onPress={() => navigation.navigate('AcceptInvitation', {email: form.getValues('email')})}
       />

@@ -13,6 +13,7 @@ import {
   submitSignIn,
 } from '../../../test/support/app';
 import {FaultyProxy} from '../../../test/support/FaultyProxy';
+import {readMailedCode} from '../../../test/support/mail';
 import {createTestOrganization} from '../../../test/support/organization';
 
 test('tells an unknown account that its organization must create it', async () => {
@@ -62,6 +63,23 @@ test('an invitation code signs a new user in', async () => {
   await pressButton('Aceptar e ingresar');
 
   expect(await screen.findByText('Hola, Ana')).toBeVisible();
+});
+
+test('a mailed code replaces a forgotten password and signs in', async () => {
+  const {admin} = await createTestOrganization();
+  await launchApp();
+  await fillField('Correo electrónico', admin.email);
+
+  await pressButton('Olvidé mi contraseña');
+  await pressButton('Enviarme un código');
+  await fillField(
+    'Código de recuperación',
+    await readMailedCode(admin.email, 'recuperar la contraseña'),
+  );
+  await fillField('Contraseña nueva', 'una clave nueva');
+  await pressButton('Guardar e ingresar');
+
+  expect(await screen.findByText('Hola, Marta')).toBeVisible();
 });
 
 test('concurrent requests with an expired token share one refresh', async () => {

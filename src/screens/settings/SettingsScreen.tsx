@@ -1,27 +1,25 @@
-import {CommonActions} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {ActionBar, AppText, Button, MenuRow, Screen, useDialogs} from '../../components';
+import {ActionBar, AppText, Button, Screen, useDialogs} from '../../components';
 import {colors, spacing} from '../../constants/theme';
 import {useMembership, useUser} from '../../hooks/useSession';
 import {useQueuedWrites} from '../../hooks/useSyncQueue';
-import {useAppNavigation, useModules} from '../../navigation/types';
+import {MenuEntryRows} from '../../navigation/MenuEntryRows';
+import {useModules} from '../../navigation/types';
 import {useRuntime} from '../../store/contexts';
+import {formatRoleName} from '../../utils/roles';
 import {LanguageRow} from './LanguageRow';
 
 export function SettingsScreen(): ReactElement {
   const {t} = useTranslation();
   const dialogs = useDialogs();
-  const navigation = useAppNavigation();
   const {session} = useRuntime();
   const user = useUser();
   const membership = useMembership();
   const hasQueuedWrites = useQueuedWrites().length > 0;
-  const entries = useModules()
-    .flatMap(({settingsEntries = []}) => settingsEntries)
-    .filter(entry => entry.isVisible(membership));
+  const entries = useModules().flatMap(({settingsEntries = []}) => settingsEntries);
 
   async function signOut() {
     const isConfirmed = await dialogs.confirm({
@@ -42,18 +40,11 @@ export function SettingsScreen(): ReactElement {
           <AppText variant="headline">{user.full_name}</AppText>
           <AppText color="textMuted">{user.email}</AppText>
           <AppText variant="label" color="primary">
-            {membership.role_name} · {membership.org_name}
+            {formatRoleName(membership.role_name, membership.role_key)} · {membership.org_name}
           </AppText>
         </View>
         <LanguageRow />
-        {entries.map(({screen, icon, titleKey}) => (
-          <MenuRow
-            key={screen}
-            icon={icon}
-            title={t(titleKey)}
-            onPress={() => navigation.dispatch(CommonActions.navigate(screen))}
-          />
-        ))}
+        <MenuEntryRows entries={entries} />
       </ScrollView>
       <ActionBar>
         <Button
