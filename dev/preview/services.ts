@@ -9,6 +9,8 @@ import type {
   ShareSheet,
   TokenStore,
 } from '../../src/services/types';
+import {WebSocketPushService} from '../../src/services/WebSocketPushService';
+import {FakeNotifier} from '../FakePushService';
 import {createSqlJsDatabase} from '../sqlJsDatabase';
 import {BrowserDatePicker} from './BrowserDatePicker';
 import {BrowserPdfView} from './BrowserPdfView';
@@ -20,8 +22,9 @@ const DATABASE_PATH = '/storage/database';
 /** Returns the browser's stand-ins for the phone's capabilities. */
 export async function createBrowserServices(): Promise<Services> {
   const storage = await caches.open('hornero');
+  const apiUrl = `${location.origin}/api`;
   return {
-    apiUrl: `${location.origin}/api`,
+    apiUrl,
     deviceName: 'Vista previa',
     locale: {
       languageTag: navigator.language,
@@ -38,6 +41,7 @@ export async function createBrowserServices(): Promise<Services> {
     filePicker,
     fileStorage: createFileStorage(storage),
     shareSheet,
+    push: new WebSocketPushService(apiUrl, new FakeNotifier()),
     hideLaunchScreen: () => undefined,
     PdfView: BrowserPdfView,
     DatePicker: BrowserDatePicker,

@@ -6,6 +6,7 @@ import {QueueStore} from '../cache/QueueStore';
 import {ReferenceStore} from '../cache/ReferenceStore';
 import {buildScopeKey} from '../cache/scope';
 import {SyncQueue} from '../cache/SyncQueue';
+import {startLiveUpdates} from './liveUpdates';
 import type {Runtime} from './Runtime';
 import {findMembership, getAccessFingerprint, type SessionState} from './Session';
 
@@ -48,6 +49,7 @@ export class Workspace {
       persistQueries(this.queryClient, services.database, this.scopeKey),
       connection.subscribe(() => this.synchronize()),
       session.state.subscribe((state, previous) => this.resetIfAccessChanged(state, previous)),
+      startLiveUpdates(this.runtime, this),
     ];
     this.syncQueue.start();
     session.refreshAccount();

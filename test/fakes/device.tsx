@@ -2,7 +2,9 @@ import {parseISO} from 'date-fns';
 import {Pressable, TextInput, View} from 'react-native';
 import initSqlJs from 'sql.js';
 
+import {FakePushService} from '../../dev/FakePushService';
 import {createSqlJsDatabase} from '../../dev/sqlJsDatabase';
+import type {PushService} from '../../src/services/push';
 import type {
   Connectivity,
   DownloadedFile,
@@ -78,7 +80,7 @@ class FakeShareSheet implements ShareSheet {
 export type FakeDevice = Awaited<ReturnType<typeof createFakeDevice>>;
 
 /** Returns the services of a new es-AR phone. Pressing its signature pad "draws" the picker's next file. */
-export async function createFakeDevice(apiUrl: string) {
+export async function createFakeDevice(apiUrl: string, push: PushService = new FakePushService()) {
   const fileStorage = new FakeFileStorage();
   const filePicker = new FakeFilePicker(fileStorage);
   return {
@@ -92,6 +94,7 @@ export async function createFakeDevice(apiUrl: string) {
     filePicker,
     fileStorage,
     shareSheet: new FakeShareSheet(),
+    push,
     hideLaunchScreen: () => undefined,
     PdfView: () => <View aria-label="PDF" />,
     DatePicker: ({onSelect}) => (

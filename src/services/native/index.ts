@@ -5,10 +5,12 @@ import BootSplash from 'react-native-bootsplash';
 import {getLocales, getNumberFormatSettings} from 'react-native-localize';
 
 import type {Services} from '../types';
+import {WebSocketPushService} from '../WebSocketPushService';
 import {openDatabase} from './database';
 import {filePicker} from './filePicker';
 import {excludeStorageFromBackup, fileStorage} from './fileStorage';
 import {NativeDatePicker} from './NativeDatePicker';
+import {NativeNotifier} from './NativeNotifier';
 import {NativePdfView} from './NativePdfView';
 import {NativeSignaturePad} from './NativeSignaturePad';
 import {shareSheet} from './shareSheet';
@@ -39,6 +41,7 @@ export function createNativeServices(apiUrl: string): Services {
     filePicker,
     fileStorage,
     shareSheet,
+    push: new WebSocketPushService(apiUrl, new NativeNotifier()),
     hideLaunchScreen: () => BootSplash.hide({fade: true}),
     PdfView: NativePdfView,
     DatePicker: NativeDatePicker,
