@@ -36,13 +36,14 @@ sql:
         emit_pointers_for_null_types: true
         emit_empty_slices: true
         initialisms: [id, ars, usd, cae, vat, sku, url, qr]
-        rename: {ids: IDs, company_ids: CompanyIDs, owner_ids: OwnerIDs, candidate_company_ids: CandidateCompanyIDs}
+        rename: {ids: IDs, user_ids: UserIDs, company_ids: CompanyIDs, owner_ids: OwnerIDs, candidate_company_ids: CandidateCompanyIDs}
   - {<<: *package, queries: internal/auth/queries.sql, gen: {go: {<<: *go, out: internal/auth/db}}}
   - {<<: *package, queries: internal/command/queries.sql, gen: {go: {<<: *go, out: internal/command/db}}}
   - {<<: *package, queries: internal/documents/queries.sql, gen: {go: {<<: *go, out: internal/documents/db}}}
   - {<<: *package, queries: internal/files/queries.sql, gen: {go: {<<: *go, out: internal/files/db}}}
   - {<<: *package, queries: internal/invoices/queries.sql, gen: {go: {<<: *go, out: internal/invoices/db}}}
   - {<<: *package, queries: internal/ledger/account/queries.sql, gen: {go: {<<: *go, out: internal/ledger/account/db}}}
+  - {<<: *package, queries: internal/notifications/queries.sql, gen: {go: {<<: *go, out: internal/notifications/db}}}
   - {<<: *package, queries: internal/organizations/queries.sql, gen: {go: {<<: *go, out: internal/organizations/db}}}
   - {<<: *package, queries: internal/parties/queries.sql, gen: {go: {<<: *go, out: internal/parties/db}}}
   - {<<: *package, queries: internal/platform/jobs/queries.sql, gen: {go: {<<: *go, out: internal/platform/jobs/db}}}

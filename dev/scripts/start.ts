@@ -53,6 +53,7 @@ function printInstructions(apiUrl: string): void {
   console.log(`\nPreview  http://127.0.0.1:${ports.preview}`);
   console.log(`Server   ${apiUrl}`);
   console.log(`Metro    http://127.0.0.1:${ports.metro}`);
+  console.log(`Mail     .dev/files/${DATABASE_NAME}/mail/<address>.txt`);
   console.log(`\nTest logins (password: ${TEST_PASSWORD})`);
   for (const [roleKey, {email}] of Object.entries(demoLogins)) {
     console.log(`  ${roleKey.padEnd(14)} ${email}`);

@@ -18,6 +18,8 @@ tags:
     x-displayName: files
   - name: invoices
     x-displayName: invoices
+  - name: notifications
+    x-displayName: notifications
   - name: organizations
     x-displayName: organizations
   - name: parties
@@ -131,6 +133,100 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/RefreshTokenRequest'
+      responses:
+        '204':
+          description: The session has ended.
+        default:
+          $ref: '#/components/responses/Failure'
+  /auth/change-password:
+    servers: []
+    post:
+      operationId: changePassword
+      tags:
+        - auth
+      x-access:
+        - authenticated
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChange'
+      responses:
+        '204':
+          description: The password is changed and the other devices are signed out.
+        default:
+          $ref: '#/components/responses/Failure'
+  /auth/forgot-password:
+    servers: []
+    post:
+      operationId: requestPasswordReset
+      tags:
+        - auth
+      description: A server without `SMTP_URL` answers 409 `mail_unavailable`.
+      x-access:
+        - public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResetCodeRequest'
+      responses:
+        '204':
+          description: A reset code will be mailed.
+        default:
+          $ref: '#/components/responses/Failure'
+  /auth/reset-password:
+    servers: []
+    post:
+      operationId: resetPassword
+      tags:
+        - auth
+      description: Takes a mailed code, an administrator's or the operator's.
+      x-access:
+        - public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordReset'
+      responses:
+        '204':
+          description: The password is changed and every device is signed out.
+        default:
+          $ref: '#/components/responses/Failure'
+  /devices:
+    servers: []
+    get:
+      operationId: listDevices
+      tags:
+        - auth
+      x-access:
+        - authenticated
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The caller's sessions, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DevicePage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /devices/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    delete:
+      operationId: signOutDevice
+      tags:
+        - auth
+      x-access:
+        - authenticated
       responses:
         '204':
           description: The session has ended.
@@ -558,6 +654,80 @@ paths:
                 $ref: '#/components/schemas/Invoice'
         default:
           $ref: '#/components/responses/Failure'
+  /notifications:
+    servers: []
+    get:
+      operationId: listNotifications
+      tags:
+        - notifications
+      x-access:
+        - member
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - name: unread
+          in: query
+          description: Lists only those not yet read.
+          schema:
+            type: boolean
+      responses:
+        '200':
+          description: The caller's notifications, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /notifications/{id}/read:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: markNotificationRead
+      tags:
+        - notifications
+      x-access:
+        - member
+      responses:
+        '200':
+          description: The notification.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+        default:
+          $ref: '#/components/responses/Failure'
+  /notifications/read-all:
+    servers: []
+    post:
+      operationId: markAllNotificationsRead
+      tags:
+        - notifications
+      x-access:
+        - member
+      responses:
+        '204':
+          description: The caller has no unread notification.
+        default:
+          $ref: '#/components/responses/Failure'
+  /live:
+    servers: []
+    get:
+      operationId: openLiveSocket
+      tags:
+        - notifications
+      description: |
+        A WebSocket. The client's first message, within 10 seconds, is `LiveCredentials`, so that no token is in the
+        URL. The server then sends `LiveMessage`s. It closes with 4401 when the token is invalid or the session ends,
+        and with 4403 when the user has no active membership.
+      x-access:
+        - public
+      responses:
+        '101':
+          description: The connection is a WebSocket.
+        default:
+          $ref: '#/components/responses/Failure'
   /auth/accept-invitation:
     servers: []
     post:
@@ -691,6 +861,62 @@ paths:
                 $ref: '#/components/schemas/User'
         default:
           $ref: '#/components/responses/Failure'
+  /users/{id}/reset-password:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: issueResetCode
+      tags:
+        - organizations
+      description: An account that is also in another organization gets 409 `account_shared`.
+      x-access:
+        - users.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+      responses:
+        '200':
+          description: The user, with `reset_code`.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Failure'
+  /first-steps:
+    servers: []
+    get:
+      operationId: getFirstSteps
+      tags:
+        - organizations
+      x-access:
+        - companies.manage
+      responses:
+        '200':
+          description: The organization's progress through its setup.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FirstSteps'
+        default:
+          $ref: '#/components/responses/Failure'
+  /first-steps/dismiss:
+    servers: []
+    post:
+      operationId: dismissFirstSteps
+      tags:
+        - organizations
+      x-access:
+        - companies.manage
+      responses:
+        '204':
+          description: The checklist is hidden for the whole organization.
+        default:
+          $ref: '#/components/responses/Failure'
   /members:
     servers: []
     get:
@@ -717,6 +943,11 @@ paths:
           in: query
           schema:
             $ref: '#/components/schemas/Permission'
+        - name: include_inactive
+          in: query
+          description: Also lists deactivated users.
+          schema:
+            type: boolean
       responses:
         '200':
           description: Members by name.
@@ -1692,6 +1923,79 @@ components:
         refresh_token:
           type: string
           maxLength: 2000
+    SingleUseCode:
+      type: string
+      minLength: 1
+      maxLength: 100
+      description: Ignores letter case, spaces and dashes.
+    PasswordChange:
+      type: object
+      required:
+        - current_password
+        - password
+      properties:
+        current_password:
+          type: string
+          minLength: 1
+          maxLength: 200
+        password:
+          $ref: '#/components/schemas/NewPassword'
+    ResetCodeRequest:
+      type: object
+      required:
+        - email
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+    PasswordReset:
+      type: object
+      required:
+        - email
+        - code
+        - password
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+        code:
+          $ref: '#/components/schemas/SingleUseCode'
+        password:
+          $ref: '#/components/schemas/NewPassword'
+    Device:
+      type: object
+      required:
+        - id
+        - name
+        - signed_in_at
+        - last_used_at
+        - is_current
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        signed_in_at:
+          type: string
+          format: date-time
+        last_used_at:
+          type: string
+          format: date-time
+          description: When the device last renewed its tokens.
+        is_current:
+          type: boolean
+    DevicePage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Device'
+        next_cursor:
+          type: string
+          nullable: true
     SwitchRequest:
       type: object
       required:
@@ -2285,6 +2589,105 @@ components:
         next_cursor:
           type: string
           nullable: true
+    NotificationKind:
+      type: string
+      description: Selects the text, which the app translates and fills with `label`, `period` and `date`.
+      enum:
+        - invoice_to_review
+        - channel_failing
+        - orders_assigned
+        - payment_order_to_approve
+        - pay_stub_available
+        - pay_stub_reminder
+        - pay_stub_no_chat
+        - pay_stub_failed
+        - document_deadline
+    Notification:
+      type: object
+      required:
+        - id
+        - kind
+        - entity
+        - entity_id
+        - label
+        - created_at
+        - is_read
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/NotificationKind'
+        entity:
+          $ref: '#/components/schemas/Entity'
+        entity_id:
+          type: string
+          format: uuid
+        label:
+          type: string
+        period:
+          type: string
+          description: '`YYYY-MM`.'
+          x-go-type-skip-optional-pointer: true
+        date:
+          type: string
+          format: date
+        created_at:
+          type: string
+          format: date-time
+        is_read:
+          type: boolean
+    NotificationPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        next_cursor:
+          type: string
+          nullable: true
+    LiveCredentials:
+      type: object
+      required:
+        - access_token
+        - org_id
+      properties:
+        access_token:
+          type: string
+        org_id:
+          type: string
+          format: uuid
+    LiveMessageType:
+      type: string
+      description: |
+        - `ready`: events flow from now on, and earlier ones may have been missed. Fetch everything again.
+        - `changed`: records of `entities` that the user may see have changed.
+        - `access_changed`: the user's role or companies may have changed. Fetch `GET /session` again.
+        - `heartbeat`: sent every 25 seconds.
+      enum:
+        - ready
+        - changed
+        - access_changed
+        - heartbeat
+    LiveMessage:
+      type: object
+      required:
+        - type
+      properties:
+        type:
+          $ref: '#/components/schemas/LiveMessageType'
+        entities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Entity'
+          x-go-type-skip-optional-pointer: true
     AcceptInvitationRequest:
       type: object
       required:
@@ -2295,9 +2698,7 @@ components:
         email:
           $ref: '#/components/schemas/Email'
         code:
-          type: string
-          minLength: 1
-          maxLength: 100
+          $ref: '#/components/schemas/SingleUseCode'
         password:
           $ref: '#/components/schemas/NewPassword'
         device_name:
@@ -2354,6 +2755,9 @@ components:
         invitation_code:
           type: string
           description: Only in the response that issues it.
+        reset_code:
+          type: string
+          description: Only in the response that issues it. Valid for 24 hours.
         version:
           $ref: '#/components/schemas/Version'
     UserPage:
@@ -2548,6 +2952,27 @@ components:
           maxLength: 300
         version:
           $ref: '#/components/schemas/Version'
+    FirstStep:
+      type: string
+      enum:
+        - company
+        - user
+        - register
+        - product
+        - customer
+        - document
+    FirstSteps:
+      type: object
+      required:
+        - completed
+        - is_dismissed
+      properties:
+        completed:
+          type: array
+          items:
+            $ref: '#/components/schemas/FirstStep'
+        is_dismissed:
+          type: boolean
     Party:
       type: object
       description: A supplier or a customer.

@@ -4,6 +4,7 @@ package main
 
 import (
 	"os"
+	"path/filepath"
 	"time"
 
 	"golang.org/x/crypto/bcrypt"
@@ -17,6 +18,7 @@ func main() {
 	options.PasswordCost = bcrypt.MinCost
 	options.JobTiming.PollInterval = time.Second
 	options.JobTiming.RetryDelay = time.Second
+	options.MailSender = mailSink{directory: filepath.Join(os.Getenv("FILE_DIRECTORY"), "mail")}
 
 	root := cli.NewRootCommand(options)
 	root.AddCommand(newCreateDatabaseCommand(), newDropDatabaseCommand(), newWriteSamplesCommand())

@@ -18,10 +18,20 @@ export function createQueryClient(): QueryClient {
 }
 
 /** Fetches again the open queries that show one of entities. */
-export function invalidateEntities(queryClient: QueryClient, entities: Entity[]): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: query => query.meta?.entities?.some(entity => entities.includes(entity)) ?? false,
-  });
+export async function invalidateEntities(
+  queryClient: QueryClient,
+  entities: Entity[],
+): Promise<void> {
+  const predicate = (query: Query) =>
+    query.meta?.entities?.some(entity => entities.includes(entity)) ?? false;
+  // Invalidation does not restart a first fetch, whose response may predate the change.
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({predicate, fetchStatus: 'fetching'})
+    .filter(query => query.state.data === undefined);
+
+  await queryClient.invalidateQueries({predicate});
+  await queryClient.invalidateQueries({predicate: query => loadingQueries.includes(query)});
 }
 
 /** Keeps each persisted query in one SQLite row, with no expiry. Returns the function that stops. */

@@ -48,6 +48,8 @@ export interface AppModule {
   settingsEntries?: MenuEntry[];
   /** Shown on Home above the tiles. */
   HomeCard?: ComponentType;
+  /** The screen on which a new organization takes each of its first steps. */
+  firstStepScreens?: {[Step in Schemas['FirstStep']]?: ScreenAccepting<undefined>};
   /** An IconButton in Home's top bar. */
   HomeAction?: ComponentType;
   /** An IconButton in the top bar of every record's screen. */

@@ -1,5 +1,7 @@
 import type {ComponentType} from 'react';
 
+import type {PushService} from './push';
+
 export interface Tokens {
   accessToken: string;
   refreshToken: string;
@@ -109,6 +111,7 @@ export interface Services {
   filePicker: FilePicker;
   fileStorage: FileStorage;
   shareSheet: ShareSheet;
+  push: PushService;
   hideLaunchScreen(): void;
   PdfView: ComponentType<PdfViewProps>;
   DatePicker: ComponentType<DatePickerProps>;

@@ -1,13 +1,14 @@
 import {screen} from '@testing-library/react-native';
 
 import type {FakeDevice} from '../fakes/device';
-import {openModule, pressButton, renderApp} from './app';
+import {openModule, pressButton} from './app';
+import {renderLiveApp} from './live';
 import {createTestMember, createTestOrganization} from './organization';
 
 /** Signs in as the accountant of a new organization and opens the inbox. */
 export async function openEmptyInbox() {
   const accountant = await createTestMember(await createTestOrganization(), 'accountant');
-  const device = await renderApp(accountant);
+  const {device} = await renderLiveApp(accountant);
   await openModule('Facturas recibidas');
   return device;
 }

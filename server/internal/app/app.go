@@ -17,6 +17,7 @@ import (
 	"hornero/internal/platform/blob"
 	"hornero/internal/platform/jobs"
 	"hornero/internal/platform/live"
+	"hornero/internal/platform/mail"
 	"hornero/internal/platform/postgres"
 )
 
@@ -32,6 +33,7 @@ type App struct {
 
 	config      Config
 	redisClient *redis.Client
+	hub         *live.Hub
 }
 
 // New connects to PostgreSQL and builds the process. Redis may be down: it is dialled on use.
@@ -44,6 +46,11 @@ func New(ctx context.Context, config Config, options Options) (*App, error) {
 	store, err := openFileStore(ctx, config)
 	if err != nil {
 		return nil, err
+	}
+	if config.SMTPURL != "" {
+		if options.MailSender, err = mail.NewSMTPSender(config.SMTPURL, config.MailFrom); err != nil {
+			return nil, err
+		}
 	}
 	pool, err := postgres.OpenPool(ctx, config.DatabaseURL)
 	if err != nil {
@@ -59,7 +66,8 @@ func New(ctx context.Context, config Config, options Options) (*App, error) {
 		Dispatcher: jobs.NewDispatcher(app.redisClient, namespace),
 		Bus:        live.NewBus(app.redisClient, namespace),
 	}
-	app.Modules = newModules(app.Runner, store, config, options)
+	app.hub = live.NewHub(app.Runner.Bus)
+	app.Modules = newModules(app.Runner, app.hub, store, config, options)
 	app.Worker = jobs.NewWorker(pool, app.Runner.Dispatcher, options.JobTiming, app.Modules.defineJobs(app.Runner)...)
 	if app.Handler, err = newRouter(app); err != nil {
 		app.Close()
@@ -70,6 +78,7 @@ func New(ctx context.Context, config Config, options Options) (*App, error) {
 
 // Close releases the connections.
 func (a *App) Close() {
+	a.hub.Close()
 	a.Pool.Close()
 	a.redisClient.Close()
 }

@@ -8,6 +8,7 @@ import (
 
 	"hornero/internal/extraction"
 	"hornero/internal/platform/jobs"
+	"hornero/internal/platform/mail"
 )
 
 const (
@@ -25,6 +26,8 @@ type Config struct {
 	TrustedProxies []string `env:"TRUSTED_PROXIES" envDefault:"127.0.0.1,::1"`
 	FileDirectory  string   `env:"FILE_DIRECTORY" envDefault:"data/files"`
 	S3Bucket       string   `env:"S3_BUCKET"`
+	SMTPURL        string   `env:"SMTP_URL"`
+	MailFrom       string   `env:"MAIL_FROM"`
 }
 
 // LoadConfig reads and checks the environment.
@@ -46,6 +49,8 @@ type Options struct {
 	JobTiming    jobs.Timing
 	// Recognizer may be nil in a process that runs no jobs.
 	Recognizer extraction.Recognizer
+	// MailSender is used when SMTP_URL is not set. Without either, the server sends no mail.
+	MailSender mail.Sender
 }
 
 // NewProductionOptions returns the options of cmd/hornero.

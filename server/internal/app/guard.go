@@ -65,7 +65,9 @@ func (g *requestGuard) buildContext(c *gin.Context, operation operation) (contex
 		ClientAddress: c.ClientIP(), PublicURL: g.getPublicURL(c.Request),
 	})
 	key := c.GetHeader("Idempotency-Key")
-	if key == "" || operation.accessLevel == accessPublic || c.Request.Method == http.MethodGet {
+	// The hash of a body that holds a password must not be stored.
+	isAuthRoute := strings.HasPrefix(c.FullPath(), "/auth/")
+	if key == "" || isAuthRoute || operation.accessLevel == accessPublic || c.Request.Method == http.MethodGet {
 		return ctx, nil
 	}
 	if len(key) > maxIdempotencyKeyLength {

@@ -14,10 +14,13 @@ import (
 	"hornero/internal/files"
 	"hornero/internal/invoices"
 	"hornero/internal/ledger/account"
+	"hornero/internal/notifications"
 	"hornero/internal/organizations"
 	"hornero/internal/parties"
 	"hornero/internal/platform/blob"
 	"hornero/internal/platform/jobs"
+	"hornero/internal/platform/live"
+	"hornero/internal/platform/mail"
 	"hornero/internal/platform/postgres"
 )
 
@@ -28,17 +31,21 @@ type Modules struct {
 	Documents     *documents.Service
 	Files         *files.Service
 	Invoices      *invoices.Service
+	Notifications *notifications.Service
 	Organizations *organizations.Service
+	Outbox        *mail.Outbox
 	Parties       *parties.Service
 }
 
-func newModules(runner *command.Runner, store blob.Store, config Config, options Options) *Modules {
+func newModules(runner *command.Runner, hub *live.Hub, store blob.Store, config Config, options Options) *Modules {
 	m := &Modules{}
 	m.Files = files.NewService(runner, store, config.SecretKey)
 	m.Audit = audit.NewService(runner)
-	m.Auth = auth.NewService(runner, config.SecretKey, options.PasswordCost)
+	m.Outbox = mail.NewOutbox(options.MailSender, config.SecretKey)
+	m.Auth = auth.NewService(runner, m.Outbox, config.SecretKey, options.PasswordCost)
+	m.Notifications = notifications.NewService(runner, hub, m.Auth)
 	m.Parties = parties.NewService(runner)
-	m.Organizations = organizations.NewService(runner, m.Auth)
+	m.Organizations = organizations.NewService(runner, m.Auth, m.Outbox)
 	m.Invoices = invoices.NewService(runner)
 	m.Documents = documents.NewService(runner, m.Files, extraction.NewExtractor(options.Recognizer))
 
@@ -51,6 +58,8 @@ func (m *Modules) defineJobs(runner *command.Runner) []jobs.Definition {
 		runner.DefineCleanupJob(),
 		m.Auth.DefineCleanupJob(),
 		m.Documents.DefineExtractionJob(),
+		m.Notifications.DefineCleanupJob(),
+		m.Outbox.DefineSendJob(),
 	}
 }
 

@@ -11,6 +11,7 @@ import (
 	"hornero/api/documentsapi"
 	"hornero/api/filesapi"
 	"hornero/api/invoicesapi"
+	"hornero/api/notificationsapi"
 	"hornero/api/organizationsapi"
 	"hornero/api/partiesapi"
 	"hornero/api/systemapi"
@@ -59,6 +60,8 @@ func registerRoutes(router gin.IRouter, app *App) {
 	filesapi.RegisterHandlers(router, filesapi.NewStrictHandlerWithOptions(m.Files, nil, strictOptions))
 	systemapi.RegisterHandlers(router, systemapi.NewStrictHandlerWithOptions(systemService{app.Pool}, nil, strictOptions))
 	invoicesapi.RegisterHandlers(router, invoicesapi.NewStrictHandlerWithOptions(m.Invoices, nil, strictOptions))
+	notificationsapi.RegisterHandlers(router,
+		notificationsapi.NewStrictHandlerWithOptions(m.Notifications, nil, strictOptions))
 	organizationsapi.RegisterHandlers(router,
 		organizationsapi.NewStrictHandlerWithOptions(m.Organizations, nil, strictOptions))
 	partiesapi.RegisterHandlers(router, partiesapi.NewStrictHandlerWithOptions(m.Parties, nil, strictOptions))

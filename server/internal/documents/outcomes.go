@@ -9,10 +9,13 @@ import (
 	"hornero/api/commonapi"
 	api "hornero/api/documentsapi"
 	"hornero/api/invoicesapi"
+	"hornero/api/notificationsapi"
 	"hornero/internal/command"
 	"hornero/internal/documents/db"
 	"hornero/internal/extraction"
 	"hornero/internal/invoices"
+	"hornero/internal/notifications"
+	"hornero/internal/platform/optional"
 	"hornero/internal/platform/postgres"
 )
 
@@ -64,8 +67,15 @@ func finishExtraction(ctx context.Context, tx *command.Tx, update db.FinishExtra
 	if update.FailureCode != nil {
 		verb = commonapi.VerbFail
 	}
-	_, err = recordChange(ctx, tx, update.ID, verb, nil)
-	return true, err
+	document, err := recordChange(ctx, tx, update.ID, verb, nil)
+	if err != nil || document.Status != api.DocumentStatusToReview {
+		return true, err
+	}
+	return true, notifications.Send(ctx, tx, notifications.Notification{
+		Kind: notificationsapi.NotificationKindInvoiceToReview, Entity: commonapi.EntityDocument, EntityID: document.ID,
+		CompanyID: document.CompanyID, Permission: commonapi.PermissionInvoicesApprove,
+		Label: optional.GetOr(document.Summary.SupplierName, document.FileName),
+	})
 }
 
 func buildFailure(id uuid.UUID, code api.DocumentFailure) db.FinishExtractionParams {

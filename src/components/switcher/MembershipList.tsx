@@ -6,6 +6,7 @@ import {colors, spacing} from '../../constants/theme';
 import {useActiveSession, useRuntime} from '../../store/contexts';
 import {formatTaxId} from '../../utils/fiscal';
 import {describeError} from '../../utils/i18n';
+import {formatRoleName} from '../../utils/roles';
 import {AppText} from '../AppText';
 import {useOverlay} from '../dialogs/OverlayProvider';
 import {MenuRow} from '../lists/MenuRow';
@@ -27,35 +28,39 @@ export function MembershipList({onSwitched}: {onSwitched(): void}): ReactElement
       <AppText role="heading" variant="title" style={styles.title}>
         {t('switcher.title')}
       </AppText>
-      {active.account.memberships.map(({org_id: orgId, org_name, role_name, companies}) => {
-        const isActive = orgId === active.membership.org_id;
-        return (
-          <View key={orgId}>
-            <AppText variant="label" color="primary" style={styles.organization}>
-              {org_name} · {role_name}
-            </AppText>
-            {companies.length > 1 && (
-              <MenuRow
-                icon="domain"
-                title={t('common.allCompanies')}
-                subtitle={org_name}
-                isSelected={isActive && active.companyId === undefined}
-                onPress={() => switchTo(orgId, null)}
-              />
-            )}
-            {companies.map(company => (
-              <MenuRow
-                key={company.id}
-                icon="office-building-outline"
-                title={company.legal_name}
-                subtitle={formatTaxId(company.tax_id)}
-                isSelected={isActive && (active.companyId === company.id || companies.length === 1)}
-                onPress={() => switchTo(orgId, companies.length > 1 ? company.id : null)}
-              />
-            ))}
-          </View>
-        );
-      })}
+      {active.account.memberships.map(
+        ({org_id: orgId, org_name, role_name, role_key, companies}) => {
+          const isActive = orgId === active.membership.org_id;
+          return (
+            <View key={orgId}>
+              <AppText variant="label" color="primary" style={styles.organization}>
+                {org_name} · {formatRoleName(role_name, role_key)}
+              </AppText>
+              {companies.length > 1 && (
+                <MenuRow
+                  icon="domain"
+                  title={t('common.allCompanies')}
+                  subtitle={org_name}
+                  isSelected={isActive && active.companyId === undefined}
+                  onPress={() => switchTo(orgId, null)}
+                />
+              )}
+              {companies.map(company => (
+                <MenuRow
+                  key={company.id}
+                  icon="office-building-outline"
+                  title={company.legal_name}
+                  subtitle={formatTaxId(company.tax_id)}
+                  isSelected={
+                    isActive && (active.companyId === company.id || companies.length === 1)
+                  }
+                  onPress={() => switchTo(orgId, companies.length > 1 ? company.id : null)}
+                />
+              ))}
+            </View>
+          );
+        },
+      )}
     </>
   );
 }

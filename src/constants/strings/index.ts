@@ -1,21 +1,33 @@
+import {admin} from './admin';
+import {audit} from './audit';
+import {auditFieldNames} from './auditFieldNames';
+import {auditValueNames} from './auditValueNames';
 import {auth} from './auth';
 import {common} from './common';
 import {files} from './files';
 import {home} from './home';
 import {invoices} from './invoices';
+import {notifications} from './notifications';
 import {parties} from './parties';
+import {permissions} from './permissions';
 import {settings} from './settings';
 import {suppliers} from './suppliers';
 import {switcher} from './switcher';
 import {sync} from './sync';
 
 const catalogs = {
+  admin,
+  audit,
+  auditFieldNames,
+  auditValueNames,
   auth,
   common,
   files,
   home,
   invoices,
+  notifications,
   parties,
+  permissions,
   settings,
   suppliers,
   switcher,

@@ -39,6 +39,7 @@ export const invoicesModule: AppModule = {
       useBadgeCount: () => useDocumentCountsQuery().data?.to_review,
     },
   ],
+  firstStepScreens: {document: 'Inbox'},
   recordScreens: {
     document: {screen: 'Document', permissions: ['invoices.view', 'invoices.create']},
     invoice: {screen: 'Invoice', permissions: ['invoices.view']},

@@ -31,6 +31,7 @@ func NewRootCommand(options app.Options) *cobra.Command {
 		newServeCommand(options),
 		newWorkerCommand(options),
 		newCreateOrganizationCommand(options),
+		newResetPasswordCommand(options),
 		newExtractCommand(),
 		newVerifyBalancesCommand(),
 	)
