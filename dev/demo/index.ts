@@ -1,4 +1,5 @@
 import type {LocalServer} from '../server/LocalServer';
+import {seedAdministration} from './administration';
 import {seedCatalog} from './catalog';
 import {seedExpenses} from './expenses';
 import {seedInvoices} from './invoices';
@@ -11,6 +12,7 @@ import {seedTreasury} from './treasury';
 export async function seedDemoData(server: LocalServer): Promise<void> {
   const demo = await seedOrganizations(server);
   for (const seedModule of [
+    seedAdministration,
     seedInvoices,
     seedTreasury,
     seedPayables,

@@ -1,11 +1,15 @@
+import {adminModule} from '../screens/admin/module';
+import {auditModule} from '../screens/audit/module';
 import {catalogModule} from '../screens/catalog/module';
 import {expensesModule} from '../screens/expenses/module';
 import {filesModule} from '../screens/files/module';
 import {invoicesModule} from '../screens/invoices/module';
+import {notificationsModule} from '../screens/notifications/module';
 import {payablesModule} from '../screens/payables/module';
 import {pricesModule} from '../screens/prices/module';
 import {productionModule} from '../screens/production/module';
 import {receiptsModule} from '../screens/receipts/module';
+import {settingsModule} from '../screens/settings/module';
 import {spreadsheetsModule} from '../screens/spreadsheets/module';
 import {suppliersModule} from '../screens/suppliers/module';
 import {syncModule} from '../screens/sync/module';
@@ -24,6 +28,10 @@ export const modules: AppModule[] = [
   catalogModule,
   pricesModule,
   spreadsheetsModule,
+  adminModule,
+  auditModule,
+  notificationsModule,
+  settingsModule,
   syncModule,
   filesModule,
 ];

@@ -23,11 +23,8 @@ var viewAllPermissions = map[api.Entity][]api.Permission{
 	api.EntitySupplier: {api.PermissionSuppliersView},
 	api.EntityCustomer: {api.PermissionCustomersView},
 
-	api.EntityRegister: {api.PermissionCashViewAll},
-	api.EntityCategory: {
-		api.PermissionCashView, api.PermissionCashViewAll, api.PermissionCashCreate, api.PermissionCashManage,
-		api.PermissionExpensesCreate, api.PermissionExpensesViewAll,
-	},
+	api.EntityRegister:     {api.PermissionCashViewAll},
+	api.EntityCategory:     {api.PermissionCashViewAll, api.PermissionCashManage},
 	api.EntityCashMovement: {api.PermissionCashViewAll},
 	api.EntityTransfer:     {api.PermissionCashViewAll},
 	api.EntityPaymentOrder: {
@@ -36,8 +33,8 @@ var viewAllPermissions = map[api.Entity][]api.Permission{
 	},
 	api.EntityExpense: {api.PermissionExpensesViewAll},
 
-	api.EntityProduct:          {api.PermissionProductsView, api.PermissionOrdersCreate},
-	api.EntityPriceList:        {api.PermissionProductsPrices, api.PermissionOrdersCreate},
+	api.EntityProduct:          {api.PermissionProductsView},
+	api.EntityPriceList:        {api.PermissionProductsPrices},
 	api.EntityRecipe:           {api.PermissionProductionView},
 	api.EntityProductionOrder:  {api.PermissionProductionView},
 	api.EntityProductionReport: {api.PermissionProductionView},

@@ -13,6 +13,7 @@ import (
 	"hornero/api/expensesapi"
 	"hornero/api/filesapi"
 	"hornero/api/invoicesapi"
+	"hornero/api/notificationsapi"
 	"hornero/api/organizationsapi"
 	"hornero/api/partiesapi"
 	"hornero/api/payablesapi"
@@ -66,6 +67,8 @@ func registerRoutes(router gin.IRouter, app *App) {
 	filesapi.RegisterHandlers(router, filesapi.NewStrictHandlerWithOptions(m.Files, nil, strictOptions))
 	systemapi.RegisterHandlers(router, systemapi.NewStrictHandlerWithOptions(systemService{app.Pool}, nil, strictOptions))
 	invoicesapi.RegisterHandlers(router, invoicesapi.NewStrictHandlerWithOptions(m.Invoices, nil, strictOptions))
+	notificationsapi.RegisterHandlers(router,
+		notificationsapi.NewStrictHandlerWithOptions(m.Notifications, nil, strictOptions))
 	organizationsapi.RegisterHandlers(router,
 		organizationsapi.NewStrictHandlerWithOptions(m.Organizations, nil, strictOptions))
 	partiesapi.RegisterHandlers(router, partiesapi.NewStrictHandlerWithOptions(m.Parties, nil, strictOptions))

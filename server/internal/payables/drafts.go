@@ -11,8 +11,10 @@ import (
 	"github.com/google/uuid"
 
 	"hornero/api/commonapi"
+	"hornero/api/notificationsapi"
 	api "hornero/api/payablesapi"
 	"hornero/internal/command"
+	"hornero/internal/notifications"
 	"hornero/internal/parties"
 	"hornero/internal/payables/db"
 	"hornero/internal/platform/apperror"
@@ -71,7 +73,18 @@ func createDraft(ctx context.Context, tx *command.Tx, body api.PaymentOrderCreat
 	if err := storeDraft(ctx, tx, order); err != nil {
 		return order, err
 	}
+	if err := notifyApprovers(ctx, tx, order); err != nil {
+		return order, err
+	}
 	return recordChange(ctx, tx, order.ID, commonapi.VerbCreate, nil)
+}
+
+func notifyApprovers(ctx context.Context, tx *command.Tx, order api.PaymentOrder) error {
+	return notifications.Send(ctx, tx, notifications.Notification{
+		Kind: notificationsapi.NotificationKindPaymentOrderToApprove, Label: order.SupplierName,
+		Entity: commonapi.EntityPaymentOrder, EntityID: order.ID,
+		CompanyID: order.CompanyID, Permission: commonapi.PermissionPaymentOrdersApprove,
+	})
 }
 
 func updateDraft(ctx context.Context, tx *command.Tx, id uuid.UUID, body api.PaymentOrderUpdate) (api.PaymentOrder, error) {

@@ -1,3 +1,7 @@
+import {admin} from './admin';
+import {audit} from './audit';
+import {auditFieldNames} from './auditFieldNames';
+import {auditValueNames} from './auditValueNames';
 import {auth} from './auth';
 import {catalog} from './catalog';
 import {common} from './common';
@@ -5,8 +9,10 @@ import {expenses} from './expenses';
 import {files} from './files';
 import {home} from './home';
 import {invoices} from './invoices';
+import {notifications} from './notifications';
 import {parties} from './parties';
 import {payables} from './payables';
+import {permissions} from './permissions';
 import {prices} from './prices';
 import {production} from './production';
 import {receipts} from './receipts';
@@ -18,6 +24,10 @@ import {sync} from './sync';
 import {treasury} from './treasury';
 
 const catalogs = {
+  admin,
+  audit,
+  auditFieldNames,
+  auditValueNames,
   auth,
   catalog,
   common,
@@ -25,11 +35,13 @@ const catalogs = {
   files,
   home,
   invoices,
+  notifications,
   parties,
   payables,
   prices,
   production,
   receipts,
+  permissions,
   settings,
   spreadsheets,
   suppliers,

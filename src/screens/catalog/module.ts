@@ -36,6 +36,7 @@ export const catalogModule: AppModule = {
       isVisible: membership => hasPermission(membership, ...permissions),
     },
   ],
+  firstStepScreens: {product: 'ProductList'},
   recordScreens: {product: {screen: 'Product', permissions}},
   referenceSources: [productSource],
 };

@@ -77,6 +77,7 @@ export const treasuryModule: AppModule = {
       isVisible: membership => hasPermission(membership, ...registerPermissions),
     },
   ],
+  firstStepScreens: {register: 'RegisterList'},
   recordScreens: {
     register: {screen: 'Register', permissions: registerPermissions},
     cash_movement: {screen: 'Movement', permissions: viewPermissions},
