@@ -37,6 +37,8 @@ type Client struct {
 	RefreshToken string
 	BaseURL      string
 	Header       http.Header
+	// SkipSchemaCheck keeps the cost of validating each response out of a benchmark.
+	SkipSchemaCheck bool
 }
 
 // NewAnonymousClient returns a client with no token.
@@ -114,7 +116,7 @@ func (c Client) Send(t testing.TB, method, path string, body []byte) Response {
 	response.Body, err = io.ReadAll(httpResponse.Body)
 	require.NoError(t, err)
 
-	if strings.HasPrefix(response.Header.Get("Content-Type"), "application/json") {
+	if !c.SkipSchemaCheck && strings.HasPrefix(response.Header.Get("Content-Type"), "application/json") {
 		requireSchemaMatch(t, request, response)
 	}
 	return response

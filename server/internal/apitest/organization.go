@@ -31,8 +31,13 @@ type Organization struct {
 // CreateOrganization creates an organization and signs its administrator in.
 func CreateOrganization(t testing.TB) Organization {
 	t.Helper()
-	email := GenerateEmail()
-	created, err := sharedServer.Modules.Organizations.CreateOrganization(t.Context(), organizations.OrganizationCreation{
+	return sharedServer.CreateOrganization(t, GenerateEmail())
+}
+
+// CreateOrganization creates an organization on s whose administrator has email, and signs them in.
+func (s *Server) CreateOrganization(t testing.TB, email string) Organization {
+	t.Helper()
+	created, err := s.Modules.Organizations.CreateOrganization(t.Context(), organizations.OrganizationCreation{
 		Name:        "Grupo La Espiga",
 		TimeZone:    calendar.DefaultTimeZone,
 		CompanyName: "Panificados La Espiga S.A.",
@@ -42,7 +47,7 @@ func CreateOrganization(t testing.TB) Organization {
 	})
 	require.NoError(t, err)
 
-	org := Organization{ID: created.OrgID.String(), CompanyID: created.CompanyID.String(), BaseURL: sharedServer.URL}
+	org := Organization{ID: created.OrgID.String(), CompanyID: created.CompanyID.String(), BaseURL: s.URL}
 	org.Admin = org.AcceptInvitation(t, email, created.InvitationCode)
 	return org
 }

@@ -85,7 +85,7 @@ func runWithServer(m *testing.M, customizers []Customizer) (err error) {
 		DatabaseURL: databaseURL, RedisURL: testenv.GetRedisURL(), SecretKey: rand.Text() + rand.Text(),
 		FileDirectory: fileDirectory, TrustedProxies: []string{"127.0.0.1"},
 	}
-	options, err := buildOptions()
+	options, err := BuildOptions()
 	if err != nil {
 		return err
 	}
@@ -98,7 +98,8 @@ func runWithServer(m *testing.M, customizers []Customizer) (err error) {
 	return nil
 }
 
-func buildOptions() (app.Options, error) {
+// BuildOptions returns the options of a test server: fast passwords and retries, and the clock of SetClock.
+func BuildOptions() (app.Options, error) {
 	options := app.NewProductionOptions()
 	options.Now = func() time.Time { return time.Now().Add(time.Duration(clockOffset.Load())) }
 	options.PasswordCost = bcrypt.MinCost
