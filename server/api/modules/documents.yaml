@@ -124,7 +124,9 @@ components:
     DocumentFailure:
       type: string
       enum: [file_corrupt, file_encrypted, file_too_large, file_type_unsupported, image_too_large, too_many_pages,
-        too_many_scanned_pages, no_text, not_an_invoice, extraction_error]
+        too_many_scanned_pages, no_text, not_an_invoice, extraction_error,
+        link_only, no_attachment, winmail_attachment, archive_too_large, archive_encrypted, message_too_large,
+        download_failed, sender_rate_limited]
     Confidence:
       type: object
       description: From 0 to 1 for each key of the extraction. A value below 0.9 needs the reviewer's attention.
