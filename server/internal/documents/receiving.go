@@ -54,21 +54,9 @@ func ReceiveFile(
 	if err != nil {
 		return api.Document{}, err
 	}
-	err = db.New(tx).InsertDocument(ctx, db.InsertDocumentParams{
-		ID:                  id,
-		OrgID:               tx.Scope.OrgID,
-		CompanyID:           arrival.CompanyID,
-		CandidateCompanyIDs: arrival.CandidateCompanyIDs,
-		Channel:             string(arrival.Channel),
-		UploaderID:          tx.Scope.GetActorID(),
-		Sender:              arrival.Sender,
-		FileKey:             &file.Key,
-		AdditionalFileKeys:  additionalKeys,
-		FileName:            file.Name,
-		ReceivedAt:          tx.Now,
-		Status:              string(api.DocumentStatusReceived),
-	})
-	if err != nil {
+	params := arrival.buildInsertion(tx, id, file.Name, api.DocumentStatusReceived)
+	params.FileKey, params.AdditionalFileKeys = &file.Key, additionalKeys
+	if err := db.New(tx).InsertDocument(ctx, params); err != nil {
 		return api.Document{}, fmt.Errorf("insert document for file %s: %w", fileKey, err)
 	}
 
@@ -76,6 +64,40 @@ func ReceiveFile(
 		return api.Document{}, err
 	}
 	return recordChange(ctx, tx, id, commonapi.VerbCreate, nil)
+}
+
+// ReceiveFailure puts in the inbox a failed document with no file, for a message that could not be used.
+// title is the file's name or the message's subject.
+func ReceiveFailure(
+	ctx context.Context, tx *command.Tx, arrival Arrival, title string, code api.DocumentFailure,
+) (api.Document, error) {
+	if err := tx.Scope.RequireCompany(arrival.CompanyID); err != nil {
+		return api.Document{}, err
+	}
+
+	params := arrival.buildInsertion(tx, postgres.NewID(), title, api.DocumentStatusFailed)
+	params.FailureCode = new(string(code))
+	if err := db.New(tx).InsertDocument(ctx, params); err != nil {
+		return api.Document{}, fmt.Errorf("insert document with failure %s: %w", code, err)
+	}
+	return recordChange(ctx, tx, params.ID, commonapi.VerbCreate, nil)
+}
+
+func (a Arrival) buildInsertion(
+	tx *command.Tx, id uuid.UUID, fileName string, status api.DocumentStatus,
+) db.InsertDocumentParams {
+	return db.InsertDocumentParams{
+		ID:                  id,
+		OrgID:               tx.Scope.OrgID,
+		CompanyID:           a.CompanyID,
+		CandidateCompanyIDs: a.CandidateCompanyIDs,
+		Channel:             string(a.Channel),
+		UploaderID:          tx.Scope.GetActorID(),
+		Sender:              a.Sender,
+		FileName:            fileName,
+		ReceivedAt:          tx.Now,
+		Status:              string(status),
+	}
 }
 
 // attachFiles gives a document its PDF or its photos, and returns the first.
