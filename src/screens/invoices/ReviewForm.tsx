@@ -5,9 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {type IncomingDocument, useNextDocumentLookup} from '../../api/documents';
 import {useApiMutation} from '../../api/mutations';
 import type {Schemas} from '../../api/types';
-import {Button, Notice, useAppForm, useDialogs} from '../../components';
+import {AppText, Button, Notice, useAppForm, useDialogs} from '../../components';
 import {useMembership} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
+import {formatDateTime} from '../../utils/dates';
 import {formatMoney} from '../../utils/decimals';
 import {formatTaxId} from '../../utils/fiscal';
 import {translateErrorCode} from '../../utils/i18n';
@@ -69,6 +70,7 @@ export function ReviewForm({document}: {document: IncomingDocument}): ReactEleme
       secondaryButton={
         <Button variant="dangerOutline" label={t('invoices.reject')} onPress={submitRejection} />
       }>
+      <DocumentOrigin document={document} />
       {document.failure_code && (
         <Notice
           tone="danger"
@@ -90,5 +92,21 @@ export function ReviewForm({document}: {document: IncomingDocument}): ReactEleme
         />
       )}
     </InvoiceForm>
+  );
+}
+
+function DocumentOrigin({document}: {document: IncomingDocument}) {
+  const {t} = useTranslation();
+  const details = [
+    t(`invoices.channels.${document.channel}`),
+    document.sender,
+    formatDateTime(document.received_at),
+    // With no file to preview, its name or the message's subject is all that identifies the document.
+    !document.file_key && document.file_name,
+  ];
+  return (
+    <AppText variant="caption" color="textMuted" selectable>
+      {details.filter(Boolean).join(' · ')}
+    </AppText>
   );
 }
