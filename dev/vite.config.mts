@@ -29,8 +29,10 @@ export default defineConfig(({mode}) => ({
     strictPort: true,
     proxy: {
       '/api/': {target: process.env.API_URL, ws: true, rewrite: url => url.slice('/api'.length)},
-      // Signed file URLs name the host that the request came to.
+      // Signed file URLs, webhooks and the OAuth redirect name the host that the request came to.
       '/files/': {target: process.env.API_URL},
+      '/webhooks/': {target: process.env.API_URL},
+      '/oauth/': {target: process.env.API_URL},
     },
   },
 }));

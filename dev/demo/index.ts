@@ -1,6 +1,7 @@
 import type {LocalServer} from '../server/LocalServer';
 import {seedAdministration} from './administration';
 import {seedCatalog} from './catalog';
+import {seedChannels} from './channels';
 import {seedExpenses} from './expenses';
 import {seedInvoices} from './invoices';
 import {seedOrganizations} from './organizations';
@@ -14,6 +15,7 @@ export async function seedDemoData(server: LocalServer): Promise<void> {
   for (const seedModule of [
     seedAdministration,
     seedInvoices,
+    seedChannels,
     seedTreasury,
     seedPayables,
     seedExpenses,

@@ -3,18 +3,17 @@ import concurrently from 'concurrently';
 import {seedDemoData} from '../demo';
 import {demoLogins} from '../demo/organizations';
 import {TEST_PASSWORD} from '../server/accounts';
-import {buildServer, LocalServer} from '../server/LocalServer';
+import {buildServer, DEV_API_PORT, DEV_DATABASE_NAME, LocalServer} from '../server/LocalServer';
 import {runScript} from './runScript';
 
-const DATABASE_NAME = 'hornero_dev';
-const ports = {api: 8080, metro: 8081, preview: 5173};
+const ports = {api: DEV_API_PORT, metro: 8081, preview: 5173};
 
 async function startDevelopment(): Promise<void> {
   buildServer();
   if (process.argv.includes('--reset')) {
-    LocalServer.deleteData(DATABASE_NAME);
+    LocalServer.deleteData(DEV_DATABASE_NAME);
   }
-  const {server, isNew} = LocalServer.prepare(DATABASE_NAME, ports.api);
+  const {server, isNew} = LocalServer.prepare(DEV_DATABASE_NAME, ports.api);
 
   let isSeeded = !isNew;
   try {
@@ -29,7 +28,7 @@ async function startDevelopment(): Promise<void> {
   } finally {
     await server.stop();
     if (!isSeeded) {
-      LocalServer.deleteData(DATABASE_NAME);
+      LocalServer.deleteData(DEV_DATABASE_NAME);
     }
   }
 }
@@ -53,7 +52,7 @@ function printInstructions(apiUrl: string): void {
   console.log(`\nPreview  http://127.0.0.1:${ports.preview}`);
   console.log(`Server   ${apiUrl}`);
   console.log(`Metro    http://127.0.0.1:${ports.metro}`);
-  console.log(`Mail     .dev/files/${DATABASE_NAME}/mail/<address>.txt`);
+  console.log(`Mail     .dev/files/${DEV_DATABASE_NAME}/mail/<address>.txt`);
   console.log(`\nTest logins (password: ${TEST_PASSWORD})`);
   for (const [roleKey, {email}] of Object.entries(demoLogins)) {
     console.log(`  ${roleKey.padEnd(14)} ${email}`);

@@ -10,6 +10,14 @@ export const workDirectory = path.resolve('.dev');
 export const sampleDirectory = path.join(workDirectory, 'samples');
 export const binaryPath = path.join(workDirectory, 'hornero-dev');
 
+/** Where `npm run dev` keeps and serves its data. */
+export const DEV_DATABASE_NAME = 'hornero_dev';
+export const DEV_API_PORT = 8080;
+
+export function getFileDirectory(databaseName: string): string {
+  return path.join(workDirectory, 'files', databaseName);
+}
+
 const prerequisites = {go: 'Go', cc: 'A C compiler', make: 'make', pdftotext: 'Poppler (poppler-utils)'};
 
 /** Compiles the server's dev entry point and writes the sample files. */
@@ -46,7 +54,7 @@ export class LocalServer {
       ...environment,
       HTTP_ADDRESS: `127.0.0.1:${port}`,
       SECRET_KEY: 'development-only-secret-key-0123456789',
-      FILE_DIRECTORY: path.join(workDirectory, 'files', databaseName),
+      FILE_DIRECTORY: getFileDirectory(databaseName),
       LOG_LEVEL: 'warn',
     });
     server.runCommand('migrate');
@@ -55,7 +63,7 @@ export class LocalServer {
 
   static deleteData(databaseName: string): void {
     new LocalServer({}).runCommand('drop-database', databaseName);
-    rmSync(path.join(workDirectory, 'files', databaseName), {recursive: true, force: true});
+    rmSync(getFileDirectory(databaseName), {recursive: true, force: true});
   }
 
   get url(): string {

@@ -11,6 +11,7 @@ import (
 
 	"hornero/internal/app"
 	"hornero/internal/app/cli"
+	"hornero/internal/intake/intakesim"
 )
 
 func main() {
@@ -19,8 +20,11 @@ func main() {
 	options.JobTiming.PollInterval = time.Second
 	options.JobTiming.RetryDelay = time.Second
 	options.MailSender = mailSink{directory: filepath.Join(os.Getenv("FILE_DIRECTORY"), "mail")}
+	simulators := intakesim.StartSimulators()
+	options.Intake = simulators.BuildOptions(time.Second)
 
 	root := cli.NewRootCommand(options)
+	attachSimulatorControl(root, simulators)
 	root.AddCommand(newCreateDatabaseCommand(), newDropDatabaseCommand(), newWriteSamplesCommand())
 	os.Exit(cli.RunCommand(root))
 }

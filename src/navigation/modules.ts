@@ -1,6 +1,7 @@
 import {adminModule} from '../screens/admin/module';
 import {auditModule} from '../screens/audit/module';
 import {catalogModule} from '../screens/catalog/module';
+import {channelsModule} from '../screens/channels/module';
 import {expensesModule} from '../screens/expenses/module';
 import {filesModule} from '../screens/files/module';
 import {invoicesModule} from '../screens/invoices/module';
@@ -30,6 +31,7 @@ export const modules: AppModule[] = [
   spreadsheetsModule,
   adminModule,
   auditModule,
+  channelsModule,
   notificationsModule,
   settingsModule,
   syncModule,

@@ -13,6 +13,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/redis/go-redis/v9"
 
+	"hornero/internal/channels/email"
 	"hornero/internal/command"
 	"hornero/internal/platform/blob"
 	"hornero/internal/platform/jobs"
@@ -43,6 +44,9 @@ func New(ctx context.Context, config Config, options Options) (*App, error) {
 		return nil, errors.New("REDIS_URL is not a valid redis:// URL")
 	}
 	redisOptions.ContextTimeoutEnabled = true
+	if options.Intake.MailDialer == nil {
+		options.Intake.MailDialer = email.NewDialer(config.IMAPAllowsPrivateHosts)
+	}
 	store, err := openFileStore(ctx, config)
 	if err != nil {
 		return nil, err

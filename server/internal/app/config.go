@@ -7,6 +7,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"hornero/internal/extraction"
+	"hornero/internal/intake"
 	"hornero/internal/platform/jobs"
 	"hornero/internal/platform/mail"
 )
@@ -28,6 +29,8 @@ type Config struct {
 	S3Bucket       string   `env:"S3_BUCKET"`
 	SMTPURL        string   `env:"SMTP_URL"`
 	MailFrom       string   `env:"MAIL_FROM"`
+
+	IMAPAllowsPrivateHosts bool `env:"IMAP_ALLOW_PRIVATE_HOSTS"`
 }
 
 // LoadConfig reads and checks the environment.
@@ -51,9 +54,15 @@ type Options struct {
 	Recognizer extraction.Recognizer
 	// MailSender is used when SMTP_URL is not set. Without either, the server sends no mail.
 	MailSender mail.Sender
+	Intake     intake.Options
 }
 
 // NewProductionOptions returns the options of cmd/hornero.
 func NewProductionOptions() Options {
-	return Options{Now: time.Now, PasswordCost: productionPasswordCost, JobTiming: jobs.DefaultTiming}
+	return Options{
+		Now:          time.Now,
+		PasswordCost: productionPasswordCost,
+		JobTiming:    jobs.DefaultTiming,
+		Intake:       intake.NewProductionOptions(),
+	}
 }

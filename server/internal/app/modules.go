@@ -14,6 +14,7 @@ import (
 	"hornero/internal/expenses"
 	"hornero/internal/extraction"
 	"hornero/internal/files"
+	"hornero/internal/intake"
 	"hornero/internal/invoices"
 	"hornero/internal/ledger/account"
 	"hornero/internal/ledger/cash"
@@ -41,6 +42,7 @@ type Modules struct {
 	Documents     *documents.Service
 	Expenses      *expenses.Service
 	Files         *files.Service
+	Intake        *intake.Service
 	Invoices      *invoices.Service
 	Notifications *notifications.Service
 	Organizations *organizations.Service
@@ -71,6 +73,7 @@ func newModules(runner *command.Runner, hub *live.Hub, store blob.Store, config 
 	m.Production = production.NewService(runner)
 	m.Receipts = receipts.NewService(runner)
 	m.Spreadsheets = spreadsheets.NewService(runner, m.Files)
+	m.Intake = intake.NewService(runner, m.Files, config.SecretKey, options.Intake)
 
 	m.Files.RegisterOwner(commonapi.EntityDocument, m.Documents.AuthorizeRead)
 	m.Files.RegisterOwner(commonapi.EntityExpense, m.Expenses.AuthorizeRead)
@@ -78,13 +81,13 @@ func newModules(runner *command.Runner, hub *live.Hub, store blob.Store, config 
 }
 
 func (m *Modules) defineJobs(runner *command.Runner) []jobs.Definition {
-	return []jobs.Definition{
+	return append(m.Intake.DefineJobs(),
 		runner.DefineCleanupJob(),
 		m.Auth.DefineCleanupJob(),
 		m.Documents.DefineExtractionJob(),
 		m.Notifications.DefineCleanupJob(),
 		m.Outbox.DefineSendJob(),
-	}
+	)
 }
 
 // LedgerCheck finds the records of one ledger whose stored balance differs from the sum of their entries.

@@ -9,6 +9,7 @@ import (
 	"hornero/api/auditapi"
 	"hornero/api/authapi"
 	"hornero/api/catalogapi"
+	"hornero/api/channelsapi"
 	"hornero/api/documentsapi"
 	"hornero/api/expensesapi"
 	"hornero/api/filesapi"
@@ -63,6 +64,7 @@ func registerRoutes(router gin.IRouter, app *App) {
 	m := app.Modules
 	auditapi.RegisterHandlers(router, auditapi.NewStrictHandlerWithOptions(m.Audit, nil, strictOptions))
 	authapi.RegisterHandlers(router, authapi.NewStrictHandlerWithOptions(m.Auth, nil, strictOptions))
+	channelsapi.RegisterHandlers(router, channelsapi.NewStrictHandlerWithOptions(m.Intake, nil, strictOptions))
 	documentsapi.RegisterHandlers(router, documentsapi.NewStrictHandlerWithOptions(m.Documents, nil, strictOptions))
 	filesapi.RegisterHandlers(router, filesapi.NewStrictHandlerWithOptions(m.Files, nil, strictOptions))
 	systemapi.RegisterHandlers(router, systemapi.NewStrictHandlerWithOptions(systemService{app.Pool}, nil, strictOptions))

@@ -26,6 +26,12 @@ func WithIdempotentRequest(ctx context.Context, request IdempotentRequest) conte
 	return context.WithValue(ctx, idempotentRequestKey{}, request)
 }
 
+// WithoutIdempotentRequest returns a context in which Run ignores the request's key, for an operation that is
+// safe to repeat and whose response must not be stored.
+func WithoutIdempotentRequest(ctx context.Context) context.Context {
+	return context.WithValue(ctx, idempotentRequestKey{}, nil)
+}
+
 // DefineCleanupJob returns the job that deletes expired idempotency keys.
 func (r *Runner) DefineCleanupJob() jobs.Definition {
 	return jobs.DefineCleanup("delete_idempotency_keys", db.New(r.Pool).DeleteExpiredIdempotencyKeys)

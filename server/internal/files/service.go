@@ -78,7 +78,7 @@ func (s *Service) StoreFile(ctx context.Context, name string, data []byte) (File
 		Key:         postgres.NewID(),
 		OrgID:       scope.OrgID,
 		UploaderID:  scope.GetActorID(),
-		Name:        sanitizeName(name),
+		Name:        SanitizeText(name),
 		ContentType: contentType,
 		Size:        len(data),
 		Sha256:      hash[:],
@@ -152,9 +152,9 @@ func validateContent(data []byte) (contentType string, err error) {
 	return contentType, nil
 }
 
-// sanitizeName makes a sender's file name storable: valid UTF-8, no NUL, bounded length.
-func sanitizeName(name string) string {
-	characters := []rune(strings.ReplaceAll(name, "\x00", ""))
+// SanitizeText makes a sender's file name or other text storable: valid UTF-8, no NUL, bounded length.
+func SanitizeText(text string) string {
+	characters := []rune(strings.ReplaceAll(text, "\x00", ""))
 	return string(characters[:min(len(characters), maxNameLength)])
 }
 

@@ -4,6 +4,9 @@ import {auditFieldNames} from './auditFieldNames';
 import {auditValueNames} from './auditValueNames';
 import {auth} from './auth';
 import {catalog} from './catalog';
+import {channels} from './channels';
+import {channelSteps} from './channelSteps';
+import {chatLinks} from './chatLinks';
 import {common} from './common';
 import {expenses} from './expenses';
 import {files} from './files';
@@ -30,6 +33,9 @@ const catalogs = {
   auditValueNames,
   auth,
   catalog,
+  channels,
+  channelSteps,
+  chatLinks,
   common,
   expenses,
   files,

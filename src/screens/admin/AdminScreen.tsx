@@ -29,6 +29,13 @@ export const adminEntries: MenuRowEntry[] = [
     isVisible: membership => hasPermission(membership, 'companies.manage'),
   },
   {
+    screen: 'ChannelList',
+    icon: 'inbox-arrow-down-outline',
+    titleKey: 'channels.title',
+    subtitleKey: 'channels.subtitle',
+    isVisible: membership => hasPermission(membership, 'channels.manage'),
+  },
+  {
     screen: 'AuditLog',
     icon: 'history',
     titleKey: 'audit.title',

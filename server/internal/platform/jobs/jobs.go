@@ -19,9 +19,11 @@ import (
 type Queue string
 
 // QueueExtraction runs one job at a time per process, so that a file that crashes the process fails alone.
+// QueuePolling holds the jobs that wait minutes on an outside service, so that they delay no other.
 const (
 	QueueDefault    Queue = "default"
 	QueueExtraction Queue = "extraction"
+	QueuePolling    Queue = "polling"
 )
 
 // ErrLeaseLost means that another worker has claimed or finished the job.

@@ -14,7 +14,7 @@ import (
 	"hornero/internal/platform/postgres"
 )
 
-var queueConcurrency = map[Queue]int{QueueDefault: 8, QueueExtraction: 1}
+var queueConcurrency = map[Queue]int{QueueDefault: 8, QueueExtraction: 1, QueuePolling: 64}
 
 // Timing holds the worker's intervals.
 type Timing struct {
