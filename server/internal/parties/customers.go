@@ -58,7 +58,11 @@ func (s *Service) AdjustCustomer(
 	ctx context.Context, request api.AdjustCustomerRequestObject,
 ) (api.AdjustCustomerResponseObject, error) {
 	party, err := command.Run(ctx, s.runner, func(tx *command.Tx) (api.Party, error) {
-		return adjustAccount(ctx, tx, commonapi.EntityCustomer, request.ID, *request.Body)
+		customer, err := adjustAccount(ctx, tx, commonapi.EntityCustomer, request.ID, *request.Body)
+		if err != nil {
+			return api.Party{}, err
+		}
+		return customer, s.applyCredit(ctx, tx, GetAccountHolder(commonapi.EntityCustomer, customer), request.Body.Currency)
 	})
 	return api.AdjustCustomer200JSONResponse(party), err
 }

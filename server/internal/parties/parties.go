@@ -31,12 +31,13 @@ var balancePermissions = map[commonapi.Entity][]commonapi.Permission{
 
 // Service implements the supplier and customer routes.
 type Service struct {
-	runner *command.Runner
+	runner      *command.Runner
+	applyCredit CreditApplier
 }
 
 // NewService returns the parties service.
-func NewService(runner *command.Runner) *Service {
-	return &Service{runner: runner}
+func NewService(runner *command.Runner, applyCredit CreditApplier) *Service {
+	return &Service{runner: runner, applyCredit: applyCredit}
 }
 
 // GetParty returns a party of kind in the caller's companies.
@@ -68,7 +69,7 @@ func (s *Service) listParties(
 	if err != nil {
 		return api.PartyPage{}, err
 	}
-	rows, err := db.New(s.runner.Pool).ListParties(ctx, db.ListPartiesParams{
+	rows, err := s.listPartyRows(ctx, db.ListPartiesParams{
 		CompanyIDs:   scope.FilterCompanies(params.CompanyID),
 		Kind:         string(kind),
 		Archived:     optional.GetOr(params.Archived, false),
@@ -93,6 +94,22 @@ func (s *Service) listParties(
 	return api.PartyPage{Items: items, NextCursor: nextCursor}, nil
 }
 
+func (s *Service) listPartyRows(ctx context.Context, params db.ListPartiesParams) ([]db.ListPartiesRow, error) {
+	hasSearch := params.Search != nil && *params.Search != "%%"
+	if hasSearch || params.ChangedSince != nil || params.Archived {
+		return db.New(s.runner.Pool).ListParties(ctx, params)
+	}
+	pageRows, err := db.New(s.runner.Pool).ListPartyPage(ctx, db.ListPartyPageParams{
+		CompanyIDs: params.CompanyIDs, Kind: params.Kind, AfterName: params.AfterName, AfterID: params.AfterID,
+		RowLimit: params.RowLimit,
+	})
+	rows := make([]db.ListPartiesRow, len(pageRows))
+	for index, row := range pageRows {
+		rows[index] = db.ListPartiesRow(row)
+	}
+	return rows, err
+}
+
 func (s *Service) listStatement(
 	ctx context.Context, kind commonapi.Entity, id uuid.UUID, params account.StatementParams,
 ) (api.AccountEntryPage, error) {
@@ -104,7 +121,7 @@ func (s *Service) listStatement(
 
 func mapParty(row db.ListPartiesRow) api.Party {
 	party := row.Party
-	return api.Party{
+	result := api.Party{
 		ID:              party.ID,
 		CompanyID:       party.CompanyID,
 		Name:            party.Name,
@@ -117,4 +134,10 @@ func mapParty(row db.ListPartiesRow) api.Party {
 		Archived:        party.Archived,
 		Version:         party.Version,
 	}
+	if party.Kind == string(commonapi.EntityCustomer) {
+		result.PriceListID = party.PriceListID
+		result.DiscountPercent = new(party.DiscountPercent)
+		result.CreditLimit = new(money.NewAmount(party.CreditLimit))
+	}
+	return result
 }

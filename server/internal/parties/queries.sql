@@ -64,3 +64,24 @@ ON CONFLICT (id) DO UPDATE
 SET name = excluded.name, tax_id = excluded.tax_id, address = excluded.address, phone = excluded.phone,
     email = excluded.email, payment_term_days = excluded.payment_term_days, version = excluded.version
 WHERE parties.version = excluded.version - 1;
+
+-- name: UpdateCustomerTerms :exec
+UPDATE parties
+SET price_list_id = @price_list_id, discount_percent = @discount_percent, credit_limit = @credit_limit
+WHERE id = @id;
+
+-- name: ListPartyPage :many
+-- ListParties without its optional filters. The subqueries hide their values from the planner, which then keeps one
+-- generic plan instead of planning each request.
+SELECT sqlc.embed(parties), a.ars_balance, a.usd_balance
+FROM unnest((SELECT @company_ids::uuid[])) AS scope (company_id)
+CROSS JOIN LATERAL (
+    SELECT * FROM parties p
+    WHERE p.company_id = scope.company_id AND p.kind = @kind AND NOT p.archived
+        AND (p.search_text, p.id) > (@after_name::text, @after_id::uuid)
+    ORDER BY p.search_text, p.id
+    LIMIT (SELECT @row_limit::integer)
+) parties
+CROSS JOIN LATERAL (SELECT ars_balance, usd_balance FROM accounts WHERE party_id = parties.id LIMIT 1) a
+ORDER BY parties.search_text, parties.id
+LIMIT (SELECT @row_limit::integer);

@@ -71,6 +71,12 @@ func createParty(ctx context.Context, tx *command.Tx, kind commonapi.Entity, bod
 		return api.Party{}, newDuplicateTaxIDError(kind)
 	}
 
+	if kind == commonapi.EntityCustomer {
+		if err := saveCustomerTerms(ctx, tx, buildInitialTerms(id, body)); err != nil {
+			return api.Party{}, err
+		}
+	}
+
 	holder := account.Holder{Entity: kind, CompanyID: body.CompanyID, PartyID: id}
 	if err := openAccount(ctx, tx, holder, body.OpeningBalance); err != nil {
 		return api.Party{}, err
@@ -131,6 +137,11 @@ func updateParty(
 	}
 	if err != nil {
 		return api.Party{}, fmt.Errorf("update %s %s: %w", kind, id, err)
+	}
+	if kind == commonapi.EntityCustomer {
+		if err := saveCustomerTerms(ctx, tx, buildUpdatedTerms(before, body)); err != nil {
+			return api.Party{}, err
+		}
 	}
 	return recordChange(ctx, tx, kind, id, commonapi.VerbUpdate, before)
 }
