@@ -1,4 +1,4 @@
-import type {PropsWithChildren, ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -8,11 +8,12 @@ import {useCompanyName} from '../../hooks/useSession';
 import {formatTaxId} from '../../utils/fiscal';
 import {formatBalances} from './balances';
 
-/** A party's balance and data. Its children are further DetailRows. */
+/** A party's balance, with actions under it, and its data. Its children are further DetailRows. */
 export function PartyDetails({
   party,
+  actions,
   children,
-}: PropsWithChildren<{party: Schemas['Party']}>): ReactElement {
+}: PropsWithChildren<{party: Schemas['Party']; actions?: ReactNode}>): ReactElement {
   const {t} = useTranslation();
   const getCompanyName = useCompanyName();
 
@@ -30,6 +31,7 @@ export function PartyDetails({
             </AppText>
           </View>
         )}
+        {actions}
       </Card>
       <View>
         <SectionTitle icon="card-account-details-outline" title={t('parties.details')} />

@@ -1,6 +1,8 @@
 import type {Currency, Schemas} from '../../api/types';
+import {toDecimal} from '../../utils/decimals';
 import {
   buildChoiceSchema,
+  buildDecimalSchema,
   buildIntegerSchema,
   buildMoneySchema,
   buildTaxIdSchema,
@@ -16,6 +18,13 @@ export const partySchema = yup.object({
   phone: buildTextSchema(50),
   email: buildTextSchema(254).email(),
   payment_term_days: buildIntegerSchema(0, 365),
+  price_list_id: buildTextSchema(),
+  discount_percent: buildDecimalSchema({maxPlaceCount: 4, sign: 'nonNegative'}).test(
+    'maximum',
+    'too_large',
+    value => toDecimal(value).lte(100),
+  ),
+  credit_limit: buildMoneySchema('nonNegative'),
   archived: yup.boolean().defined(),
   opening_balance: yup.object({
     amount: buildMoneySchema('any'),
@@ -39,6 +48,9 @@ export function buildPartyValues(
     phone: party?.phone ?? '',
     email: party?.email ?? '',
     payment_term_days: String(party?.payment_term_days ?? ''),
+    price_list_id: party?.price_list_id ?? '',
+    discount_percent: party?.discount_percent ?? '',
+    credit_limit: party?.credit_limit ?? '',
     archived: party?.archived ?? false,
     opening_balance: {amount: '', currency: 'ARS', date: today},
   };

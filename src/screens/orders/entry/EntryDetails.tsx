@@ -1,0 +1,46 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+
+import {DetailRow, ScrollBody, useDialogs} from '../../../components';
+import {FieldFrame} from '../../../components/form/FieldFrame';
+import {Input} from '../../../components/form/Input';
+import {useHasPermission} from '../../../hooks/useSession';
+import {buildMemberPicker} from '../../treasury/pickers';
+import type {EntryStore} from './orderEntry';
+
+export function EntryDetails({store}: {store: EntryStore}): ReactElement {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const {customer, salesperson, note} = useStore(store);
+  const canAssign = useHasPermission('orders.view_all');
+
+  async function changeSalesperson() {
+    const member = await dialogs.pickItem({
+      title: t('orders.salesperson'),
+      ...buildMemberPicker(customer.company_id),
+    });
+    if (member) {
+      store.setState({salesperson: member});
+    }
+  }
+
+  return (
+    <ScrollBody>
+      <FieldFrame label={t('common.note')} hint={t('orders.noteHint')}>
+        <Input
+          aria-label={t('common.note')}
+          multiline
+          maxLength={2000}
+          value={note}
+          onChangeText={text => store.setState({note: text})}
+        />
+      </FieldFrame>
+      <DetailRow
+        label={t('orders.salesperson')}
+        value={salesperson.full_name}
+        onPress={canAssign ? changeSalesperson : undefined}
+      />
+    </ScrollBody>
+  );
+}
