@@ -21,7 +21,7 @@ function listTileTitles() {
 }
 
 test('check 1: a user created with the Seller role sees only the modules of that role', async () => {
-  const expectedTileTitles: string[] = [];
+  const expectedTileTitles = ['Pedidos', 'Clientes', 'Rendición de gastos'];
   const {admin} = await createTestOrganization();
   const email = `vendedora.${admin.email}`;
   const adminDevice = await renderApp(admin);
