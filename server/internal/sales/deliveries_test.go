@@ -41,7 +41,7 @@ func TestDispatchOrder_RejectsAUserWhoCannotDeliver(t *testing.T) {
 func TestDispatchOrder_HidesTheOrderFromItsPreviousDriver(t *testing.T) {
 	f := createFixture(t)
 	previous, next := f.CreateMember(t, "driver"), f.CreateMember(t, "driver")
-	id := f.createDispatchedOrder(t, "1", previous)
+	id := f.createDispatchedOrder(t, previous)
 
 	f.postAction(t, id, "dispatch", object{"driver_id": next.UserID}).RequireOK(t)
 
@@ -53,7 +53,7 @@ func TestDispatchOrder_HidesTheOrderFromItsPreviousDriver(t *testing.T) {
 func TestReturnOrder_ConfirmsTheOrderAgainWithTheReason(t *testing.T) {
 	f := createFixture(t)
 	driver := f.CreateMember(t, "driver")
-	id := f.createDispatchedOrder(t, "1", driver)
+	id := f.createDispatchedOrder(t, driver)
 
 	order := driver.Post(t, "/orders/"+id+"/return", object{"reason": "Cerrado"}).RequireOK(t)
 

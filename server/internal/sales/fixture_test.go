@@ -57,8 +57,8 @@ func (f fixture) createConfirmedOrder(t testing.TB, qty string) string {
 	return f.Admin.CreateRecord(t, "/orders", f.buildOrder(qty).With(object{"confirm": true}))
 }
 
-func (f fixture) createDispatchedOrder(t testing.TB, qty string, driver apitest.Client) string {
-	id := f.createConfirmedOrder(t, qty)
+func (f fixture) createDispatchedOrder(t testing.TB, driver apitest.Client) string {
+	id := f.createConfirmedOrder(t, "1")
 	f.postAction(t, id, "dispatch", object{"driver_id": driver.UserID}).RequireOK(t)
 	return id
 }

@@ -31,6 +31,8 @@ type listQuery struct {
 	arguments  []any
 	// needsCustomPlan is set when the best index depends on the arguments, as for a rare and a common product.
 	needsCustomPlan bool
+	// orderingPrefix is set by addIndexPrefix.
+	orderingPrefix string
 }
 
 func parseDatePage(cursor *string, limit *int, dateTo *calendar.Date) (pagination.Page[dateKey], error) {
@@ -53,6 +55,13 @@ func addFilter[Value any](q *listQuery, format string, value *Value) {
 		q.addCondition(fmt.Sprintf(format, q.bindValue(*value)))
 		q.needsCustomPlan = true
 	}
+}
+
+// addIndexPrefix filters column by id with a generic plan that suits every id. As a range that also leads the ordering,
+// the filter needs the index on column. As an equality, it could scan the whole table by date for an id with few rows.
+func (q *listQuery) addIndexPrefix(column string, id uuid.UUID) {
+	q.addCondition(fmt.Sprintf("%s BETWEEN (SELECT %[2]s::uuid) AND (SELECT %[2]s::uuid)", column, q.bindValue(id)))
+	q.orderingPrefix = column + " DESC, "
 }
 
 // addSearch matches the customer's name or tax ID, or the record's exact number.
@@ -90,14 +99,20 @@ func fetchPage[Row any](
 		return nil, nil
 	}
 	// The limit is a literal, because a generic plan assumes that a LIMIT parameter keeps a tenth of the table.
-	ordering := " ORDER BY date DESC, id DESC LIMIT " + strconv.Itoa(page.RowLimit)
-	keyset := "(r.date, r.id) < (" + q.bindValue(page.After.Date) + ", " + q.bindValue(page.After.ID) + ")"
+	ordering := "date DESC, id DESC LIMIT " + strconv.Itoa(page.RowLimit)
+	keysetFormat := "(r.date, r.id) < (%s, %s)"
+	if q.orderingPrefix != "" {
+		// The subqueries hide the cursor from the planner, so that a custom plan never looks cheaper.
+		keysetFormat = "(r.date, r.id) < ((SELECT %s::date), (SELECT %s::uuid))"
+	}
+	keyset := fmt.Sprintf(keysetFormat, q.bindValue(page.After.Date), q.bindValue(page.After.ID))
 	branches := make([]string, len(q.companyIDs))
 	for index, companyID := range q.companyIDs {
 		conditions := q.joinConditions("r.company_id = "+q.bindValue(companyID), keyset)
-		branches[index] = "(" + selectClause + " WHERE " + conditions + ordering + ")"
+		branches[index] = "(" + selectClause + " WHERE " + conditions + " ORDER BY " + q.orderingPrefix + ordering + ")"
 	}
-	return fetchRows(ctx, querier, q, "SELECT * FROM ("+strings.Join(branches, " UNION ALL ")+") page"+ordering, scanRow)
+	statement := "SELECT * FROM (" + strings.Join(branches, " UNION ALL ") + ") page ORDER BY " + ordering
+	return fetchRows(ctx, querier, q, statement, scanRow)
 }
 
 // fetchPageIDs returns the ids of one page of table, and the cursor of the next page.

@@ -29,7 +29,12 @@ func (s *Service) ListOrders(
 ) (api.ListOrdersResponseObject, error) {
 	scope := access.GetScope(ctx)
 	query := buildOrderQuery(scope, request.Params)
-	restrictToOwnOrders(query, scope)
+	isUnfiltered := len(query.conditions) == 0 && request.Params.DateFrom == nil && request.Params.Search == nil
+	if isUnfiltered && !scope.CanViewAll(commonapi.EntityOrder) && !hasDriverScope(scope) {
+		query.addIndexPrefix("r.salesperson_id", scope.UserID)
+	} else {
+		restrictToOwnOrders(query, scope)
+	}
 	page, err := s.listSummaries(ctx, query, request.Params)
 	return api.ListOrders200JSONResponse(page), err
 }
@@ -78,15 +83,13 @@ func restrictToOwnOrders(query *listQuery, scope access.Scope) {
 	if scope.CanViewAll(commonapi.EntityOrder) {
 		return
 	}
-	userID := query.bindValue(scope.UserID)
 	switch {
 	case !hasDriverScope(scope):
-		query.addCondition("r.salesperson_id = " + userID)
+		addFilter(query, "r.salesperson_id = %s", &scope.UserID)
 	case !scope.HasPermission(commonapi.PermissionOrdersCreate):
-		query.addCondition("r.driver_id = " + userID)
+		addFilter(query, "r.driver_id = %s", &scope.UserID)
 	default:
-		query.addCondition("(r.salesperson_id = " + userID + " OR r.driver_id = " + userID + ")")
-		query.needsCustomPlan = true
+		addFilter(query, "(r.salesperson_id = %[1]s OR r.driver_id = %[1]s)", &scope.UserID)
 	}
 }
 

@@ -90,7 +90,7 @@ func TestCreatePayment_RequiresTheCurrencyOfTheOrder(t *testing.T) {
 func TestCreatePayment_LetsADriverUseADefaultRegisterOnlyForItsMethod(t *testing.T) {
 	f := createFixture(t)
 	driver := f.CreateMember(t, "driver")
-	f.createDispatchedOrder(t, "1", driver)
+	f.createDispatchedOrder(t, driver)
 	bank := f.BuildRegister("ARS", "0").With(object{"name": "Banco", "kind": "bank", "default_methods": []string{"transfer"}})
 	f.registerID = f.Admin.CreateRecord(t, "/registers", bank)
 

@@ -21,7 +21,7 @@ func TestSeller_SeesOnlyOwnOrders(t *testing.T) {
 func TestDriver_SeesOnlyOwnPayments(t *testing.T) {
 	f := createFixture(t)
 	driver := f.CreateMember(t, "driver")
-	f.createDispatchedOrder(t, "1", driver)
+	f.createDispatchedOrder(t, driver)
 	otherID := f.createPayment(t, "100", nil)
 	f.registerID = f.CreateAssignedRegister(t, driver, "0")
 	ownID := driver.CreateRecord(t, "/payments", f.buildPayment("200"))
@@ -43,7 +43,7 @@ func TestDriver_CollectsOnlyFromOwnCustomers(t *testing.T) {
 
 func TestOutsiders_CannotReachRecordsByPath(t *testing.T) {
 	f := createFixture(t)
-	orderPath := "/orders/" + f.createDispatchedOrder(t, "1", f.Admin)
+	orderPath := "/orders/" + f.createDispatchedOrder(t, f.Admin)
 	paymentPath := "/payments/" + f.createPayment(t, "1", nil)
 
 	for _, outsider := range f.CreateOutsiders(t) {
