@@ -22,6 +22,9 @@ overrides:
       - {column: document_readings.trace, go_type: hornero/internal/extraction/fields.Trace}
       - {column: supplier_profiles.profile, go_type: {import: hornero/internal/extraction/fields, type: Profile, pointer: true}}
       - {column: documents.summary, go_type: {import: hornero/api/documentsapi, type: DocumentSummary, pointer: true}}
+      - {column: payments.withholdings, go_type: {import: hornero/api/salesapi, type: PaymentWithholding, slice: true}}
+      - {column: payments.check_details, go_type: {import: hornero/api/salesapi, type: PaymentCheck, pointer: true}}
+      - {column: last_orders.lines, go_type: {import: hornero/api/salesapi, type: OrderLineEntry, slice: true}}
 sql:
   - &package
     engine: postgresql
@@ -58,3 +61,4 @@ sql:
   - {<<: *package, queries: internal/ledger/stock/queries.sql, gen: {go: {<<: *go, out: internal/ledger/stock/db}}}
   - {<<: *package, queries: internal/production/queries.sql, gen: {go: {<<: *go, out: internal/production/db}}}
   - {<<: *package, queries: internal/receipts/queries.sql, gen: {go: {<<: *go, out: internal/receipts/db}}}
+  - {<<: *package, queries: internal/sales/queries.sql, gen: {go: {<<: *go, out: internal/sales/db}}}

@@ -6,6 +6,7 @@ import {seedInvoices} from './invoices';
 import {seedOrganizations} from './organizations';
 import {seedPayables} from './payables';
 import {seedProduction} from './production';
+import {seedSales} from './sales';
 import {seedTreasury} from './treasury';
 
 /** Fills an empty database through the API. */
@@ -19,6 +20,7 @@ export async function seedDemoData(server: LocalServer): Promise<void> {
     seedExpenses,
     seedCatalog,
     seedProduction,
+    seedSales,
   ]) {
     await seedModule(demo);
   }

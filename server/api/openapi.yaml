@@ -34,6 +34,8 @@ tags:
     x-displayName: production
   - name: receipts
     x-displayName: receipts
+  - name: sales
+    x-displayName: sales
   - name: spreadsheets
     x-displayName: spreadsheets
   - name: system
@@ -2841,6 +2843,650 @@ paths:
                 $ref: '#/components/schemas/ReceiptInvoicePage'
         default:
           $ref: '#/components/responses/Failure'
+  /orders:
+    servers: []
+    get:
+      operationId: listOrders
+      tags:
+        - sales
+      x-access:
+        - orders.create
+        - orders.view_all
+        - orders.dispatch
+        - deliveries.deliver
+        - deliveries.view_all
+      description: '`search` matches the name or tax ID of the customer, or the exact order number.'
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - $ref: '#/components/parameters/OrderStatusFilter'
+        - $ref: '#/components/parameters/OrderCustomerFilter'
+        - $ref: '#/components/parameters/OrderSalespersonFilter'
+        - $ref: '#/components/parameters/OrderDriverFilter'
+        - $ref: '#/components/parameters/OrderProductFilter'
+        - $ref: '#/components/parameters/OrderCurrencyFilter'
+        - $ref: '#/components/parameters/OrderDeliveredFilter'
+        - $ref: '#/components/parameters/OrderUninvoicedFilter'
+        - $ref: '#/components/parameters/OrderDueFromFilter'
+        - $ref: '#/components/parameters/OrderDueToFilter'
+      responses:
+        '200':
+          description: Orders by `date`, latest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderSummaryPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createOrder
+      tags:
+        - sales
+      x-access:
+        - orders.create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderCreation'
+      responses:
+        '201':
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /order-totals:
+    servers: []
+    get:
+      operationId: getOrderTotals
+      tags:
+        - sales
+      x-access:
+        - orders.create
+        - orders.view_all
+        - orders.dispatch
+        - deliveries.deliver
+        - deliveries.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - $ref: '#/components/parameters/OrderStatusFilter'
+        - $ref: '#/components/parameters/OrderCustomerFilter'
+        - $ref: '#/components/parameters/OrderSalespersonFilter'
+        - $ref: '#/components/parameters/OrderDriverFilter'
+        - $ref: '#/components/parameters/OrderProductFilter'
+        - $ref: '#/components/parameters/OrderCurrencyFilter'
+        - $ref: '#/components/parameters/OrderDeliveredFilter'
+        - $ref: '#/components/parameters/OrderUninvoicedFilter'
+        - $ref: '#/components/parameters/OrderDueFromFilter'
+        - $ref: '#/components/parameters/OrderDueToFilter'
+      responses:
+        '200':
+          description: The sums of the orders that `GET /orders` lists with the same filters.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderTotals'
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getOrder
+      tags:
+        - sales
+      x-access:
+        - orders.create
+        - orders.view_all
+        - orders.dispatch
+        - deliveries.deliver
+        - deliveries.view_all
+      responses:
+        '200':
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateOrder
+      tags:
+        - sales
+      x-access:
+        - orders.create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderUpdate'
+      responses:
+        '200':
+          description: The edited draft.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteOrder
+      tags:
+        - sales
+      x-access:
+        - orders.create
+      responses:
+        '204':
+          description: The draft was deleted by its author.
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/pdf:
+    servers: []
+    get:
+      operationId: getOrderPdf
+      tags:
+        - sales
+      x-access:
+        - orders.create
+        - orders.view_all
+        - orders.dispatch
+        - deliveries.deliver
+        - deliveries.view_all
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      responses:
+        '200':
+          description: The printed order or, once dispatched, its delivery note.
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/confirm:
+    servers: []
+    post:
+      operationId: confirmOrder
+      tags:
+        - sales
+      x-access:
+        - orders.create
+        - orders.dispatch
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+      responses:
+        '200':
+          description: The confirmed order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/reopen:
+    servers: []
+    post:
+      operationId: reopenOrder
+      tags:
+        - sales
+      x-access:
+        - orders.create
+        - orders.dispatch
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+      responses:
+        '200':
+          description: The order as a draft again. Its deposits are released.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/dispatch:
+    servers: []
+    post:
+      operationId: dispatchOrder
+      tags:
+        - sales
+      x-access:
+        - orders.dispatch
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderDispatch'
+      responses:
+        '200':
+          description: The order with its driver.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/deliver:
+    servers: []
+    post:
+      operationId: deliverOrder
+      tags:
+        - sales
+      x-access:
+        - deliveries.deliver
+        - orders.dispatch
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderDelivery'
+      responses:
+        '200':
+          description: The delivered order. A confirmed one is delivered as a pickup.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/return:
+    servers: []
+    post:
+      operationId: returnOrder
+      tags:
+        - sales
+      x-access:
+        - deliveries.deliver
+        - orders.dispatch
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+      responses:
+        '200':
+          description: The order that was not delivered, confirmed again.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/cancel:
+    servers: []
+    post:
+      operationId: cancelOrder
+      tags:
+        - sales
+      x-access:
+        - orders.create
+        - orders.dispatch
+        - orders.void
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderCancellation'
+      responses:
+        '200':
+          description: The cancelled order. Its deposits are released.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/record-invoice:
+    servers: []
+    post:
+      operationId: recordOrderInvoice
+      tags:
+        - sales
+      x-access:
+        - orders.create
+        - orders.dispatch
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderInvoice'
+      responses:
+        '200':
+          description: The order with its invoice number.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/void:
+    servers: []
+    post:
+      operationId: voidOrder
+      tags:
+        - sales
+      x-access:
+        - orders.void
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+      responses:
+        '200':
+          description: The order whose delivery was reversed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /order-dispatches:
+    servers: []
+    post:
+      operationId: dispatchOrders
+      tags:
+        - sales
+      x-access:
+        - orders.dispatch
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderBatchDispatch'
+      responses:
+        '204':
+          description: Every order was dispatched. On an error none is.
+        default:
+          $ref: '#/components/responses/Failure'
+  /last-orders:
+    servers: []
+    get:
+      operationId: listLastOrders
+      tags:
+        - sales
+      x-access:
+        - orders.create
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/ChangedSince'
+      responses:
+        '200':
+          description: For each customer, the quantities of the last order confirmed for the caller as salesperson.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LastOrderPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /drivers:
+    servers: []
+    get:
+      operationId: listDrivers
+      tags:
+        - sales
+      x-access:
+        - orders.dispatch
+        - deliveries.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+      responses:
+        '200':
+          description: The active users with `deliveries.deliver`, by name.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DriverPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /deliveries:
+    servers: []
+    get:
+      operationId: listDeliveries
+      tags:
+        - sales
+      x-access:
+        - deliveries.deliver
+        - deliveries.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The orders out for delivery, with their lines. Without `deliveries.view_all`, only the caller's.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /customers/{id}/open-orders:
+    servers: []
+    get:
+      operationId: listOpenOrders
+      tags:
+        - sales
+      x-access:
+        - payments.collect
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+      responses:
+        '200':
+          description: The orders of the customer that the caller can collect.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderSummaryPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /payments:
+    servers: []
+    get:
+      operationId: listPayments
+      tags:
+        - sales
+      x-access:
+        - payments.collect
+        - payments.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - name: customer_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: user_id
+          in: query
+          description: The collector.
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '200':
+          description: Payments by date, latest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createPayment
+      tags:
+        - sales
+      x-access:
+        - payments.collect
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentCreation'
+      responses:
+        '201':
+          description: The payment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+        default:
+          $ref: '#/components/responses/Failure'
+  /payment-totals:
+    servers: []
+    get:
+      operationId: getPaymentTotals
+      tags:
+        - sales
+      x-access:
+        - payments.collect
+        - payments.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - name: date
+          in: query
+          description: Today when omitted.
+          schema:
+            type: string
+            format: date
+        - name: user_id
+          in: query
+          description: The collector.
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '200':
+          description: What entered the registers on one day.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentTotals'
+        default:
+          $ref: '#/components/responses/Failure'
+  /payments/{id}:
+    servers: []
+    get:
+      operationId: getPayment
+      tags:
+        - sales
+      x-access:
+        - payments.collect
+        - payments.view_all
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      responses:
+        '200':
+          description: The payment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+        default:
+          $ref: '#/components/responses/Failure'
+  /payments/{id}/pdf:
+    servers: []
+    get:
+      operationId: getPaymentPdf
+      tags:
+        - sales
+      x-access:
+        - payments.collect
+        - payments.view_all
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      responses:
+        '200':
+          description: The printed receipt.
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+  /payments/{id}/void:
+    servers: []
+    post:
+      operationId: voidPayment
+      tags:
+        - sales
+      x-access:
+        - payments.void
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+      responses:
+        '200':
+          description: The voided payment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+        default:
+          $ref: '#/components/responses/Failure'
   /spreadsheet-imports:
     servers: []
     post:
@@ -3543,6 +4189,66 @@ components:
         type: integer
         format: int64
         minimum: 0
+    OrderStatusFilter:
+      name: status
+      in: query
+      schema:
+        $ref: '#/components/schemas/OrderStatus'
+    OrderCustomerFilter:
+      name: customer_id
+      in: query
+      schema:
+        type: string
+        format: uuid
+    OrderSalespersonFilter:
+      name: salesperson_id
+      in: query
+      schema:
+        type: string
+        format: uuid
+    OrderDriverFilter:
+      name: driver_id
+      in: query
+      schema:
+        type: string
+        format: uuid
+    OrderProductFilter:
+      name: product_id
+      in: query
+      schema:
+        type: string
+        format: uuid
+    OrderCurrencyFilter:
+      name: currency
+      in: query
+      schema:
+        $ref: '#/components/schemas/Currency'
+    OrderDeliveredFilter:
+      name: delivered
+      in: query
+      description: Only the delivered and the collected orders.
+      schema:
+        type: boolean
+    OrderUninvoicedFilter:
+      name: uninvoiced
+      in: query
+      description: Only the orders from confirmed to collected that have no invoice number.
+      schema:
+        type: boolean
+    OrderDueFromFilter:
+      name: due_from
+      in: query
+      description: Only the unpaid orders due on or after this date.
+      schema:
+        type: string
+        format: date
+    OrderDueToFilter:
+      name: due_to
+      in: query
+      description: Only the unpaid orders due on or before this date.
+      schema:
+        type: string
+        format: date
     DirectionFilter:
       name: direction
       in: query
@@ -5644,7 +6350,7 @@ components:
           type: boolean
     Party:
       type: object
-      description: A supplier or a customer.
+      description: A supplier or a customer. Only a customer has `price_list_id`, `discount_percent` and `credit_limit`, which is in the company's base currency.
       required:
         - id
         - company_id
@@ -5674,6 +6380,13 @@ components:
           type: string
         payment_term_days:
           type: integer
+        price_list_id:
+          type: string
+          format: uuid
+        discount_percent:
+          $ref: '#/components/schemas/Percent'
+        credit_limit:
+          $ref: '#/components/schemas/NonNegativeMoney'
         balances:
           $ref: '#/components/schemas/Balances'
         archived:
@@ -5720,6 +6433,13 @@ components:
           type: integer
           minimum: 0
           maximum: 365
+        price_list_id:
+          type: string
+          format: uuid
+        discount_percent:
+          $ref: '#/components/schemas/Percent'
+        credit_limit:
+          $ref: '#/components/schemas/NonNegativeMoney'
         opening_balance:
           $ref: '#/components/schemas/OpeningBalance'
     PartyUpdate:
@@ -5747,6 +6467,16 @@ components:
           type: integer
           minimum: 0
           maximum: 365
+        price_list_id:
+          type: string
+          format: uuid
+          nullable: true
+          x-go-type: nullable.Nullable[openapi_types.UUID]
+          x-go-type-skip-optional-pointer: true
+        discount_percent:
+          $ref: '#/components/schemas/Percent'
+        credit_limit:
+          $ref: '#/components/schemas/NonNegativeMoney'
         archived:
           type: boolean
         version:
@@ -6675,6 +7405,699 @@ components:
         next_cursor:
           type: string
           nullable: true
+    OrderStatus:
+      type: string
+      enum:
+        - draft
+        - confirmed
+        - out_for_delivery
+        - delivered
+        - collected
+        - cancelled
+        - void
+    OrderSummary:
+      type: object
+      required:
+        - id
+        - company_id
+        - number
+        - date
+        - delivery_date
+        - customer_id
+        - customer_name
+        - salesperson_id
+        - salesperson_name
+        - status
+        - currency
+        - total
+        - paid_amount
+        - open_amount
+        - invoice_number
+        - has_superseded_price
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        date:
+          type: string
+          format: date
+          description: 'The day of the delivery: planned, and then actual. Date filters use it.'
+        delivery_date:
+          type: string
+          format: date
+        due_date:
+          type: string
+          format: date
+        customer_id:
+          type: string
+          format: uuid
+        customer_name:
+          type: string
+        salesperson_id:
+          type: string
+          format: uuid
+        salesperson_name:
+          type: string
+        driver_id:
+          type: string
+          format: uuid
+        driver_name:
+          type: string
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        total:
+          $ref: '#/components/schemas/MoneyTotal'
+        paid_amount:
+          $ref: '#/components/schemas/MoneyTotal'
+        open_amount:
+          $ref: '#/components/schemas/MoneyTotal'
+        product_amount:
+          type: string
+          format: money
+          description: The part of `total` that a `product_id` filter selects.
+        invoice_number:
+          type: string
+        has_superseded_price:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+    OrderSummaryPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderSummary'
+        next_cursor:
+          type: string
+          nullable: true
+    Order:
+      description: '`total` is the ordered amount until delivery, and the delivered amount from then on.'
+      allOf:
+        - $ref: '#/components/schemas/OrderSummary'
+        - type: object
+          required:
+            - customer_address
+            - customer_phone
+            - price_list_id
+            - price_list_name
+            - includes_vat
+            - discount_percent
+            - note
+            - created_by
+            - created_by_name
+            - created_at
+            - lines
+            - timeline
+            - allocations
+          properties:
+            customer_tax_id:
+              $ref: '#/components/schemas/TaxID'
+            customer_address:
+              type: string
+            customer_phone:
+              type: string
+            price_list_id:
+              type: string
+              format: uuid
+            price_list_name:
+              type: string
+            includes_vat:
+              type: boolean
+            discount_percent:
+              $ref: '#/components/schemas/Percent'
+            note:
+              type: string
+            delivered_on:
+              type: string
+              format: date
+            delivery_photo_key:
+              type: string
+              format: uuid
+            created_by:
+              type: string
+              format: uuid
+            created_by_name:
+              type: string
+            created_at:
+              type: string
+              format: date-time
+            lines:
+              type: array
+              items:
+                $ref: '#/components/schemas/OrderLine'
+            timeline:
+              type: array
+              items:
+                $ref: '#/components/schemas/OrderEvent'
+            allocations:
+              type: array
+              items:
+                $ref: '#/components/schemas/OrderAllocation'
+            warnings:
+              type: array
+              items:
+                $ref: '#/components/schemas/StockWarning'
+    OrderPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Order'
+        next_cursor:
+          type: string
+          nullable: true
+    OrderPriceKind:
+      type: string
+      description: The list's price when the line was added, an earlier price of the list, or any other.
+      enum:
+        - list
+        - superseded
+        - manual
+    OrderLine:
+      type: object
+      description: '`amount` includes the discount and VAT. Once delivered, it is that of `delivered_qty`.'
+      required:
+        - product_id
+        - product_name
+        - base_unit
+        - presentation_id
+        - presentation_name
+        - factor
+        - qty
+        - unit_price
+        - price_kind
+        - vat_rate
+        - amount
+      properties:
+        product_id:
+          type: string
+          format: uuid
+        product_name:
+          type: string
+        base_unit:
+          type: string
+        presentation_id:
+          type: string
+          format: uuid
+        presentation_name:
+          type: string
+        factor:
+          $ref: '#/components/schemas/PositiveQuantity'
+        qty:
+          $ref: '#/components/schemas/PositiveQuantity'
+        delivered_qty:
+          $ref: '#/components/schemas/NonNegativeQuantity'
+        unit_price:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        price_kind:
+          $ref: '#/components/schemas/OrderPriceKind'
+        vat_rate:
+          $ref: '#/components/schemas/Percent'
+        amount:
+          $ref: '#/components/schemas/MoneyTotal'
+    OrderEvent:
+      type: object
+      required:
+        - status
+        - at
+        - user_name
+      properties:
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        at:
+          type: string
+          format: date-time
+        user_name:
+          type: string
+        driver_name:
+          type: string
+        reason:
+          type: string
+    OrderAllocation:
+      type: object
+      description: Without a payment, it is credit from an opening balance or an adjustment.
+      required:
+        - amount
+      properties:
+        payment_id:
+          type: string
+          format: uuid
+        payment_number:
+          type: integer
+        amount:
+          $ref: '#/components/schemas/MoneyTotal'
+    OrderLineEntry:
+      type: object
+      description: A `unit_price` that the list never had needs `orders.override_price`.
+      required:
+        - presentation_id
+        - qty
+      properties:
+        presentation_id:
+          type: string
+          format: uuid
+        qty:
+          $ref: '#/components/schemas/PositiveQuantity'
+        unit_price:
+          $ref: '#/components/schemas/NonNegativeMoney'
+    OrderLineEntries:
+      type: array
+      description: Entries of one presentation become one line.
+      minItems: 1
+      maxItems: 500
+      items:
+        $ref: '#/components/schemas/OrderLineEntry'
+    OrderCreation:
+      type: object
+      required:
+        - customer_id
+        - price_list_id
+        - delivery_date
+        - lines
+      properties:
+        customer_id:
+          type: string
+          format: uuid
+        price_list_id:
+          type: string
+          format: uuid
+        delivery_date:
+          type: string
+          format: date
+        lines:
+          $ref: '#/components/schemas/OrderLineEntries'
+        salesperson_id:
+          type: string
+          format: uuid
+          description: The caller when omitted. Another needs `orders.view_all`.
+        note:
+          $ref: '#/components/schemas/Note'
+        confirm:
+          type: boolean
+          description: Confirms the order in the same request.
+    OrderUpdate:
+      type: object
+      properties:
+        customer_id:
+          type: string
+          format: uuid
+          description: It cannot change.
+        price_list_id:
+          type: string
+          format: uuid
+          description: Another list prices every line again.
+        delivery_date:
+          type: string
+          format: date
+        lines:
+          $ref: '#/components/schemas/OrderLineEntries'
+        salesperson_id:
+          type: string
+          format: uuid
+        note:
+          $ref: '#/components/schemas/Note'
+        confirm:
+          type: boolean
+          description: Confirms the order in the same request.
+        version:
+          $ref: '#/components/schemas/Version'
+    LastOrder:
+      type: object
+      required:
+        - customer_id
+        - company_id
+        - lines
+      properties:
+        customer_id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        lines:
+          $ref: '#/components/schemas/OrderLineEntries'
+    LastOrderPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/LastOrder'
+        next_cursor:
+          type: string
+          nullable: true
+    OrderDispatch:
+      type: object
+      required:
+        - driver_id
+      properties:
+        driver_id:
+          type: string
+          format: uuid
+        version:
+          $ref: '#/components/schemas/Version'
+    OrderVersion:
+      type: object
+      required:
+        - id
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          $ref: '#/components/schemas/Version'
+    OrderBatchDispatch:
+      type: object
+      required:
+        - driver_id
+        - orders
+      properties:
+        driver_id:
+          type: string
+          format: uuid
+        orders:
+          type: array
+          minItems: 1
+          maxItems: 500
+          items:
+            $ref: '#/components/schemas/OrderVersion'
+    DeliveredLine:
+      type: object
+      required:
+        - presentation_id
+        - qty
+      properties:
+        presentation_id:
+          type: string
+          format: uuid
+        qty:
+          $ref: '#/components/schemas/NonNegativeQuantity'
+    OrderDelivery:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+          description: Today when omitted.
+        lines:
+          type: array
+          description: A line that is not listed is delivered whole.
+          maxItems: 500
+          items:
+            $ref: '#/components/schemas/DeliveredLine'
+        delivery_photo_key:
+          type: string
+          format: uuid
+        version:
+          $ref: '#/components/schemas/Version'
+    OrderCancellation:
+      type: object
+      properties:
+        reason:
+          $ref: '#/components/schemas/Reason'
+        version:
+          $ref: '#/components/schemas/Version'
+    OrderInvoice:
+      type: object
+      required:
+        - invoice_number
+      properties:
+        invoice_number:
+          type: string
+          maxLength: 50
+          description: The fiscal invoice issued elsewhere. Empty clears it.
+        version:
+          $ref: '#/components/schemas/Version'
+    OrderTotal:
+      type: object
+      description: With a `product_id` filter, `total` sums only the lines of that product.
+      required:
+        - salesperson_id
+        - salesperson_name
+        - currency
+        - status
+        - order_count
+        - total
+        - open_amount
+      properties:
+        salesperson_id:
+          type: string
+          format: uuid
+        salesperson_name:
+          type: string
+        currency:
+          $ref: '#/components/schemas/Currency'
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        order_count:
+          type: integer
+        total:
+          $ref: '#/components/schemas/MoneyTotal'
+        open_amount:
+          $ref: '#/components/schemas/MoneyTotal'
+    OrderTotals:
+      type: object
+      required:
+        - groups
+      properties:
+        groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderTotal'
+    Driver:
+      type: object
+      required:
+        - id
+        - full_name
+      properties:
+        id:
+          type: string
+          format: uuid
+        full_name:
+          type: string
+    DriverPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Driver'
+        next_cursor:
+          type: string
+          nullable: true
+    PaymentStatus:
+      type: string
+      enum:
+        - posted
+        - void
+    PaymentWithholding:
+      type: object
+      required:
+        - kind
+        - amount
+      properties:
+        kind:
+          $ref: '#/components/schemas/WithholdingKind'
+        amount:
+          $ref: '#/components/schemas/PositiveMoney'
+    PaymentCheck:
+      type: object
+      required:
+        - bank
+        - number
+        - due_date
+      properties:
+        bank:
+          $ref: '#/components/schemas/Name'
+        number:
+          $ref: '#/components/schemas/Name'
+        due_date:
+          type: string
+          format: date
+    PaymentAllocation:
+      type: object
+      required:
+        - order_id
+        - order_number
+        - amount
+      properties:
+        order_id:
+          type: string
+          format: uuid
+        order_number:
+          type: integer
+        amount:
+          $ref: '#/components/schemas/MoneyTotal'
+    PaymentCreation:
+      type: object
+      description: It is in the currency of the register. Without `order_id` it settles the oldest debt first.
+      required:
+        - customer_id
+        - amount
+        - method
+        - register_id
+      properties:
+        customer_id:
+          type: string
+          format: uuid
+        order_id:
+          type: string
+          format: uuid
+        amount:
+          $ref: '#/components/schemas/PositiveMoney'
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        register_id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        withholdings:
+          type: array
+          maxItems: 500
+          items:
+            $ref: '#/components/schemas/PaymentWithholding'
+        check:
+          $ref: '#/components/schemas/PaymentCheck'
+        note:
+          $ref: '#/components/schemas/Note'
+    Payment:
+      type: object
+      description: '`amount` enters the register. `total` adds the withholdings, and is credited to the customer.'
+      required:
+        - id
+        - company_id
+        - number
+        - date
+        - customer_id
+        - customer_name
+        - register_id
+        - register_name
+        - user_id
+        - user_name
+        - currency
+        - method
+        - amount
+        - withholdings
+        - total
+        - allocations
+        - note
+        - status
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        date:
+          type: string
+          format: date
+        customer_id:
+          type: string
+          format: uuid
+        customer_name:
+          type: string
+        order_id:
+          type: string
+          format: uuid
+        register_id:
+          type: string
+          format: uuid
+        register_name:
+          type: string
+        user_id:
+          type: string
+          format: uuid
+        user_name:
+          type: string
+        currency:
+          $ref: '#/components/schemas/Currency'
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        amount:
+          $ref: '#/components/schemas/PositiveMoney'
+        withholdings:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentWithholding'
+        total:
+          $ref: '#/components/schemas/MoneyTotal'
+        allocations:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentAllocation'
+        check:
+          $ref: '#/components/schemas/PaymentCheck'
+        note:
+          type: string
+        status:
+          $ref: '#/components/schemas/PaymentStatus'
+        void_reason:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+    PaymentPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+        next_cursor:
+          type: string
+          nullable: true
+    PaymentTotal:
+      type: object
+      required:
+        - method
+        - currency
+        - amount
+      properties:
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        amount:
+          $ref: '#/components/schemas/MoneyTotal'
+    PaymentTotals:
+      type: object
+      required:
+        - groups
+      properties:
+        groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentTotal'
     SpreadsheetKind:
       type: string
       enum:

@@ -18,6 +18,8 @@ export type NewWrite = WriteRequest &
     /** The id of the rejected or unsent write that this one corrects. */
     replacesId?: string;
     attachment?: {field: string; file: LocalFile};
+    /** Called once the write is in SQLite, before it is sent. */
+    onStored?(): Promise<unknown>;
   };
 
 export type WriteOutcome<Result> = {status: 'sent'; record: Result} | {status: 'queued'};
@@ -57,7 +59,12 @@ export class SyncQueue {
   }
 
   /** Stores a write and sends it. It rejects when the server refuses the write while the form waits. */
-  async submitWrite({replacesId, attachment, ...fields}: NewWrite): Promise<WriteOutcome<unknown>> {
+  async submitWrite({
+    replacesId,
+    attachment,
+    onStored,
+    ...fields
+  }: NewWrite): Promise<WriteOutcome<unknown>> {
     const write: QueuedWrite = {
       ...fields,
       id: replacesId ?? generateUuid(),
@@ -78,6 +85,7 @@ export class SyncQueue {
     } else {
       await this.store.saveWrite(write);
     }
+    await onStored?.();
 
     let timer: ReturnType<typeof setTimeout>;
     return new Promise<WriteOutcome<unknown>>((resolve, reject) => {

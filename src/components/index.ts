@@ -30,7 +30,7 @@ export {PickerField} from './form/PickerField';
 export {CheckboxField} from './form/CheckboxField';
 export {RemovableLine} from './form/RemovableLine';
 export {DigitsField, PasswordField, TaxIdField, TextField} from './form/TextField';
-export {type AppForm, useAppForm, useSubmit} from './form/useAppForm';
+export {type AppForm, useAppForm, useDiscardConfirmation, useSubmit} from './form/useAppForm';
 export {Icon, type IconName} from './Icon';
 export {CheckMark, CheckRow} from './lists/CheckRow';
 export {LedgerLines, LedgerRow} from './lists/LedgerRow';

@@ -9,7 +9,10 @@ import {useServices, useWorkspace} from '../store/contexts';
 
 export type QueuedMutation<M extends WriteMethod, R extends Route<M>> = (
   request: RequestOf<M, R>,
-  options: Pick<NewWrite, 'orderingKey' | 'formValues' | 'attachment' | 'replacesId'> & {
+  options: Pick<
+    NewWrite,
+    'orderingKey' | 'formValues' | 'attachment' | 'replacesId' | 'onStored'
+  > & {
     summary: WriteSummary;
   },
 ) => Promise<WriteOutcome<ResponseOf<M, R>>>;

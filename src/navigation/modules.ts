@@ -1,11 +1,15 @@
 import {adminModule} from '../screens/admin/module';
 import {auditModule} from '../screens/audit/module';
 import {catalogModule} from '../screens/catalog/module';
+import {customersModule} from '../screens/customers/module';
+import {deliveriesModule} from '../screens/deliveries/module';
 import {expensesModule} from '../screens/expenses/module';
 import {filesModule} from '../screens/files/module';
 import {invoicesModule} from '../screens/invoices/module';
 import {notificationsModule} from '../screens/notifications/module';
+import {ordersModule} from '../screens/orders/module';
 import {payablesModule} from '../screens/payables/module';
+import {paymentsModule} from '../screens/payments/module';
 import {pricesModule} from '../screens/prices/module';
 import {productionModule} from '../screens/production/module';
 import {receiptsModule} from '../screens/receipts/module';
@@ -19,9 +23,13 @@ import type {AppModule} from './types';
 /** The registry behind the navigator, the tabs and the Home grid, in the order of the tiles. */
 export const modules: AppModule[] = [
   invoicesModule,
+  ordersModule,
+  deliveriesModule,
   treasuryModule,
+  paymentsModule,
   payablesModule,
   suppliersModule,
+  customersModule,
   expensesModule,
   productionModule,
   receiptsModule,

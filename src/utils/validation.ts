@@ -65,7 +65,10 @@ export function buildChoiceSchema<Value extends string>(): yup.StringSchema<Valu
   return yup.string<Value>().required() as yup.StringSchema<Value>;
 }
 
-function findDecimalError(value: string, {maxPlaceCount, sign}: DecimalRules): string | undefined {
+export function findDecimalError(
+  value: string,
+  {maxPlaceCount, sign}: DecimalRules,
+): string | undefined {
   if (!DECIMAL_PATTERN.test(value)) {
     return value === 'ambiguous_number' ? value : 'invalid_number';
   }

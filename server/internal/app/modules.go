@@ -29,6 +29,7 @@ import (
 	"hornero/internal/platform/postgres"
 	"hornero/internal/production"
 	"hornero/internal/receipts"
+	"hornero/internal/sales"
 	"hornero/internal/spreadsheets"
 	"hornero/internal/treasury"
 )
@@ -50,6 +51,7 @@ type Modules struct {
 	Treasury      *treasury.Service
 	Production    *production.Service
 	Receipts      *receipts.Service
+	Sales         *sales.Service
 	Spreadsheets  *spreadsheets.Service
 }
 
@@ -60,7 +62,7 @@ func newModules(runner *command.Runner, hub *live.Hub, store blob.Store, config 
 	m.Outbox = mail.NewOutbox(options.MailSender, config.SecretKey)
 	m.Auth = auth.NewService(runner, m.Outbox, config.SecretKey, options.PasswordCost)
 	m.Notifications = notifications.NewService(runner, hub, m.Auth)
-	m.Parties = parties.NewService(runner)
+	m.Parties = parties.NewService(runner, sales.ApplyCredit)
 	m.Organizations = organizations.NewService(runner, m.Auth, m.Outbox, treasury.CreateDefaultCategories)
 	m.Invoices = invoices.NewService(runner)
 	m.Documents = documents.NewService(runner, m.Files, extraction.NewExtractor(options.Recognizer))
@@ -70,10 +72,12 @@ func newModules(runner *command.Runner, hub *live.Hub, store blob.Store, config 
 	m.Catalog = catalog.NewService(runner)
 	m.Production = production.NewService(runner)
 	m.Receipts = receipts.NewService(runner)
+	m.Sales = sales.NewService(runner)
 	m.Spreadsheets = spreadsheets.NewService(runner, m.Files)
 
 	m.Files.RegisterOwner(commonapi.EntityDocument, m.Documents.AuthorizeRead)
 	m.Files.RegisterOwner(commonapi.EntityExpense, m.Expenses.AuthorizeRead)
+	m.Files.RegisterOwner(commonapi.EntityOrder, m.Sales.AuthorizeRead)
 	return m
 }
 
@@ -99,4 +103,7 @@ var LedgerChecks = []LedgerCheck{
 	{RecordName: "register", ListInconsistent: cash.ListInconsistentRegisters},
 	{RecordName: "invoice", ListInconsistent: payables.ListInconsistentInvoices},
 	{RecordName: "product", ListInconsistent: stock.ListInconsistentProducts},
+	{RecordName: "order", ListInconsistent: sales.ListInconsistentOrders},
+	{RecordName: "payment", ListInconsistent: sales.ListInconsistentPayments},
+	{RecordName: "order totals of company", ListInconsistent: sales.ListInconsistentMonthlyTotals},
 }

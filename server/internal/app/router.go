@@ -19,6 +19,7 @@ import (
 	"hornero/api/payablesapi"
 	"hornero/api/productionapi"
 	"hornero/api/receiptsapi"
+	"hornero/api/salesapi"
 	"hornero/api/spreadsheetsapi"
 	"hornero/api/systemapi"
 	"hornero/api/treasuryapi"
@@ -78,5 +79,6 @@ func registerRoutes(router gin.IRouter, app *App) {
 	catalogapi.RegisterHandlers(router, catalogapi.NewStrictHandlerWithOptions(m.Catalog, nil, strictOptions))
 	productionapi.RegisterHandlers(router, productionapi.NewStrictHandlerWithOptions(m.Production, nil, strictOptions))
 	receiptsapi.RegisterHandlers(router, receiptsapi.NewStrictHandlerWithOptions(m.Receipts, nil, strictOptions))
+	salesapi.RegisterHandlers(router, salesapi.NewStrictHandlerWithOptions(m.Sales, nil, strictOptions))
 	spreadsheetsapi.RegisterHandlers(router, spreadsheetsapi.NewStrictHandlerWithOptions(m.Spreadsheets, nil, strictOptions))
 }

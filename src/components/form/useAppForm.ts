@@ -51,12 +51,17 @@ export function useSubmit<Values extends FieldValues>(
 
 /** Asks before leaving a form with unsaved edits. Navigation from the submit handler passes freely. */
 export function useDiscardGuard<Values extends FieldValues>({control}: AppForm<Values>): void {
+  const {isDirty, isSubmitting} = useFormState({control});
+  useDiscardConfirmation(isDirty && !isSubmitting);
+}
+
+/** Asks before leaving the screen while hasEdits is true, and calls onDiscard if the user leaves. */
+export function useDiscardConfirmation(hasEdits: boolean, onDiscard?: () => unknown): void {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const navigation = useAppNavigation();
-  const {isDirty, isSubmitting} = useFormState({control});
 
-  usePreventRemove(isDirty && !isSubmitting, async ({data}) => {
+  usePreventRemove(hasEdits, async ({data}) => {
     const shouldDiscard = await dialogs.confirm({
       title: t('common.discardTitle'),
       message: t('common.discardMessage'),
@@ -65,6 +70,7 @@ export function useDiscardGuard<Values extends FieldValues>({control}: AppForm<V
       isDestructive: true,
     });
     if (shouldDiscard) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

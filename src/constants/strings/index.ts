@@ -5,13 +5,17 @@ import {auditValueNames} from './auditValueNames';
 import {auth} from './auth';
 import {catalog} from './catalog';
 import {common} from './common';
+import {customers} from './customers';
+import {deliveries} from './deliveries';
 import {expenses} from './expenses';
 import {files} from './files';
 import {home} from './home';
 import {invoices} from './invoices';
 import {notifications} from './notifications';
+import {orders} from './orders';
 import {parties} from './parties';
 import {payables} from './payables';
+import {payments} from './payments';
 import {permissions} from './permissions';
 import {prices} from './prices';
 import {production} from './production';
@@ -31,16 +35,20 @@ const catalogs = {
   auth,
   catalog,
   common,
+  customers,
+  deliveries,
   expenses,
   files,
   home,
   invoices,
   notifications,
+  orders,
   parties,
   payables,
   prices,
   production,
   receipts,
+  payments,
   permissions,
   settings,
   spreadsheets,
