@@ -25,6 +25,9 @@ overrides:
       - {column: channels.kind, go_type: hornero/api/channelsapi.ChannelKind}
       - {column: channels.settings, go_type: hornero/api/channelsapi.ChannelSettings}
       - {column: channels.last_error, go_type: {import: hornero/api/channelsapi, type: ChannelError, pointer: true}}
+      - {column: payments.withholdings, go_type: {import: hornero/api/salesapi, type: PaymentWithholding, slice: true}}
+      - {column: payments.check_details, go_type: {import: hornero/api/salesapi, type: PaymentCheck, pointer: true}}
+      - {column: last_orders.lines, go_type: {import: hornero/api/salesapi, type: OrderLineEntry, slice: true}}
 sql:
   - &package
     engine: postgresql
@@ -62,3 +65,4 @@ sql:
   - {<<: *package, queries: internal/production/queries.sql, gen: {go: {<<: *go, out: internal/production/db}}}
   - {<<: *package, queries: internal/receipts/queries.sql, gen: {go: {<<: *go, out: internal/receipts/db}}}
   - {<<: *package, queries: internal/intake/queries.sql, gen: {go: {<<: *go, out: internal/intake/db}}}
+  - {<<: *package, queries: internal/sales/queries.sql, gen: {go: {<<: *go, out: internal/sales/db}}}

@@ -7,6 +7,7 @@ import {seedInvoices} from './invoices';
 import {seedOrganizations} from './organizations';
 import {seedPayables} from './payables';
 import {seedProduction} from './production';
+import {seedSales} from './sales';
 import {seedTreasury} from './treasury';
 
 /** Fills an empty database through the API. */
@@ -21,6 +22,7 @@ export async function seedDemoData(server: LocalServer): Promise<void> {
     seedExpenses,
     seedCatalog,
     seedProduction,
+    seedSales,
   ]) {
     await seedModule(demo);
   }
