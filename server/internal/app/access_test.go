@@ -16,7 +16,7 @@ import (
 
 func TestMain(m *testing.M) { apitest.RunTests(m) }
 
-// specOperation is an operation of the OpenAPI file, with random ids in its path.
+// specOperation is an operation of the OpenAPI file, with its path parameters filled.
 type specOperation struct {
 	*openapi3.Operation
 	method, path string
@@ -24,12 +24,16 @@ type specOperation struct {
 }
 
 func listOperations(t *testing.T) []specOperation {
+	return listOperationsWithPathValue(t, uuid.NewString())
+}
+
+func listOperationsWithPathValue(t *testing.T, value string) []specOperation {
 	spec, err := api.LoadSpec()
 	require.NoError(t, err)
 
 	var operations []specOperation
 	for template, pathItem := range spec.Paths.Map() {
-		path := regexp.MustCompile(`\{\w+\}`).ReplaceAllString(template, uuid.NewString())
+		path := regexp.MustCompile(`\{\w+\}`).ReplaceAllString(template, value)
 		for method, operation := range pathItem.Operations() {
 			operations = append(operations, specOperation{operation, method, path, operation.Extensions["x-access"].([]any)})
 		}
