@@ -50,6 +50,11 @@ func NewColumn(columnType ColumnType, spanish, english string, aliases ...string
 	return &Column{Label: Label{Spanish: spanish, English: english}, Type: columnType, Aliases: aliases}
 }
 
+// NewSpanishColumn returns a column of a file that is always in Spanish.
+func NewSpanishColumn(columnType ColumnType, header string, aliases ...string) *Column {
+	return NewColumn(columnType, header, "", aliases...)
+}
+
 // FoldText removes accents, letter case and repeated spaces, for comparing names.
 func FoldText(text string) string {
 	return strings.Map(func(character rune) rune {

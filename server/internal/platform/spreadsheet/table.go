@@ -64,8 +64,12 @@ type record struct {
 	cells  []cell
 }
 
-// ReadTable finds the header of layout in an XLSX or CSV file and returns the rows under it.
+// ReadTable finds the header of layout in an XLSX or CSV file, which may be zipped, and returns the rows under it.
 func ReadTable(data []byte, layout Layout) (*Table, error) {
+	data, err := unpackTableFile(data)
+	if err != nil {
+		return nil, err
+	}
 	if bytes.HasPrefix(data, zipSignature) {
 		return readWorkbook(data, layout)
 	}

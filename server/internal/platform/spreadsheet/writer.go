@@ -12,6 +12,7 @@ import (
 	"github.com/xuri/excelize/v2"
 
 	"hornero/internal/money"
+	"hornero/internal/platform/apperror"
 	"hornero/internal/platform/calendar"
 )
 
@@ -76,7 +77,9 @@ func writeSheet(workbook *excelize.File, language string, sheet Sheet) error {
 				cells[index] = excelize.Cell{StyleID: styleIDs[index], Value: convertValue(value)}
 			}
 		}
-		rowNumber++
+		if rowNumber++; rowNumber > excelize.TotalRows {
+			return apperror.Invalid("export_too_large", "a sheet holds at most %d rows", excelize.TotalRows)
+		}
 		return stream.SetRow("A"+strconv.Itoa(rowNumber), cells)
 	}
 	if sheet.WriteRows != nil {
