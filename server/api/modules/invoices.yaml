@@ -42,6 +42,19 @@ paths:
           description: The invoice.
           content: {application/json: {schema: {$ref: '#/components/schemas/Invoice'}}}
         default: {$ref: './common.yaml#/components/responses/Failure'}
+    patch:
+      operationId: updateInvoice
+      tags: [invoices]
+      description: Changes how the invoice enters the VAT book. In a closed period, the answer is 409 `vat_period_closed`.
+      x-access: [invoices.approve, taxes.manage]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/InvoiceUpdate'}}}
+      responses:
+        '200':
+          description: The invoice.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Invoice'}}}
+        default: {$ref: './common.yaml#/components/responses/Failure'}
   /invoices/{id}/void:
     parameters:
       - $ref: './common.yaml#/components/parameters/RecordID'
@@ -103,18 +116,27 @@ components:
         cae: {type: string, pattern: '^\d{14}$'}
         cae_due: {type: string, format: date}
     InvoiceEntry:
-      description: The parts must add up to `total` within 0.01, or the answer is 422 `total_mismatch`.
+      description: |
+        The parts must add up to `total` within 0.01, or the answer is 422 `total_mismatch`.
+        `vat_period` defaults to the first open month from that of `date`.
       required: [supplier_tax_id, type, point_of_sale, number, date, net, total]
       allOf:
         - $ref: '#/components/schemas/InvoiceFields'
         - type: object
           properties:
             company_id: {type: string, format: uuid}
+            vat_period: {$ref: './taxes.yaml#/components/schemas/TaxPeriod'}
             version: {$ref: './common.yaml#/components/schemas/Version'}
+    InvoiceUpdate:
+      type: object
+      properties:
+        vat_period: {$ref: './taxes.yaml#/components/schemas/TaxPeriod'}
+        exchange_rate: {$ref: './common.yaml#/components/schemas/ExchangeRate'}
+        version: {$ref: './common.yaml#/components/schemas/Version'}
     Invoice:
       required: [id, company_id, supplier_id, supplier_tax_id, supplier_name, kind, type, voucher_code, point_of_sale,
         number, date, due_date, currency, net, untaxed, exempt, vat_lines, withholdings, rounding, total, open_amount,
-        status, version]
+        vat_period, status, version]
       allOf:
         - $ref: '#/components/schemas/InvoiceFields'
         - type: object
@@ -125,6 +147,7 @@ components:
             document_id: {type: string, format: uuid}
             file_key: {type: string, format: uuid}
             open_amount: {$ref: './common.yaml#/components/schemas/NonNegativeMoney'}
+            vat_period: {$ref: './taxes.yaml#/components/schemas/TaxPeriod'}
             status: {$ref: '#/components/schemas/InvoiceStatus'}
             void_reason: {type: string}
             version: {$ref: './common.yaml#/components/schemas/Version'}

@@ -83,7 +83,10 @@ paths:
     post:
       operationId: payPaymentOrder
       tags: [payables]
-      description: Takes `net_paid` from the register, and credits the supplier with it and with each withholding.
+      description: |
+        Takes `net_paid` from the register, and credits the supplier with it and with each withholding.
+        If the RG 830 withholding has changed, the answer is 409 `withholding_changed` with `amount` and `net_paid` in
+        `details`. Repeating the request with that `income_tax_amount` accepts it.
       x-access: [payment_orders.pay]
       requestBody:
         required: true
@@ -176,6 +179,32 @@ paths:
           description: What was paid or credited on account and can still be applied to invoices.
           content: {application/json: {schema: {$ref: './common.yaml#/components/schemas/Balances'}}}
         default: {$ref: './common.yaml#/components/responses/Failure'}
+  /payment-orders/{id}/withholdings/{withholding_id}/pdf:
+    parameters:
+      - $ref: './common.yaml#/components/parameters/RecordID'
+      - {name: withholding_id, in: path, required: true, schema: {type: string, format: uuid}}
+    get:
+      operationId: getWithholdingCertificatePDF
+      tags: [payables]
+      x-access: [payment_orders.view, payment_orders.prepare, payment_orders.approve, payment_orders.pay, payment_orders.void]
+      responses:
+        '200':
+          description: The numbered record of a withholding of an order that was paid.
+          content: {application/pdf: {schema: {type: string, format: binary}}}
+        default: {$ref: './common.yaml#/components/responses/Failure'}
+  /income-tax-previews:
+    post:
+      operationId: previewIncomeTax
+      tags: [payables]
+      x-access: [payment_orders.prepare]
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/PaymentOrderCreation'}}}
+      responses:
+        '200':
+          description: The RG 830 withholding that this order would get today. Nothing is saved.
+          content: {application/json: {schema: {$ref: '#/components/schemas/IncomeTaxPreview'}}}
+        default: {$ref: './common.yaml#/components/responses/Failure'}
 components:
   schemas:
     PaymentOrderStatus: {type: string, enum: [draft, approved, paid, void]}
@@ -232,9 +261,11 @@ components:
         amount: {$ref: './common.yaml#/components/schemas/PositiveMoney'}
     PaymentOrderWithholding:
       type: object
-      required: [id, kind, amount]
+      required: [id, kind, amount, is_calculated]
       properties:
         id: {type: string, format: uuid}
+        is_calculated: {type: boolean, description: The server added it under RG 830.}
+        certificate_number: {type: integer, description: Assigned at payment.}
         kind: {$ref: './common.yaml#/components/schemas/WithholdingKind'}
         base: {$ref: './common.yaml#/components/schemas/NonNegativeMoney'}
         rate: {$ref: './common.yaml#/components/schemas/Percent'}
@@ -245,6 +276,8 @@ components:
         `on_account` is paid besides the invoices, and `credit_applied` uses what earlier orders paid on account.
         Both are in the order's currency: that of its invoices or, with none, `currency` or else the register's.
         `exchange_rate`, in pesos per dollar, is required to pay dollars from a register in pesos.
+        A withholding agent's order gets the RG 830 withholding unless `withholdings` has one of kind `income_tax`;
+        from a register in dollars it requires `tax_exchange_rate`, in pesos per dollar.
       properties:
         register_id: {type: string, format: uuid}
         invoice_ids: {type: array, maxItems: 500, items: {type: string, format: uuid}}
@@ -258,6 +291,8 @@ components:
         currency: {$ref: './common.yaml#/components/schemas/Currency'}
         exchange_rate: {$ref: './common.yaml#/components/schemas/ExchangeRate'}
         withholdings: {type: array, maxItems: 50, items: {$ref: '#/components/schemas/PaymentOrderWithholdingEntry'}}
+        tax_exchange_rate: {$ref: './common.yaml#/components/schemas/ExchangeRate'}
+        income_tax_overrides: {$ref: './taxes.yaml#/components/schemas/IncomeTaxOverrides'}
         note: {$ref: './common.yaml#/components/schemas/Note'}
     PaymentOrderCreation:
       required: [supplier_id, register_id]
@@ -276,6 +311,7 @@ components:
       type: object
       properties:
         date: {type: string, format: date, description: Today when omitted.}
+        income_tax_amount: {$ref: './common.yaml#/components/schemas/NonNegativeMoney'}
         version: {$ref: './common.yaml#/components/schemas/Version'}
     PaymentOrder:
       type: object
@@ -305,6 +341,9 @@ components:
         total: {$ref: './common.yaml#/components/schemas/NonNegativeMoney'}
         gross_amount: {$ref: './common.yaml#/components/schemas/NonNegativeMoney'}
         withholdings: {type: array, items: {$ref: '#/components/schemas/PaymentOrderWithholding'}}
+        tax_exchange_rate: {$ref: './common.yaml#/components/schemas/ExchangeRate'}
+        income_tax_overrides: {$ref: './taxes.yaml#/components/schemas/IncomeTaxOverrides'}
+        income_tax_calculation: {$ref: './taxes.yaml#/components/schemas/IncomeTaxCalculation'}
         net_paid: {$ref: './common.yaml#/components/schemas/NonNegativeMoney'}
         note: {type: string}
         status: {$ref: '#/components/schemas/PaymentOrderStatus'}
@@ -315,6 +354,13 @@ components:
         paid_on: {type: string, format: date}
         void_reason: {type: string}
         version: {$ref: './common.yaml#/components/schemas/Version'}
+    IncomeTaxPreview:
+      type: object
+      description: '`amount` is in the register''s currency. `calculation` is absent unless the company is a withholding agent.'
+      required: [amount]
+      properties:
+        calculation: {$ref: './taxes.yaml#/components/schemas/IncomeTaxCalculation'}
+        amount: {$ref: './common.yaml#/components/schemas/MoneyTotal'}
     PaymentOrderPage:
       type: object
       required: [items, next_cursor]

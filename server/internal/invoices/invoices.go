@@ -17,6 +17,7 @@ import (
 	"hornero/internal/money"
 	"hornero/internal/platform/pagination"
 	"hornero/internal/platform/postgres"
+	"hornero/internal/taxes"
 )
 
 // Service implements the invoice routes.
@@ -117,6 +118,7 @@ func mapInvoice(row db.ListInvoicesRow) api.Invoice {
 		OpenAmount:     money.NewAmount(getOpenAmount(invoice)),
 		CAE:            invoice.CAE,
 		CAEDue:         invoice.CAEDue,
+		VATPeriod:      taxes.GetPeriod(invoice.VATPeriod).String(),
 		Status:         api.InvoiceStatus(invoice.Status),
 		VoidReason:     invoice.VoidReason,
 		Version:        invoice.Version,

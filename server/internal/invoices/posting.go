@@ -62,6 +62,10 @@ func PostInvoice(ctx context.Context, tx *command.Tx, source Source, entry api.I
 	if _, err := tx.ResolvePostingDate("date", &entry.Date); err != nil {
 		return api.Invoice{}, err
 	}
+	vatPeriod, err := resolveVATPeriod(ctx, tx, source.CompanyID, entry.Date, entry.VATPeriod)
+	if err != nil {
+		return api.Invoice{}, err
+	}
 
 	supplierName := optional.GetOr(entry.SupplierName, "")
 	supplier, err := parties.EnsureSupplier(ctx, tx, source.CompanyID, entry.SupplierTaxID, supplierName)
@@ -69,6 +73,7 @@ func PostInvoice(ctx context.Context, tx *command.Tx, source Source, entry api.I
 		return api.Invoice{}, err
 	}
 	row := buildRow(tx, source, entry, voucher, supplier)
+	row.VATPeriod = vatPeriod.FirstDay
 	rowCount, err := db.New(tx).InsertInvoice(ctx, row)
 	if err != nil {
 		return api.Invoice{}, fmt.Errorf("insert invoice %s: %w", row.IdentityKey, err)
@@ -85,26 +90,16 @@ func PostInvoice(ctx context.Context, tx *command.Tx, source Source, entry api.I
 }
 
 func voidInvoice(ctx context.Context, tx *command.Tx, id uuid.UUID, body commonapi.ReasonRequest) (api.Invoice, error) {
-	before, err := GetInvoice(ctx, tx, id)
+	before, err := lockOpenInvoice(ctx, tx, id, body.Version)
 	if err != nil {
-		return api.Invoice{}, err
-	}
-	if err := command.CheckVersion(body.Version, before.Version); err != nil {
-		return api.Invoice{}, err
-	}
-	if _, err := account.LockAccount(ctx, tx, before.SupplierID); err != nil {
 		return api.Invoice{}, err
 	}
 	if err := requireNoPaidOrder(ctx, tx, id); err != nil {
 		return api.Invoice{}, err
 	}
 
-	rowCount, err := db.New(tx).VoidInvoice(ctx, db.VoidInvoiceParams{ID: id, Reason: body.Reason})
-	if err != nil {
+	if err := db.New(tx).VoidInvoice(ctx, db.VoidInvoiceParams{ID: id, Reason: body.Reason}); err != nil {
 		return api.Invoice{}, fmt.Errorf("void invoice %s: %w", id, err)
-	}
-	if rowCount == 0 {
-		return api.Invoice{}, apperror.WrongStatus(commonapi.EntityInvoice, string(api.InvoiceStatusVoid))
 	}
 	if err := account.ReverseEntries(ctx, tx, getAccountHolder(before), id, body.Reason); err != nil {
 		return api.Invoice{}, err

@@ -22,20 +22,23 @@ WHERE invoices.id = @id AND invoices.company_id = ANY(@company_ids::uuid[]);
 INSERT INTO invoices (
     id, org_id, company_id, document_id, file_key, supplier_id, identity_key, recipient_tax_id, kind, type, voucher_code,
     point_of_sale, number, date, due_date, currency, exchange_rate, net, untaxed, exempt, vat_lines, withholdings,
-    rounding, total, cae, cae_due, search_text
+    rounding, total, cae, cae_due, vat_period, search_text
 ) VALUES (
     @id, @org_id, @company_id, @document_id, @file_key, @supplier_id, @identity_key, @recipient_tax_id, @kind, @type,
     @voucher_code, @point_of_sale, @number, @date, @due_date, @currency, @exchange_rate, @net, @untaxed, @exempt,
-    @vat_lines, @withholdings, @rounding, @total, @cae, @cae_due, normalize_search(@search_text)
+    @vat_lines, @withholdings, @rounding, @total, @cae, @cae_due, @vat_period, normalize_search(@search_text)
 )
 ON CONFLICT (org_id, identity_key) WHERE status = 'approved' DO NOTHING;
 
 -- name: FindInvoiceByIdentity :one
 SELECT id, company_id FROM invoices WHERE org_id = @org_id AND identity_key = @identity_key AND status = 'approved';
 
--- name: VoidInvoice :execrows
+-- name: VoidInvoice :exec
 UPDATE invoices SET status = 'void', void_reason = @reason::text, version = version + 1
 WHERE id = @id AND status = 'approved';
+
+-- name: UpdateBookFields :exec
+UPDATE invoices SET vat_period = @vat_period, exchange_rate = @exchange_rate, version = version + 1 WHERE id = @id;
 
 -- name: AddSettledAmounts :exec
 UPDATE invoices SET settled_amount = settled_amount + settlement.amount

@@ -51,7 +51,15 @@ func computeOrder(
 	if err := checkOpenAmounts(ctx, tx, order); err != nil {
 		return order, err
 	}
-	return computeTotals(order)
+	if order, err = computeTotals(order); err != nil {
+		return order, err
+	}
+
+	order.IncomeTaxOverrides, order.TaxExchangeRate = fields.IncomeTaxOverrides, nil
+	if register.Currency == commonapi.CurrencyUSD {
+		order.TaxExchangeRate = fields.TaxExchangeRate
+	}
+	return applyIncomeTax(ctx, tx, order, tx.GetToday())
 }
 
 // loadLines returns a line per invoice of fields, for its partial amount or else its whole open amount.

@@ -49,7 +49,7 @@ func (s *Service) DeletePaymentOrder(
 	return api.DeletePaymentOrder204Response{}, err
 }
 
-func createDraft(ctx context.Context, tx *command.Tx, body api.PaymentOrderCreation) (api.PaymentOrder, error) {
+func computeNewOrder(ctx context.Context, tx *command.Tx, body api.PaymentOrderCreation) (api.PaymentOrder, error) {
 	supplier, err := parties.GetParty(ctx, tx, commonapi.EntitySupplier, body.SupplierID)
 	if err != nil {
 		return api.PaymentOrder{}, err
@@ -58,11 +58,16 @@ func createDraft(ctx context.Context, tx *command.Tx, body api.PaymentOrderCreat
 		ID: postgres.NewID(), CompanyID: supplier.CompanyID, Date: tx.GetToday(),
 		SupplierID: supplier.ID, SupplierName: supplier.Name, SupplierTaxID: *supplier.TaxID, CreatedBy: tx.Scope.UserID,
 	}
-	order, err := computeOrder(ctx, tx, header, api.PaymentOrderFields{
+	return computeOrder(ctx, tx, header, api.PaymentOrderFields{
 		RegisterID: &body.RegisterID, InvoiceIDs: body.InvoiceIDs, PartialAmounts: body.PartialAmounts,
 		OnAccount: body.OnAccount, CreditApplied: body.CreditApplied, Currency: body.Currency,
 		ExchangeRate: body.ExchangeRate, Withholdings: body.Withholdings, Note: body.Note,
+		TaxExchangeRate: body.TaxExchangeRate, IncomeTaxOverrides: body.IncomeTaxOverrides,
 	})
+}
+
+func createDraft(ctx context.Context, tx *command.Tx, body api.PaymentOrderCreation) (api.PaymentOrder, error) {
+	order, err := computeNewOrder(ctx, tx, body)
 	if err != nil {
 		return order, err
 	}
@@ -126,22 +131,26 @@ func deleteDraft(ctx context.Context, tx *command.Tx, id uuid.UUID) error {
 
 // mergeFields returns the fields of body, with the stored value of each one that it omits.
 func mergeFields(stored api.PaymentOrder, body api.PaymentOrderUpdate) api.PaymentOrderFields {
-	storedWithholdings := make([]api.PaymentOrderWithholdingEntry, len(stored.Withholdings))
-	for index, withholding := range stored.Withholdings {
-		storedWithholdings[index] = api.PaymentOrderWithholdingEntry{
-			Kind: withholding.Kind, Base: withholding.Base, Rate: withholding.Rate, Amount: &withholding.Amount,
+	var storedWithholdings []api.PaymentOrderWithholdingEntry
+	for _, withholding := range stored.Withholdings {
+		if !withholding.IsCalculated {
+			storedWithholdings = append(storedWithholdings, api.PaymentOrderWithholdingEntry{
+				Kind: withholding.Kind, Base: withholding.Base, Rate: withholding.Rate, Amount: &withholding.Amount,
+			})
 		}
 	}
 	fields := api.PaymentOrderFields{
-		RegisterID:     cmp.Or(body.RegisterID, &stored.RegisterID),
-		InvoiceIDs:     body.InvoiceIDs,
-		PartialAmounts: body.PartialAmounts,
-		Currency:       cmp.Or(body.Currency, &stored.Currency),
-		OnAccount:      cmp.Or(body.OnAccount, &stored.OnAccount),
-		CreditApplied:  cmp.Or(body.CreditApplied, &stored.CreditApplied),
-		ExchangeRate:   cmp.Or(body.ExchangeRate, stored.ExchangeRate),
-		Withholdings:   cmp.Or(body.Withholdings, &storedWithholdings),
-		Note:           cmp.Or(body.Note, &stored.Note),
+		RegisterID:         cmp.Or(body.RegisterID, &stored.RegisterID),
+		InvoiceIDs:         body.InvoiceIDs,
+		PartialAmounts:     body.PartialAmounts,
+		Currency:           cmp.Or(body.Currency, &stored.Currency),
+		OnAccount:          cmp.Or(body.OnAccount, &stored.OnAccount),
+		CreditApplied:      cmp.Or(body.CreditApplied, &stored.CreditApplied),
+		ExchangeRate:       cmp.Or(body.ExchangeRate, stored.ExchangeRate),
+		Withholdings:       cmp.Or(body.Withholdings, &storedWithholdings),
+		TaxExchangeRate:    cmp.Or(body.TaxExchangeRate, stored.TaxExchangeRate),
+		IncomeTaxOverrides: cmp.Or(body.IncomeTaxOverrides, stored.IncomeTaxOverrides),
+		Note:               cmp.Or(body.Note, &stored.Note),
 	}
 
 	if body.InvoiceIDs == nil {
@@ -171,6 +180,10 @@ func storeDraft(ctx context.Context, tx *command.Tx, order api.PaymentOrder) (er
 		NetPaid:       order.NetPaid.Decimal,
 		Note:          order.Note,
 		CreatedBy:     order.CreatedBy,
+
+		TaxExchangeRate:      order.TaxExchangeRate,
+		IncomeTaxOverrides:   order.IncomeTaxOverrides,
+		IncomeTaxCalculation: order.IncomeTaxCalculation,
 	}
 	searchTerms := []string{strconv.Itoa(order.Number), order.SupplierName, order.SupplierTaxID}
 	for _, line := range order.Lines {

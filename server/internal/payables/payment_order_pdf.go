@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 
+	"hornero/api/commonapi"
 	"hornero/api/invoicesapi"
 	api "hornero/api/payablesapi"
 	"hornero/internal/files"
@@ -95,17 +96,22 @@ func buildWithholdingTable(order api.PaymentOrder) pdf.Table {
 		{Header: "Importe", Weight: 4, IsNumeric: true},
 	}}
 	for _, withholding := range order.Withholdings {
-		var base, rate string
-		if withholding.Base != nil {
-			base = pdf.FormatMoney(withholding.Base.Decimal, order.RegisterCurrency)
-		}
-		if withholding.Rate != nil {
-			rate = pdf.FormatQuantity(*withholding.Rate) + " %"
-		}
+		base, rate := formatBaseAndRate(withholding, order.RegisterCurrency)
 		amount := pdf.FormatMoney(withholding.Amount.Decimal, order.RegisterCurrency)
 		table.Rows = append(table.Rows, []string{pdf.FormatWithholdingKind(withholding.Kind), base, rate, amount})
 	}
 	return table
+}
+
+// formatBaseAndRate returns "" for a value that withholding does not have.
+func formatBaseAndRate(withholding api.PaymentOrderWithholding, currency commonapi.Currency) (base, rate string) {
+	if withholding.Base != nil {
+		base = pdf.FormatMoney(withholding.Base.Decimal, currency)
+	}
+	if withholding.Rate != nil {
+		rate = pdf.FormatQuantity(*withholding.Rate) + " %"
+	}
+	return base, rate
 }
 
 func buildTotals(order api.PaymentOrder) []pdf.Fact {

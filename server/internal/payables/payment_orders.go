@@ -179,6 +179,7 @@ func loadOrders(ctx context.Context, querier postgres.Querier, ids []uuid.UUID) 
 func mapWithholding(row db.PaymentOrderWithholding) api.PaymentOrderWithholding {
 	withholding := api.PaymentOrderWithholding{
 		ID: row.ID, Kind: commonapi.WithholdingKind(row.Kind), Rate: row.Rate, Amount: money.NewAmount(row.Amount),
+		IsCalculated: row.IsCalculated, CertificateNumber: row.CertificateNumber,
 	}
 	if row.Base != nil {
 		withholding.Base = new(money.NewAmount(*row.Base))
@@ -218,5 +219,9 @@ func mapOrder(row db.ListPaymentOrdersRow) api.PaymentOrder {
 		PaidOn:           order.PaidOn,
 		VoidReason:       order.VoidReason,
 		Version:          order.Version,
+
+		TaxExchangeRate:      order.TaxExchangeRate,
+		IncomeTaxOverrides:   order.IncomeTaxOverrides,
+		IncomeTaxCalculation: order.IncomeTaxCalculation,
 	}
 }

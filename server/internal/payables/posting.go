@@ -2,6 +2,7 @@ package payables
 
 import (
 	"context"
+	"encoding/json"
 	"fmt"
 	"strconv"
 
@@ -80,9 +81,12 @@ func payOrder(ctx context.Context, tx *command.Tx, id uuid.UUID, body api.Paymen
 		return order, err
 	}
 
-	err = db.New(tx).PayPaymentOrder(ctx, db.PayPaymentOrderParams{ID: id, UserID: tx.Scope.UserID, PaidOn: date})
-	if err != nil {
-		return order, fmt.Errorf("pay payment order %s: %w", id, err)
+	before := order
+	if order, err = issueWithholdings(ctx, tx, order, date, body.IncomeTaxAmount); err != nil {
+		return order, err
+	}
+	if err := storePayment(ctx, tx, order, date); err != nil {
+		return order, err
 	}
 	if err := invoices.SettleInvoices(ctx, tx, order.CompanyID, collectLineAmounts(order, 1)); err != nil {
 		return order, err
@@ -95,7 +99,22 @@ func payOrder(ctx context.Context, tx *command.Tx, id uuid.UUID, body api.Paymen
 			return order, err
 		}
 	}
-	return recordChange(ctx, tx, id, commonapi.VerbPay, order)
+	return recordChange(ctx, tx, id, commonapi.VerbPay, before)
+}
+
+func storePayment(ctx context.Context, tx *command.Tx, order api.PaymentOrder, date calendar.Date) error {
+	withholdings, err := json.Marshal(order.Withholdings)
+	if err != nil {
+		return fmt.Errorf("encode withholdings of payment order %s: %w", order.ID, err)
+	}
+	err = db.New(tx).PayPaymentOrder(ctx, db.PayPaymentOrderParams{
+		ID: order.ID, UserID: tx.Scope.UserID, PaidOn: date, NetPaid: order.NetPaid.Decimal,
+		Withholdings: withholdings, IncomeTaxCalculation: order.IncomeTaxCalculation,
+	})
+	if err != nil {
+		return fmt.Errorf("pay payment order %s: %w", order.ID, err)
+	}
+	return nil
 }
 
 func voidOrder(ctx context.Context, tx *command.Tx, id uuid.UUID, body commonapi.ReasonRequest) (api.PaymentOrder, error) {

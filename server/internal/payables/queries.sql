@@ -51,15 +51,19 @@ FROM payment_orders WHERE company_id = ANY(@company_ids::uuid[]) AND status IN (
 WITH draft AS (
     INSERT INTO payment_orders AS o (
         id, company_id, number, date, supplier_id, register_id, currency, on_account, credit_applied, total,
-        exchange_rate, gross_amount, net_paid, note, created_by, search_text
+        exchange_rate, gross_amount, net_paid, note, created_by, search_text, tax_exchange_rate, income_tax_overrides,
+        income_tax_calculation
     ) VALUES (
         @id, @company_id, @number, @date, @supplier_id, @register_id, @currency, @on_account, @credit_applied, @total,
-        @exchange_rate, @gross_amount, @net_paid, @note, @created_by, normalize_search(@search_text)
+        @exchange_rate, @gross_amount, @net_paid, @note, @created_by, normalize_search(@search_text), @tax_exchange_rate,
+        @income_tax_overrides, @income_tax_calculation
     )
     ON CONFLICT (id) DO UPDATE
     SET register_id = excluded.register_id, currency = excluded.currency, on_account = excluded.on_account,
         credit_applied = excluded.credit_applied, total = excluded.total, exchange_rate = excluded.exchange_rate,
         gross_amount = excluded.gross_amount, net_paid = excluded.net_paid, note = excluded.note,
+        tax_exchange_rate = excluded.tax_exchange_rate, income_tax_overrides = excluded.income_tax_overrides,
+        income_tax_calculation = excluded.income_tax_calculation,
         search_text = excluded.search_text, version = o.version + 1
     RETURNING o.id, o.company_id
 ), lines AS (
@@ -68,8 +72,8 @@ WITH draft AS (
         unnest(@amounts::numeric[])
     FROM draft
 )
-INSERT INTO payment_order_withholdings (id, payment_order_id, position, kind, base, rate, amount)
-SELECT w.id, draft.id, w.ordinality, w.kind, w.base, w.rate, w.amount
+INSERT INTO payment_order_withholdings (id, payment_order_id, position, kind, base, rate, amount, is_calculated)
+SELECT w.id, draft.id, w.ordinality, w.kind, w.base, w.rate, w.amount, w.is_calculated
 FROM draft, json_populate_recordset(NULL::payment_order_withholdings, @withholdings::json) WITH ORDINALITY w;
 
 -- name: DeleteDraftDetails :exec
@@ -84,9 +88,29 @@ UPDATE payment_orders SET status = 'approved', approved_by = @user_id::uuid, ver
 WHERE id = @id AND status = 'draft';
 
 -- name: PayPaymentOrder :exec
-UPDATE payment_orders
-SET status = 'paid', paid_by = @user_id::uuid, paid_on = @paid_on::date, paid_at = clock_timestamp(), version = version + 1
-WHERE id = @id AND status = 'approved';
+-- withholdings is as in UpsertDraft. Only the last one, the calculated one, can have been added, changed or removed.
+WITH issued AS (
+    INSERT INTO payment_order_withholdings (
+        id, payment_order_id, position, kind, base, rate, amount, is_calculated, certificate_number
+    )
+    SELECT w.id, @id::uuid, w.ordinality, w.kind, w.base, w.rate, w.amount, w.is_calculated, w.certificate_number
+    FROM json_populate_recordset(NULL::payment_order_withholdings, @withholdings::json) WITH ORDINALITY w
+    ON CONFLICT (payment_order_id, position) DO UPDATE
+    SET amount = excluded.amount, certificate_number = excluded.certificate_number
+), removed AS (
+    DELETE FROM payment_order_withholdings w
+    WHERE w.payment_order_id = @id::uuid AND w.position > json_array_length(@withholdings::json)
+)
+UPDATE payment_orders o
+SET status = 'paid', paid_by = @user_id::uuid, paid_on = @paid_on::date, paid_at = clock_timestamp(), net_paid = @net_paid,
+    income_tax_calculation = @income_tax_calculation, version = o.version + 1
+WHERE o.id = @id::uuid AND o.status = 'approved';
+
+-- name: SumIncomeTaxBase :one
+-- The part of each signed amount that is neither VAT nor a perception.
+SELECT coalesce(sum(round(line.amount * (i.net + i.untaxed + i.exempt) / i.total, 2)), 0)::numeric
+FROM (SELECT unnest(@invoice_ids::uuid[]) AS invoice_id, unnest(@amounts::numeric[]) AS amount) line
+JOIN invoices i ON i.id = line.invoice_id;
 
 -- name: VoidPaymentOrder :exec
 UPDATE payment_orders SET status = 'void', void_reason = @reason::text, version = version + 1
