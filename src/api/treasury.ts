@@ -102,7 +102,7 @@ export function useCategoryQuery(id: string | undefined): RecordQuery<Category> 
 }
 
 /** One register's movements do not follow the active company. */
-function useMovementScope(filters: MovementFilters): MovementFilters {
+export function useMovementScope(filters: MovementFilters): MovementFilters {
   const companyId = useActiveCompanyId();
   return filters.register_id ? filters : {company_id: companyId, ...filters};
 }

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '../../api/mutations';
 import type {Currency} from '../../api/types';
 import {
+  CheckboxField,
   FormScreen,
   SectionTitle,
   SegmentedField,
@@ -21,6 +22,7 @@ const companySchema = yup.object({
   tax_id: buildTaxIdSchema().required(),
   address: buildTextSchema(300),
   base_currency: buildChoiceSchema<Currency>(),
+  is_withholding_agent: yup.boolean().defined(),
 });
 
 export function CompanyFormScreen({navigation, route}: ScreenProps<'CompanyForm'>): ReactElement {
@@ -34,6 +36,7 @@ export function CompanyFormScreen({navigation, route}: ScreenProps<'CompanyForm'
     tax_id: company?.tax_id ?? '',
     address: company?.address ?? '',
     base_currency: company?.base_currency ?? 'ARS',
+    is_withholding_agent: company?.is_withholding_agent ?? false,
   });
 
   async function saveCompany(values: yup.InferType<typeof companySchema>) {
@@ -69,6 +72,12 @@ export function CompanyFormScreen({navigation, route}: ScreenProps<'CompanyForm'
         name="base_currency"
         label={t('admin.companies.baseCurrency')}
         options={currencies.map(value => ({value, label: t(`common.currencies.${value}`)}))}
+      />
+      <CheckboxField
+        control={form.control}
+        name="is_withholding_agent"
+        label={t('withholding.agent')}
+        hint={t('withholding.agentHint')}
       />
     </FormScreen>
   );

@@ -36,6 +36,10 @@ export function CompanyScreen({navigation, route}: ScreenProps<'Company'>): Reac
                   label={t('admin.companies.baseCurrency')}
                   value={t(`common.currencies.${company.base_currency}`)}
                 />
+                <DetailRow
+                  label={t('withholding.agent')}
+                  value={t(company.is_withholding_agent ? 'audit.yes' : 'audit.no')}
+                />
               </View>
             </ScrollBody>
             <ActionBar>

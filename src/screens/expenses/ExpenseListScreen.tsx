@@ -25,6 +25,7 @@ import {useAppNavigation} from '../../navigation/types';
 import {formatDate} from '../../utils/dates';
 import {formatMoney} from '../../utils/decimals';
 import {formatBalances} from '../parties/balances';
+import {ExportButton} from '../spreadsheets/ExportButton';
 import {buildMemberPicker} from '../treasury/pickers';
 import {ExpenseStatusBadge} from './ExpenseStatusBadge';
 
@@ -42,12 +43,17 @@ export function ExpenseListScreen(): ReactElement {
   const [period, setPeriod] = useState<Period>({});
   const [search, setSearch] = useState('');
   const filters = {status, search, user_id: person?.id, ...period};
-  const expenses = useExpenseList(filters);
+  const query = {company_id: useActiveCompanyId(), ...filters};
+  const expenses = useExpenseList(query);
   const totals = useExpenseTotalsQuery({userId: person?.id}).data;
   const queuedWrites = useQueuedWrites('expense');
 
   return (
-    <Screen title={t('expenses.title')}>
+    <Screen
+      title={t('expenses.title')}
+      actions={
+        <ExportButton route="/reports/expenses/xlsx" request={{query}} name={t('expenses.title')} />
+      }>
       <FilterBand>
         {canViewAll && <PersonFilter person={person} onChange={setPerson} />}
         <PeriodFilter value={period} onChange={setPeriod} />

@@ -4,14 +4,17 @@ import {View} from 'react-native';
 
 import type {Invoice} from '../../api/invoices';
 import {DetailRow, SectionTitle} from '../../components';
-import {useCompanyName} from '../../hooks/useSession';
+import {useCompanyName, useHasPermission} from '../../hooks/useSession';
+import {useAppNavigation} from '../../navigation/types';
 import {useRecordLink} from '../../navigation/useRecordLink';
-import {formatDate} from '../../utils/dates';
+import {formatDate, formatMonth} from '../../utils/dates';
 import {formatDecimal, formatMoney, toDecimal} from '../../utils/decimals';
 import {formatTaxId, formatVoucherNumber, getJurisdictionName} from '../../utils/fiscal';
 
 export function InvoiceDetails({invoice}: {invoice: Invoice}): ReactElement {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
+  const navigation = useAppNavigation();
+  const canEdit = useHasPermission('invoices.approve', 'taxes.manage');
   const getRecordLink = useRecordLink();
   const getCompanyName = useCompanyName();
 
@@ -28,6 +31,11 @@ export function InvoiceDetails({invoice}: {invoice: Invoice}): ReactElement {
         <DetailRow label={t('common.company')} value={getCompanyName(invoice.company_id)} />
         <DetailRow label={t('invoices.fields.date')} value={formatDate(invoice.date)} />
         <DetailRow label={t('invoices.fields.due_date')} value={formatDate(invoice.due_date)} />
+        <DetailRow
+          label={t('taxes.vatPeriod')}
+          value={invoice.status === 'approved' && formatMonth(invoice.vat_period, i18n.language)}
+          onPress={canEdit ? () => navigation.navigate('InvoiceBookForm', {invoice}) : undefined}
+        />
       </View>
       <InvoiceAmounts invoice={invoice} />
       <View>

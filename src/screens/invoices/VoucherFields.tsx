@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -12,6 +13,7 @@ import {
   TaxIdField,
   TextField,
 } from '../../components';
+import {usePeriodOptions} from '../taxes/options';
 import type {InvoiceValues} from './invoiceSchema';
 import type {FieldReview} from './useFieldReview';
 
@@ -27,6 +29,7 @@ export function VoucherFields({
 }): ReactElement {
   const {t} = useTranslation();
   const {getFieldProps} = review;
+  const periodOptions = usePeriodOptions(useWatch({control: form.control, name: 'date'}));
   // The server derives the code again from the new kind and letter.
   const clearVoucherCode = () => form.setValue('voucher_code', '');
 
@@ -56,6 +59,12 @@ export function VoucherFields({
         <DateField {...getFieldProps('due_date')} isClearable />
       </FieldRow>
       <CompanyField control={form.control} name="company_id" />
+      <SelectField
+        control={form.control}
+        name="vat_period"
+        label={t('taxes.vatPeriod')}
+        options={[{value: '', label: t('taxes.defaultPeriod')}, ...periodOptions]}
+      />
     </>
   );
 }

@@ -27,6 +27,7 @@ export const invoiceSchema = yup.object({
   number: buildIntegerSchema(1, 99_999_999).required(),
   date: buildTextSchema().required(),
   due_date: buildTextSchema(),
+  vat_period: buildTextSchema(),
   currency: buildChoiceSchema<Currency>(),
   exchange_rate: buildDecimalSchema({maxPlaceCount: 16, sign: 'positive'}).when('currency', {
     is: 'USD',
@@ -82,6 +83,7 @@ export function buildFormValues(
     number: convertToText(fields.number),
     date: convertToText(fields.date),
     due_date: convertToText(fields.due_date),
+    vat_period: '',
     currency: fields.currency ?? 'ARS',
     exchange_rate: convertToText(fields.exchange_rate),
     net: convertToText(fields.net),
@@ -108,6 +110,7 @@ export function buildInvoiceEntry(values: InvoiceValues): Schemas['InvoiceEntry'
     point_of_sale: Number(values.point_of_sale),
     number: Number(values.number),
     due_date: values.due_date || undefined,
+    vat_period: values.vat_period || undefined,
     exchange_rate: values.currency === 'USD' ? values.exchange_rate : undefined,
     untaxed: values.untaxed || undefined,
     exempt: values.exempt || undefined,

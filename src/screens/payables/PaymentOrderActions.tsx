@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {ApiError} from '../../api/errors';
+import {ApiError, hasErrorCode} from '../../api/errors';
 import {useDownloadShare} from '../../api/files';
 import {useApiMutation} from '../../api/mutations';
 import type {PaymentOrder} from '../../api/payables';
@@ -52,7 +52,7 @@ export function NextActionButton({
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const approveOrder = useApiMutation('post', '/payment-orders/{id}/approve');
-  const payOrder = useApiMutation('post', '/payment-orders/{id}/pay');
+  const payOrder = usePayment(order);
   const {id, version} = order;
 
   async function confirmAction() {
@@ -72,14 +72,47 @@ export function NextActionButton({
       await approveOrder({path: {id}, body: {version}});
       dialogs.showToast(t('payables.approved'));
     } else if (isConfirmed) {
-      const paidOrder = await payOrder({path: {id}, body: {version, date: paymentDate}});
-      navigation.navigate('PaymentOrderPaid', {order: paidOrder});
+      const paidOrder = await payOrder(paymentDate);
+      if (paidOrder) {
+        navigation.navigate('PaymentOrderPaid', {order: paidOrder});
+      }
     }
   }
 
   return (
     <Button variant="success" label={t(`payables.actions.${action}`)} onPress={confirmAction} />
   );
+}
+
+/** Returns a function that pays order. If its income tax has changed, the user accepts the new amount or nothing is paid. */
+function usePayment(order: PaymentOrder): (date?: string) => Promise<PaymentOrder | undefined> {
+  const {t} = useTranslation();
+  const dialogs = useDialogs();
+  const payOrder = useApiMutation('post', '/payment-orders/{id}/pay');
+  const {id, version, register_currency: currency} = order;
+
+  return async date => {
+    try {
+      return await payOrder({path: {id}, body: {version, date}});
+    } catch (error) {
+      if (!hasErrorCode(error, 'withholding_changed') || !error.details) {
+        throw error;
+      }
+      const {amount, net_paid} = error.details;
+      const isAccepted = await dialogs.confirm({
+        title: t('withholding.changedTitle'),
+        message: t('withholding.changedEffect', {
+          amount: formatMoney(amount, currency),
+          net: formatMoney(net_paid, currency),
+          register: order.register_name,
+        }),
+        confirmLabel: t('payables.actions.pay'),
+      });
+      return isAccepted
+        ? payOrder({path: {id}, body: {version, date, income_tax_amount: amount}})
+        : undefined;
+    }
+  };
 }
 
 /** Returns a function that opens the share sheet with an order's PDF. */

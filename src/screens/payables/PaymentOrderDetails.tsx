@@ -8,6 +8,8 @@ import {useCompanyName} from '../../hooks/useSession';
 import {useRecordLink} from '../../navigation/useRecordLink';
 import {formatDate} from '../../utils/dates';
 import {formatDecimal, formatMoney, toDecimal} from '../../utils/decimals';
+import {CertificateButtons} from './CertificateButtons';
+import {IncomeTaxCalculation} from './IncomeTaxCalculation';
 import {PaymentOrderBadge} from './PaymentOrderActions';
 import {getSignedAmount} from './paymentOrderSchema';
 
@@ -30,10 +32,18 @@ export function PaymentOrderDetails({order}: {order: PaymentOrder}): ReactElemen
           label={t('payables.paymentDate')}
           value={order.paid_on && formatDate(order.paid_on)}
         />
+        <DetailRow
+          label={t('withholding.taxExchangeRate')}
+          value={order.tax_exchange_rate && formatDecimal(order.tax_exchange_rate)}
+        />
         <DetailRow label={t('common.note')} value={order.note} />
       </View>
       <InvoiceLines order={order} />
       {order.withholdings.length > 0 && <WithholdingLines order={order} />}
+      <CertificateButtons order={order} />
+      {order.income_tax_calculation && (
+        <IncomeTaxCalculation calculation={order.income_tax_calculation} />
+      )}
       <View>
         <SectionTitle icon="card-account-details-outline" title={t('parties.details')} />
         <DetailRow label={t('common.company')} value={getCompanyName(order.company_id)} />

@@ -20,6 +20,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {formatMoney} from '../../utils/decimals';
 import {formatBalances} from '../parties/balances';
 import {RegisterField} from '../treasury/pickers';
+import {IncomeTaxFields} from './IncomeTaxFields';
 import {InvoiceSelection} from './InvoiceSelection';
 import {
   buildDraftValues,
@@ -31,6 +32,7 @@ import {
   type PaymentOrderValues,
   type SupplierChoice,
 } from './paymentOrderSchema';
+import {useIncomeTax} from './useIncomeTax';
 import {WithholdingFields} from './WithholdingFields';
 
 interface SectionProps {
@@ -78,6 +80,7 @@ export function PaymentOrderFormScreen({
         <>
           <InvoiceSelection form={form} supplierId={supplier.id} />
           <PaymentFields form={form} companyId={supplier.company_id} />
+          <IncomeTaxFields key={supplier.id} control={form.control} />
           <WithholdingFields form={form} />
           <TextField control={form.control} name="note" label={t('common.note')} multiline />
         </>
@@ -139,6 +142,14 @@ function PaymentFields({form: {control}, companyId}: SectionProps & {companyId: 
           currency="ARS"
         />
       )}
+      {register?.currency === 'USD' && (
+        <MoneyField
+          control={control}
+          name="tax_exchange_rate"
+          label={t('withholding.taxExchangeRate')}
+          currency="ARS"
+        />
+      )}
     </>
   );
 }
@@ -146,7 +157,7 @@ function PaymentFields({form: {control}, companyId}: SectionProps & {companyId: 
 function OrderTotals({form}: SectionProps) {
   const {t} = useTranslation();
   const values = useWatch({control: form.control}) as PaymentOrderValues;
-  const {gross, withheld, net} = computeOrderTotals(values);
+  const {gross, withheld, net} = computeOrderTotals(values, useIncomeTax(values).amount);
   const currency = needsExchangeRate(values.currency, values.register) ? 'ARS' : values.currency;
 
   return (

@@ -5,6 +5,7 @@ import {Button, Screen, SuccessView} from '../../components';
 import {useHasPermission} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney} from '../../utils/decimals';
+import {CertificateButtons} from './CertificateButtons';
 import {usePaymentOrderShare} from './PaymentOrderActions';
 
 export function PaymentOrderPaidScreen({
@@ -31,6 +32,7 @@ export function PaymentOrderPaidScreen({
           label={t('payables.sharePdf')}
           onPress={() => shareOrder(order)}
         />
+        <CertificateButtons order={order} />
         <Button
           variant="outline"
           label={t('payables.viewOrder')}

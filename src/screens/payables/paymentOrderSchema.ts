@@ -62,6 +62,12 @@ export const paymentOrderSchema = yup.object({
     then: () => buildDecimalSchema({maxPlaceCount: 16, sign: 'positive'}).required(),
   }),
   withholdings: yup.array(withholdingSchema).max(50).defined(),
+  tax_exchange_rate: buildDecimalSchema({maxPlaceCount: 16, sign: 'positive'}),
+  income_tax_overrides: yup.object({
+    regime_code: buildTextSchema(),
+    base: buildMoneySchema('nonNegative'),
+    amount: buildMoneySchema('nonNegative'),
+  }),
   note: buildTextSchema(2000),
 });
 
@@ -80,6 +86,8 @@ export function buildNewOrderValues(
     credit_applied: '',
     exchange_rate: '',
     withholdings: [],
+    tax_exchange_rate: '',
+    income_tax_overrides: {regime_code: '', base: '', amount: ''},
     note: '',
   };
 }
@@ -99,13 +107,21 @@ export function buildDraftValues(order: PaymentOrder): PaymentOrderValues {
       currency: order.register_currency,
     },
     exchange_rate: order.exchange_rate ?? '',
-    withholdings: order.withholdings.map(({kind, base = '', rate = '', amount}) => ({
-      kind,
-      mode: rate ? 'percent' : 'amount',
-      base,
-      rate,
-      amount,
-    })),
+    withholdings: order.withholdings
+      .filter(({is_calculated}) => !is_calculated)
+      .map(({kind, base = '', rate = '', amount}) => ({
+        kind,
+        mode: rate ? 'percent' : 'amount',
+        base,
+        rate,
+        amount,
+      })),
+    tax_exchange_rate: order.tax_exchange_rate ?? '',
+    income_tax_overrides: {
+      regime_code: String(order.income_tax_overrides?.regime_code ?? ''),
+      base: order.income_tax_overrides?.base ?? '',
+      amount: order.income_tax_overrides?.amount ?? '',
+    },
     note: order.note,
   };
 }
@@ -113,7 +129,7 @@ export function buildDraftValues(order: PaymentOrder): PaymentOrderValues {
 export function buildOrderFields(
   values: PaymentOrderValues,
 ): Schemas['PaymentOrderFields'] & {register_id: string} {
-  const {lines, currency, register} = values;
+  const {lines, currency, register, income_tax_overrides: overrides} = values;
   return {
     register_id: register.id,
     currency,
@@ -126,6 +142,12 @@ export function buildOrderFields(
     withholdings: values.withholdings.map(({kind, mode, base, rate, amount}) =>
       mode === 'percent' ? {kind, base, rate} : {kind, amount},
     ),
+    tax_exchange_rate: values.tax_exchange_rate || undefined,
+    income_tax_overrides: {
+      regime_code: Number(overrides.regime_code) || undefined,
+      base: overrides.base || undefined,
+      amount: overrides.amount || undefined,
+    },
     note: values.note,
   };
 }
@@ -144,12 +166,13 @@ export function computeWithholding({mode, base, rate, amount}: WithholdingValues
 /** Returns the amounts that the server will compute, in the register's currency. */
 export function computeOrderTotals(
   values: PaymentOrderValues,
+  incomeTaxAmount: string,
 ): Record<'gross' | 'withheld' | 'net', Big> {
   const total = sumDecimals([...values.lines.map(getSignedAmount), values.on_account]).minus(
     toDecimal(values.credit_applied),
   );
   const gross = convertToRegisterCurrency(total, values);
-  const withheld = sumDecimals(values.withholdings.map(computeWithholding));
+  const withheld = sumDecimals([...values.withholdings.map(computeWithholding), incomeTaxAmount]);
   return {gross, withheld, net: gross.minus(withheld)};
 }
 

@@ -7,6 +7,7 @@ import {useHasPermission} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/types';
 import {PartyDetails} from '../parties/PartyDetails';
 import {PaymentOrderLinks} from '../payables/PaymentOrderLinks';
+import {TaxProfileSection} from '../taxes/TaxProfileSection';
 
 export function SupplierScreen({navigation, route}: ScreenProps<'Supplier'>): ReactElement {
   const {t} = useTranslation();
@@ -24,6 +25,7 @@ export function SupplierScreen({navigation, route}: ScreenProps<'Supplier'>): Re
           <>
             <ScrollBody>
               <PartyDetails party={supplier} />
+              {(canView || canManage) && <TaxProfileSection supplierId={id} />}
               <PaymentOrderLinks listFilters={{supplier_id: id}} prefill={{supplier}} />
               {canViewInvoices && (
                 <Button

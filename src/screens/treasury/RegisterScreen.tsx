@@ -26,6 +26,7 @@ import {useReferenceItems} from '../../hooks/useReferenceData';
 import {useHasPermission, useUser} from '../../hooks/useSession';
 import {type ScreenProps, useAppNavigation} from '../../navigation/types';
 import {formatMoney, toDecimal} from '../../utils/decimals';
+import {useListExport} from '../spreadsheets/ExportButton';
 import {MovementLedger} from './MovementLedger';
 
 export function RegisterScreen({route}: ScreenProps<'Register'>): ReactElement {
@@ -151,6 +152,11 @@ function RegisterMenu({
   const navigation = useAppNavigation();
   const canManage = useHasPermission('cash.manage');
   const shareReport = useDownloadShare('/registers/{id}/pdf');
+  const exportMovements = useListExport({
+    route: '/reports/cash-movements/xlsx',
+    request: {query: reportFilters},
+    name: t('treasury.movements'),
+  });
 
   const options: Option<() => unknown>[] = [];
   if (reportFilters) {
@@ -160,6 +166,11 @@ function RegisterMenu({
       icon: 'share-variant',
       label: t('treasury.shareReport'),
       value: () => shareReport(request, t('treasury.reportFileName')),
+    });
+    options.push({
+      icon: 'file-table-outline',
+      label: t('spreadsheets.exportToExcel'),
+      value: exportMovements,
     });
   }
   if (canManage && isRegisterVisible(register) && !register.archived) {
