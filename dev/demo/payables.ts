@@ -1,3 +1,5 @@
+import type {ApiClient} from '../../src/api/client';
+import {hasErrorCode} from '../../src/api/errors';
 import type {Schemas} from '../../src/api/types';
 import {type Demo, getPastDate} from './organizations';
 import {findRegisterId} from './treasury';
@@ -16,7 +18,6 @@ export async function seedPayables({
 
   async function prepareOrder({id, supplier_id, net}: Schemas['PayableInvoice']) {
     const withholdings: Schemas['PaymentOrderWithholdingEntry'][] = [
-      {kind: 'income_tax', base: net, rate: '2'},
       {kind: 'gross_income', base: net, rate: '1.75'},
     ];
     const order = await cashier.api.post('/payment-orders', {
@@ -28,9 +29,22 @@ export async function seedPayables({
   for (const invoice of pesoInvoices.slice(0, paidCount)) {
     const path = await prepareOrder(invoice);
     await accountant.api.post('/payment-orders/{id}/approve', {path, body: {}});
-    await cashier.api.post('/payment-orders/{id}/pay', {path, body: {date: invoice.due_date}});
+    await payOrder(cashier.api, path.id, invoice.due_date);
   }
   const path = await prepareOrder(pesoInvoices[paidCount]);
   await accountant.api.post('/payment-orders/{id}/approve', {path, body: {}});
   await prepareOrder(pesoInvoices[paidCount + 1]);
+}
+
+/** Accepts the income tax of the month of date, which may differ from that of the draft. */
+async function payOrder(api: ApiClient, id: string, date: string): Promise<void> {
+  try {
+    await api.post('/payment-orders/{id}/pay', {path: {id}, body: {date}});
+  } catch (error) {
+    if (!hasErrorCode(error, 'withholding_changed')) {
+      throw error;
+    }
+    const body = {date, income_tax_amount: error.details?.amount};
+    await api.post('/payment-orders/{id}/pay', {path: {id}, body});
+  }
 }
