@@ -151,9 +151,13 @@ SELECT r.reconciliation_id, r.id, i.id AS invoice_id, compared.differences::text
 FROM reconciliation_rows r
 JOIN reconciliations c ON c.id = r.reconciliation_id
 LEFT JOIN LATERAL (
-    SELECT * FROM invoices
-    WHERE org_id = c.org_id AND identity_key = ANY(r.identity_keys) AND status = 'approved'
-    ORDER BY voucher_code <> (r.voucher ->> 'voucher_code')::integer
+    -- With "= ANY", the planner scans a small table once per row instead of using invoices_identity.
+    SELECT candidate.* FROM unnest(r.identity_keys) AS reported (identity_key), LATERAL (
+        SELECT * FROM invoices
+        WHERE org_id = c.org_id AND identity_key = reported.identity_key AND status = 'approved'
+        LIMIT 1
+    ) candidate
+    ORDER BY candidate.voucher_code <> (r.voucher ->> 'voucher_code')::integer
     LIMIT 1
 ) i ON i.company_id = c.company_id
 CROSS JOIN LATERAL (
