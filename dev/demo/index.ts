@@ -1,11 +1,13 @@
 import type {LocalServer} from '../server/LocalServer';
 import {seedAdministration} from './administration';
 import {seedCatalog} from './catalog';
+import {seedChannels} from './channels';
 import {seedExpenses} from './expenses';
 import {seedInvoices} from './invoices';
 import {seedOrganizations} from './organizations';
 import {seedPayables} from './payables';
 import {seedProduction} from './production';
+import {seedSales} from './sales';
 import {seedTreasury} from './treasury';
 
 /** Fills an empty database through the API. */
@@ -14,11 +16,13 @@ export async function seedDemoData(server: LocalServer): Promise<void> {
   for (const seedModule of [
     seedAdministration,
     seedInvoices,
+    seedChannels,
     seedTreasury,
     seedPayables,
     seedExpenses,
     seedCatalog,
     seedProduction,
+    seedSales,
   ]) {
     await seedModule(demo);
   }

@@ -14,6 +14,8 @@ tags:
     x-displayName: auth
   - name: catalog
     x-displayName: catalog
+  - name: channels
+    x-displayName: channels
   - name: documents
     x-displayName: documents
   - name: expenses
@@ -34,6 +36,8 @@ tags:
     x-displayName: production
   - name: receipts
     x-displayName: receipts
+  - name: sales
+    x-displayName: sales
   - name: spreadsheets
     x-displayName: spreadsheets
   - name: system
@@ -719,6 +723,314 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PriceHistoryEntryPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /channels:
+    servers: []
+    get:
+      operationId: listChannels
+      tags:
+        - channels
+      x-access:
+        - channels.manage
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Channels, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChannelPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createChannel
+      tags:
+        - channels
+      description: Signs in to the service first, and stores nothing if that fails.
+      x-access:
+        - channels.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChannelCreation'
+      responses:
+        '201':
+          description: The channel.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Channel'
+        default:
+          $ref: '#/components/responses/Failure'
+  /channels/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getChannel
+      tags:
+        - channels
+      x-access:
+        - channels.manage
+      responses:
+        '200':
+          description: The channel.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Channel'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateChannel
+      tags:
+        - channels
+      x-access:
+        - channels.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChannelUpdate'
+      responses:
+        '200':
+          description: The channel.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Channel'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteChannel
+      tags:
+        - channels
+      description: Erases the channel's credentials and chat links. Its documents stay in the inbox.
+      x-access:
+        - channels.manage
+      responses:
+        '204':
+          description: The channel is removed.
+        default:
+          $ref: '#/components/responses/Failure'
+  /channels/{id}/test:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: testChannel
+      tags:
+        - channels
+      description: Signs in, registers the webhook again and asks for a poll. A failure shows in `status`.
+      x-access:
+        - channels.manage
+      responses:
+        '200':
+          description: The channel.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Channel'
+        default:
+          $ref: '#/components/responses/Failure'
+  /channels/{id}/authorize:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: authorizeChannel
+      tags:
+        - channels
+      x-access:
+        - channels.manage
+      responses:
+        '200':
+          description: The Mercado Libre page on which the account's owner consents.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChannelAuthorization'
+        default:
+          $ref: '#/components/responses/Failure'
+  /chat-links:
+    servers: []
+    get:
+      operationId: listChatLinks
+      tags:
+        - channels
+      x-access:
+        - member
+      responses:
+        '200':
+          description: Each messenger that the organization has connected, with the caller's link.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessengerList'
+        default:
+          $ref: '#/components/responses/Failure'
+  /chat-links/codes:
+    servers: []
+    post:
+      operationId: createChatLinkCode
+      tags:
+        - channels
+      description: Replaces the caller's previous code for that messenger.
+      x-access:
+        - member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChatLinkCodeCreation'
+      responses:
+        '201':
+          description: A single-use code to send to the bot.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatLinkCode'
+        default:
+          $ref: '#/components/responses/Failure'
+  /chat-links/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    delete:
+      operationId: deleteChatLink
+      tags:
+        - channels
+      x-access:
+        - member
+      responses:
+        '204':
+          description: The caller's link is removed.
+        default:
+          $ref: '#/components/responses/Failure'
+  /oauth/mercadolibre:
+    servers: []
+    get:
+      operationId: completeAuthorization
+      tags:
+        - channels
+      description: The redirect URI of the Mercado Libre application.
+      x-access:
+        - public
+      parameters:
+        - name: state
+          in: query
+          required: true
+          schema:
+            type: string
+            maxLength: 200
+        - name: code
+          in: query
+          schema:
+            type: string
+            maxLength: 2000
+      responses:
+        '200':
+          description: The outcome, for the person at the browser.
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Failure'
+  /webhooks/whatsapp/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: verifyWhatsAppWebhook
+      tags:
+        - channels
+      x-access:
+        - public
+      parameters:
+        - name: hub.mode
+          in: query
+          required: true
+          schema:
+            type: string
+            pattern: ^subscribe$
+        - name: hub.verify_token
+          in: query
+          required: true
+          schema:
+            type: string
+            maxLength: 200
+        - name: hub.challenge
+          in: query
+          required: true
+          schema:
+            type: string
+            maxLength: 200
+      responses:
+        '200':
+          description: The challenge.
+          content:
+            text/plain:
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: receiveWhatsAppWebhook
+      tags:
+        - channels
+      x-access:
+        - public
+      parameters:
+        - name: X-Hub-Signature-256
+          in: header
+          schema:
+            type: string
+      requestBody:
+        description: Meta's JSON, up to 3 MB. It is read as bytes, which the signature covers.
+        content:
+          '*/*':
+            schema:
+              type: string
+              format: binary
+      responses:
+        '200':
+          description: The events are stored.
+        default:
+          $ref: '#/components/responses/Failure'
+  /webhooks/telegram/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: receiveTelegramWebhook
+      tags:
+        - channels
+      x-access:
+        - public
+      parameters:
+        - name: X-Telegram-Bot-Api-Secret-Token
+          in: header
+          schema:
+            type: string
+      requestBody:
+        description: One update as JSON. It is read only after the secret token is checked.
+        content:
+          '*/*':
+            schema:
+              type: string
+              format: binary
+      responses:
+        '200':
+          description: The update is stored.
         default:
           $ref: '#/components/responses/Failure'
   /documents:
@@ -2841,6 +3153,650 @@ paths:
                 $ref: '#/components/schemas/ReceiptInvoicePage'
         default:
           $ref: '#/components/responses/Failure'
+  /orders:
+    servers: []
+    get:
+      operationId: listOrders
+      tags:
+        - sales
+      x-access:
+        - orders.create
+        - orders.view_all
+        - orders.dispatch
+        - deliveries.deliver
+        - deliveries.view_all
+      description: '`search` matches the name or tax ID of the customer, or the exact order number.'
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - $ref: '#/components/parameters/OrderStatusFilter'
+        - $ref: '#/components/parameters/OrderCustomerFilter'
+        - $ref: '#/components/parameters/OrderSalespersonFilter'
+        - $ref: '#/components/parameters/OrderDriverFilter'
+        - $ref: '#/components/parameters/OrderProductFilter'
+        - $ref: '#/components/parameters/OrderCurrencyFilter'
+        - $ref: '#/components/parameters/OrderDeliveredFilter'
+        - $ref: '#/components/parameters/OrderUninvoicedFilter'
+        - $ref: '#/components/parameters/OrderDueFromFilter'
+        - $ref: '#/components/parameters/OrderDueToFilter'
+      responses:
+        '200':
+          description: Orders by `date`, latest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderSummaryPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createOrder
+      tags:
+        - sales
+      x-access:
+        - orders.create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderCreation'
+      responses:
+        '201':
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /order-totals:
+    servers: []
+    get:
+      operationId: getOrderTotals
+      tags:
+        - sales
+      x-access:
+        - orders.create
+        - orders.view_all
+        - orders.dispatch
+        - deliveries.deliver
+        - deliveries.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - $ref: '#/components/parameters/OrderStatusFilter'
+        - $ref: '#/components/parameters/OrderCustomerFilter'
+        - $ref: '#/components/parameters/OrderSalespersonFilter'
+        - $ref: '#/components/parameters/OrderDriverFilter'
+        - $ref: '#/components/parameters/OrderProductFilter'
+        - $ref: '#/components/parameters/OrderCurrencyFilter'
+        - $ref: '#/components/parameters/OrderDeliveredFilter'
+        - $ref: '#/components/parameters/OrderUninvoicedFilter'
+        - $ref: '#/components/parameters/OrderDueFromFilter'
+        - $ref: '#/components/parameters/OrderDueToFilter'
+      responses:
+        '200':
+          description: The sums of the orders that `GET /orders` lists with the same filters.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderTotals'
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getOrder
+      tags:
+        - sales
+      x-access:
+        - orders.create
+        - orders.view_all
+        - orders.dispatch
+        - deliveries.deliver
+        - deliveries.view_all
+      responses:
+        '200':
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateOrder
+      tags:
+        - sales
+      x-access:
+        - orders.create
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderUpdate'
+      responses:
+        '200':
+          description: The edited draft.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteOrder
+      tags:
+        - sales
+      x-access:
+        - orders.create
+      responses:
+        '204':
+          description: The draft was deleted by its author.
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/pdf:
+    servers: []
+    get:
+      operationId: getOrderPdf
+      tags:
+        - sales
+      x-access:
+        - orders.create
+        - orders.view_all
+        - orders.dispatch
+        - deliveries.deliver
+        - deliveries.view_all
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      responses:
+        '200':
+          description: The printed order or, once dispatched, its delivery note.
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/confirm:
+    servers: []
+    post:
+      operationId: confirmOrder
+      tags:
+        - sales
+      x-access:
+        - orders.create
+        - orders.dispatch
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+      responses:
+        '200':
+          description: The confirmed order.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/reopen:
+    servers: []
+    post:
+      operationId: reopenOrder
+      tags:
+        - sales
+      x-access:
+        - orders.create
+        - orders.dispatch
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+      responses:
+        '200':
+          description: The order as a draft again. Its deposits are released.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/dispatch:
+    servers: []
+    post:
+      operationId: dispatchOrder
+      tags:
+        - sales
+      x-access:
+        - orders.dispatch
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderDispatch'
+      responses:
+        '200':
+          description: The order with its driver.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/deliver:
+    servers: []
+    post:
+      operationId: deliverOrder
+      tags:
+        - sales
+      x-access:
+        - deliveries.deliver
+        - orders.dispatch
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderDelivery'
+      responses:
+        '200':
+          description: The delivered order. A confirmed one is delivered as a pickup.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/return:
+    servers: []
+    post:
+      operationId: returnOrder
+      tags:
+        - sales
+      x-access:
+        - deliveries.deliver
+        - orders.dispatch
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+      responses:
+        '200':
+          description: The order that was not delivered, confirmed again.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/cancel:
+    servers: []
+    post:
+      operationId: cancelOrder
+      tags:
+        - sales
+      x-access:
+        - orders.create
+        - orders.dispatch
+        - orders.void
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderCancellation'
+      responses:
+        '200':
+          description: The cancelled order. Its deposits are released.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/record-invoice:
+    servers: []
+    post:
+      operationId: recordOrderInvoice
+      tags:
+        - sales
+      x-access:
+        - orders.create
+        - orders.dispatch
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderInvoice'
+      responses:
+        '200':
+          description: The order with its invoice number.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /orders/{id}/void:
+    servers: []
+    post:
+      operationId: voidOrder
+      tags:
+        - sales
+      x-access:
+        - orders.void
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+      responses:
+        '200':
+          description: The order whose delivery was reversed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+        default:
+          $ref: '#/components/responses/Failure'
+  /order-dispatches:
+    servers: []
+    post:
+      operationId: dispatchOrders
+      tags:
+        - sales
+      x-access:
+        - orders.dispatch
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderBatchDispatch'
+      responses:
+        '204':
+          description: Every order was dispatched. On an error none is.
+        default:
+          $ref: '#/components/responses/Failure'
+  /last-orders:
+    servers: []
+    get:
+      operationId: listLastOrders
+      tags:
+        - sales
+      x-access:
+        - orders.create
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/ChangedSince'
+      responses:
+        '200':
+          description: For each customer, the quantities of the last order confirmed for the caller as salesperson.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LastOrderPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /drivers:
+    servers: []
+    get:
+      operationId: listDrivers
+      tags:
+        - sales
+      x-access:
+        - orders.dispatch
+        - deliveries.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+      responses:
+        '200':
+          description: The active users with `deliveries.deliver`, by name.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DriverPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /deliveries:
+    servers: []
+    get:
+      operationId: listDeliveries
+      tags:
+        - sales
+      x-access:
+        - deliveries.deliver
+        - deliveries.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The orders out for delivery, with their lines. Without `deliveries.view_all`, only the caller's.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /customers/{id}/open-orders:
+    servers: []
+    get:
+      operationId: listOpenOrders
+      tags:
+        - sales
+      x-access:
+        - payments.collect
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+      responses:
+        '200':
+          description: The orders of the customer that the caller can collect.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderSummaryPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /payments:
+    servers: []
+    get:
+      operationId: listPayments
+      tags:
+        - sales
+      x-access:
+        - payments.collect
+        - payments.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - name: customer_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: user_id
+          in: query
+          description: The collector.
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '200':
+          description: Payments by date, latest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createPayment
+      tags:
+        - sales
+      x-access:
+        - payments.collect
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentCreation'
+      responses:
+        '201':
+          description: The payment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+        default:
+          $ref: '#/components/responses/Failure'
+  /payment-totals:
+    servers: []
+    get:
+      operationId: getPaymentTotals
+      tags:
+        - sales
+      x-access:
+        - payments.collect
+        - payments.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - name: date
+          in: query
+          description: Today when omitted.
+          schema:
+            type: string
+            format: date
+        - name: user_id
+          in: query
+          description: The collector.
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '200':
+          description: What entered the registers on one day.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentTotals'
+        default:
+          $ref: '#/components/responses/Failure'
+  /payments/{id}:
+    servers: []
+    get:
+      operationId: getPayment
+      tags:
+        - sales
+      x-access:
+        - payments.collect
+        - payments.view_all
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      responses:
+        '200':
+          description: The payment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+        default:
+          $ref: '#/components/responses/Failure'
+  /payments/{id}/pdf:
+    servers: []
+    get:
+      operationId: getPaymentPdf
+      tags:
+        - sales
+      x-access:
+        - payments.collect
+        - payments.view_all
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      responses:
+        '200':
+          description: The printed receipt.
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+  /payments/{id}/void:
+    servers: []
+    post:
+      operationId: voidPayment
+      tags:
+        - sales
+      x-access:
+        - payments.void
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+      responses:
+        '200':
+          description: The voided payment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+        default:
+          $ref: '#/components/responses/Failure'
   /spreadsheet-imports:
     servers: []
     post:
@@ -3543,6 +4499,66 @@ components:
         type: integer
         format: int64
         minimum: 0
+    OrderStatusFilter:
+      name: status
+      in: query
+      schema:
+        $ref: '#/components/schemas/OrderStatus'
+    OrderCustomerFilter:
+      name: customer_id
+      in: query
+      schema:
+        type: string
+        format: uuid
+    OrderSalespersonFilter:
+      name: salesperson_id
+      in: query
+      schema:
+        type: string
+        format: uuid
+    OrderDriverFilter:
+      name: driver_id
+      in: query
+      schema:
+        type: string
+        format: uuid
+    OrderProductFilter:
+      name: product_id
+      in: query
+      schema:
+        type: string
+        format: uuid
+    OrderCurrencyFilter:
+      name: currency
+      in: query
+      schema:
+        $ref: '#/components/schemas/Currency'
+    OrderDeliveredFilter:
+      name: delivered
+      in: query
+      description: Only the delivered and the collected orders.
+      schema:
+        type: boolean
+    OrderUninvoicedFilter:
+      name: uninvoiced
+      in: query
+      description: Only the orders from confirmed to collected that have no invoice number.
+      schema:
+        type: boolean
+    OrderDueFromFilter:
+      name: due_from
+      in: query
+      description: Only the unpaid orders due on or after this date.
+      schema:
+        type: string
+        format: date
+    OrderDueToFilter:
+      name: due_to
+      in: query
+      description: Only the unpaid orders due on or before this date.
+      schema:
+        type: string
+        format: date
     DirectionFilter:
       name: direction
       in: query
@@ -4646,6 +5662,307 @@ components:
           $ref: '#/components/schemas/PriceItem'
         new_price:
           $ref: '#/components/schemas/MoneyTotal'
+    ChannelKind:
+      type: string
+      enum:
+        - email
+        - whatsapp
+        - telegram
+        - marketplace
+    MessengerKind:
+      type: string
+      enum:
+        - whatsapp
+        - telegram
+    ChannelStatus:
+      type: string
+      enum:
+        - active
+        - paused
+        - failing
+        - awaiting_authorization
+    ChannelFailure:
+      type: string
+      enum:
+        - service_unreachable
+        - service_rate_limited
+        - credentials_rejected
+        - service_permission_denied
+        - host_forbidden
+        - mailbox_missing
+        - template_rejected
+        - bot_in_use
+        - webhook_unreachable
+        - authorization_required
+        - request_rejected
+        - recipient_refused
+    ChannelSettings:
+      type: object
+      description: |
+        Email needs `host` and `username`; WhatsApp `phone_number_id` and `business_account_id`;
+        Mercado Libre `client_id`.
+      properties:
+        host:
+          type: string
+          maxLength: 253
+          pattern: ^[A-Za-z0-9.:-]+$
+          x-go-type-skip-optional-pointer: true
+        port:
+          type: integer
+          minimum: 1
+          maximum: 65535
+          default: 993
+          x-go-type-skip-optional-pointer: true
+        username:
+          type: string
+          maxLength: 200
+          x-go-type-skip-optional-pointer: true
+        mailbox:
+          type: string
+          maxLength: 200
+          default: INBOX
+          x-go-type-skip-optional-pointer: true
+        phone_number_id:
+          type: string
+          pattern: ^\d{1,30}$
+          x-go-type-skip-optional-pointer: true
+        business_account_id:
+          type: string
+          pattern: ^\d{1,30}$
+          x-go-type-skip-optional-pointer: true
+        template_name:
+          type: string
+          pattern: ^[a-z0-9_]{1,200}$
+          default: recibo_de_sueldo
+          x-go-type-skip-optional-pointer: true
+        template_language:
+          type: string
+          pattern: ^[a-z]{2,3}(_[A-Z]{2})?$
+          default: es_AR
+          x-go-type-skip-optional-pointer: true
+        uses_polling:
+          type: boolean
+          description: Telegram by long polling.
+          x-go-type-skip-optional-pointer: true
+        omits_replies:
+          type: boolean
+          description: The bot acknowledges no invoice.
+          x-go-type-skip-optional-pointer: true
+        client_id:
+          type: string
+          pattern: ^\d{1,30}$
+          x-go-type-skip-optional-pointer: true
+    ChannelCredentials:
+      type: object
+      description: |
+        Stored encrypted and never returned. Email needs `password`; WhatsApp `access_token` and `app_secret`;
+        Telegram `bot_token`; Mercado Libre `client_secret`.
+      properties:
+        password:
+          type: string
+          maxLength: 200
+          x-go-type-skip-optional-pointer: true
+        access_token:
+          type: string
+          pattern: ^[!-~]{1,1000}$
+          x-go-type-skip-optional-pointer: true
+        app_secret:
+          type: string
+          pattern: ^[!-~]{1,200}$
+          x-go-type-skip-optional-pointer: true
+        bot_token:
+          type: string
+          pattern: ^\d{1,20}:[\w-]{1,200}$
+          x-go-type-skip-optional-pointer: true
+        client_secret:
+          type: string
+          pattern: ^[!-~]{1,200}$
+          x-go-type-skip-optional-pointer: true
+    ChannelError:
+      type: object
+      required:
+        - code
+        - detail
+        - at
+      properties:
+        code:
+          $ref: '#/components/schemas/ChannelFailure'
+        detail:
+          type: string
+          description: Technical English or the service's own words.
+        at:
+          type: string
+          format: date-time
+    Channel:
+      type: object
+      required:
+        - id
+        - company_id
+        - kind
+        - account
+        - status
+        - settings
+        - serves_all_companies
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ChannelKind'
+        account:
+          type: string
+          description: The address, number, bot or nickname. Empty before authorization.
+        status:
+          $ref: '#/components/schemas/ChannelStatus'
+        settings:
+          $ref: '#/components/schemas/ChannelSettings'
+        serves_all_companies:
+          type: boolean
+        callback_url:
+          type: string
+          description: The webhook or the redirect URI.
+        verify_token:
+          type: string
+          description: For WhatsApp's webhook handshake.
+        last_message_at:
+          type: string
+          format: date-time
+        last_sender:
+          type: string
+        last_error:
+          $ref: '#/components/schemas/ChannelError'
+        version:
+          $ref: '#/components/schemas/Version'
+    ChannelPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Channel'
+        next_cursor:
+          type: string
+          nullable: true
+    ChannelCreation:
+      type: object
+      required:
+        - company_id
+        - kind
+        - credentials
+      properties:
+        company_id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ChannelKind'
+        settings:
+          $ref: '#/components/schemas/ChannelSettings'
+        credentials:
+          $ref: '#/components/schemas/ChannelCredentials'
+        serves_all_companies:
+          type: boolean
+          default: true
+          description: An invoice addressed to another of the caller's companies goes to that company.
+    ChannelUpdate:
+      type: object
+      description: '`settings` replaces all the settings. An omitted credential keeps its value.'
+      properties:
+        settings:
+          $ref: '#/components/schemas/ChannelSettings'
+        credentials:
+          $ref: '#/components/schemas/ChannelCredentials'
+        serves_all_companies:
+          type: boolean
+        is_paused:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+    ChannelAuthorization:
+      type: object
+      required:
+        - url
+      properties:
+        url:
+          type: string
+    ChatLink:
+      type: object
+      required:
+        - id
+        - user_id
+        - kind
+        - chat_name
+        - linked_at
+      properties:
+        id:
+          type: string
+          format: uuid
+        user_id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/MessengerKind'
+        chat_name:
+          type: string
+        linked_at:
+          type: string
+          format: date-time
+    Messenger:
+      type: object
+      required:
+        - kind
+        - is_paused
+      properties:
+        kind:
+          $ref: '#/components/schemas/MessengerKind'
+        is_paused:
+          type: boolean
+        link:
+          $ref: '#/components/schemas/ChatLink'
+    MessengerList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Messenger'
+    ChatLinkCodeCreation:
+      type: object
+      required:
+        - kind
+      properties:
+        kind:
+          $ref: '#/components/schemas/MessengerKind'
+    ChatLinkCode:
+      type: object
+      required:
+        - kind
+        - code
+        - account
+        - url
+        - expires_at
+      properties:
+        kind:
+          $ref: '#/components/schemas/MessengerKind'
+        code:
+          type: string
+        account:
+          type: string
+          description: The number or the bot that takes the code.
+        url:
+          type: string
+          description: Opens the chat with the code filled in.
+        expires_at:
+          type: string
+          format: date-time
     DocumentStatus:
       type: string
       enum:
@@ -4676,6 +5993,14 @@ components:
         - no_text
         - not_an_invoice
         - extraction_error
+        - link_only
+        - no_attachment
+        - winmail_attachment
+        - archive_too_large
+        - archive_encrypted
+        - message_too_large
+        - download_failed
+        - sender_rate_limited
     Confidence:
       type: object
       description: From 0 to 1 for each key of the extraction. A value below 0.9 needs the reviewer's attention.
@@ -5644,7 +6969,7 @@ components:
           type: boolean
     Party:
       type: object
-      description: A supplier or a customer.
+      description: A supplier or a customer. Only a customer has `price_list_id`, `discount_percent` and `credit_limit`, which is in the company's base currency.
       required:
         - id
         - company_id
@@ -5674,6 +6999,13 @@ components:
           type: string
         payment_term_days:
           type: integer
+        price_list_id:
+          type: string
+          format: uuid
+        discount_percent:
+          $ref: '#/components/schemas/Percent'
+        credit_limit:
+          $ref: '#/components/schemas/NonNegativeMoney'
         balances:
           $ref: '#/components/schemas/Balances'
         archived:
@@ -5720,6 +7052,13 @@ components:
           type: integer
           minimum: 0
           maximum: 365
+        price_list_id:
+          type: string
+          format: uuid
+        discount_percent:
+          $ref: '#/components/schemas/Percent'
+        credit_limit:
+          $ref: '#/components/schemas/NonNegativeMoney'
         opening_balance:
           $ref: '#/components/schemas/OpeningBalance'
     PartyUpdate:
@@ -5747,6 +7086,16 @@ components:
           type: integer
           minimum: 0
           maximum: 365
+        price_list_id:
+          type: string
+          format: uuid
+          nullable: true
+          x-go-type: nullable.Nullable[openapi_types.UUID]
+          x-go-type-skip-optional-pointer: true
+        discount_percent:
+          $ref: '#/components/schemas/Percent'
+        credit_limit:
+          $ref: '#/components/schemas/NonNegativeMoney'
         archived:
           type: boolean
         version:
@@ -6675,6 +8024,699 @@ components:
         next_cursor:
           type: string
           nullable: true
+    OrderStatus:
+      type: string
+      enum:
+        - draft
+        - confirmed
+        - out_for_delivery
+        - delivered
+        - collected
+        - cancelled
+        - void
+    OrderSummary:
+      type: object
+      required:
+        - id
+        - company_id
+        - number
+        - date
+        - delivery_date
+        - customer_id
+        - customer_name
+        - salesperson_id
+        - salesperson_name
+        - status
+        - currency
+        - total
+        - paid_amount
+        - open_amount
+        - invoice_number
+        - has_superseded_price
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        date:
+          type: string
+          format: date
+          description: 'The day of the delivery: planned, and then actual. Date filters use it.'
+        delivery_date:
+          type: string
+          format: date
+        due_date:
+          type: string
+          format: date
+        customer_id:
+          type: string
+          format: uuid
+        customer_name:
+          type: string
+        salesperson_id:
+          type: string
+          format: uuid
+        salesperson_name:
+          type: string
+        driver_id:
+          type: string
+          format: uuid
+        driver_name:
+          type: string
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        total:
+          $ref: '#/components/schemas/MoneyTotal'
+        paid_amount:
+          $ref: '#/components/schemas/MoneyTotal'
+        open_amount:
+          $ref: '#/components/schemas/MoneyTotal'
+        product_amount:
+          type: string
+          format: money
+          description: The part of `total` that a `product_id` filter selects.
+        invoice_number:
+          type: string
+        has_superseded_price:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+    OrderSummaryPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderSummary'
+        next_cursor:
+          type: string
+          nullable: true
+    Order:
+      description: '`total` is the ordered amount until delivery, and the delivered amount from then on.'
+      allOf:
+        - $ref: '#/components/schemas/OrderSummary'
+        - type: object
+          required:
+            - customer_address
+            - customer_phone
+            - price_list_id
+            - price_list_name
+            - includes_vat
+            - discount_percent
+            - note
+            - created_by
+            - created_by_name
+            - created_at
+            - lines
+            - timeline
+            - allocations
+          properties:
+            customer_tax_id:
+              $ref: '#/components/schemas/TaxID'
+            customer_address:
+              type: string
+            customer_phone:
+              type: string
+            price_list_id:
+              type: string
+              format: uuid
+            price_list_name:
+              type: string
+            includes_vat:
+              type: boolean
+            discount_percent:
+              $ref: '#/components/schemas/Percent'
+            note:
+              type: string
+            delivered_on:
+              type: string
+              format: date
+            delivery_photo_key:
+              type: string
+              format: uuid
+            created_by:
+              type: string
+              format: uuid
+            created_by_name:
+              type: string
+            created_at:
+              type: string
+              format: date-time
+            lines:
+              type: array
+              items:
+                $ref: '#/components/schemas/OrderLine'
+            timeline:
+              type: array
+              items:
+                $ref: '#/components/schemas/OrderEvent'
+            allocations:
+              type: array
+              items:
+                $ref: '#/components/schemas/OrderAllocation'
+            warnings:
+              type: array
+              items:
+                $ref: '#/components/schemas/StockWarning'
+    OrderPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Order'
+        next_cursor:
+          type: string
+          nullable: true
+    OrderPriceKind:
+      type: string
+      description: The list's price when the line was added, an earlier price of the list, or any other.
+      enum:
+        - list
+        - superseded
+        - manual
+    OrderLine:
+      type: object
+      description: '`amount` includes the discount and VAT. Once delivered, it is that of `delivered_qty`.'
+      required:
+        - product_id
+        - product_name
+        - base_unit
+        - presentation_id
+        - presentation_name
+        - factor
+        - qty
+        - unit_price
+        - price_kind
+        - vat_rate
+        - amount
+      properties:
+        product_id:
+          type: string
+          format: uuid
+        product_name:
+          type: string
+        base_unit:
+          type: string
+        presentation_id:
+          type: string
+          format: uuid
+        presentation_name:
+          type: string
+        factor:
+          $ref: '#/components/schemas/PositiveQuantity'
+        qty:
+          $ref: '#/components/schemas/PositiveQuantity'
+        delivered_qty:
+          $ref: '#/components/schemas/NonNegativeQuantity'
+        unit_price:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        price_kind:
+          $ref: '#/components/schemas/OrderPriceKind'
+        vat_rate:
+          $ref: '#/components/schemas/Percent'
+        amount:
+          $ref: '#/components/schemas/MoneyTotal'
+    OrderEvent:
+      type: object
+      required:
+        - status
+        - at
+        - user_name
+      properties:
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        at:
+          type: string
+          format: date-time
+        user_name:
+          type: string
+        driver_name:
+          type: string
+        reason:
+          type: string
+    OrderAllocation:
+      type: object
+      description: Without a payment, it is credit from an opening balance or an adjustment.
+      required:
+        - amount
+      properties:
+        payment_id:
+          type: string
+          format: uuid
+        payment_number:
+          type: integer
+        amount:
+          $ref: '#/components/schemas/MoneyTotal'
+    OrderLineEntry:
+      type: object
+      description: A `unit_price` that the list never had needs `orders.override_price`.
+      required:
+        - presentation_id
+        - qty
+      properties:
+        presentation_id:
+          type: string
+          format: uuid
+        qty:
+          $ref: '#/components/schemas/PositiveQuantity'
+        unit_price:
+          $ref: '#/components/schemas/NonNegativeMoney'
+    OrderLineEntries:
+      type: array
+      description: Entries of one presentation become one line.
+      minItems: 1
+      maxItems: 500
+      items:
+        $ref: '#/components/schemas/OrderLineEntry'
+    OrderCreation:
+      type: object
+      required:
+        - customer_id
+        - price_list_id
+        - delivery_date
+        - lines
+      properties:
+        customer_id:
+          type: string
+          format: uuid
+        price_list_id:
+          type: string
+          format: uuid
+        delivery_date:
+          type: string
+          format: date
+        lines:
+          $ref: '#/components/schemas/OrderLineEntries'
+        salesperson_id:
+          type: string
+          format: uuid
+          description: The caller when omitted. Another needs `orders.view_all`.
+        note:
+          $ref: '#/components/schemas/Note'
+        confirm:
+          type: boolean
+          description: Confirms the order in the same request.
+    OrderUpdate:
+      type: object
+      properties:
+        customer_id:
+          type: string
+          format: uuid
+          description: It cannot change.
+        price_list_id:
+          type: string
+          format: uuid
+          description: Another list prices every line again.
+        delivery_date:
+          type: string
+          format: date
+        lines:
+          $ref: '#/components/schemas/OrderLineEntries'
+        salesperson_id:
+          type: string
+          format: uuid
+        note:
+          $ref: '#/components/schemas/Note'
+        confirm:
+          type: boolean
+          description: Confirms the order in the same request.
+        version:
+          $ref: '#/components/schemas/Version'
+    LastOrder:
+      type: object
+      required:
+        - customer_id
+        - company_id
+        - lines
+      properties:
+        customer_id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        lines:
+          $ref: '#/components/schemas/OrderLineEntries'
+    LastOrderPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/LastOrder'
+        next_cursor:
+          type: string
+          nullable: true
+    OrderDispatch:
+      type: object
+      required:
+        - driver_id
+      properties:
+        driver_id:
+          type: string
+          format: uuid
+        version:
+          $ref: '#/components/schemas/Version'
+    OrderVersion:
+      type: object
+      required:
+        - id
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          $ref: '#/components/schemas/Version'
+    OrderBatchDispatch:
+      type: object
+      required:
+        - driver_id
+        - orders
+      properties:
+        driver_id:
+          type: string
+          format: uuid
+        orders:
+          type: array
+          minItems: 1
+          maxItems: 500
+          items:
+            $ref: '#/components/schemas/OrderVersion'
+    DeliveredLine:
+      type: object
+      required:
+        - presentation_id
+        - qty
+      properties:
+        presentation_id:
+          type: string
+          format: uuid
+        qty:
+          $ref: '#/components/schemas/NonNegativeQuantity'
+    OrderDelivery:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+          description: Today when omitted.
+        lines:
+          type: array
+          description: A line that is not listed is delivered whole.
+          maxItems: 500
+          items:
+            $ref: '#/components/schemas/DeliveredLine'
+        delivery_photo_key:
+          type: string
+          format: uuid
+        version:
+          $ref: '#/components/schemas/Version'
+    OrderCancellation:
+      type: object
+      properties:
+        reason:
+          $ref: '#/components/schemas/Reason'
+        version:
+          $ref: '#/components/schemas/Version'
+    OrderInvoice:
+      type: object
+      required:
+        - invoice_number
+      properties:
+        invoice_number:
+          type: string
+          maxLength: 50
+          description: The fiscal invoice issued elsewhere. Empty clears it.
+        version:
+          $ref: '#/components/schemas/Version'
+    OrderTotal:
+      type: object
+      description: With a `product_id` filter, `total` sums only the lines of that product.
+      required:
+        - salesperson_id
+        - salesperson_name
+        - currency
+        - status
+        - order_count
+        - total
+        - open_amount
+      properties:
+        salesperson_id:
+          type: string
+          format: uuid
+        salesperson_name:
+          type: string
+        currency:
+          $ref: '#/components/schemas/Currency'
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        order_count:
+          type: integer
+        total:
+          $ref: '#/components/schemas/MoneyTotal'
+        open_amount:
+          $ref: '#/components/schemas/MoneyTotal'
+    OrderTotals:
+      type: object
+      required:
+        - groups
+      properties:
+        groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderTotal'
+    Driver:
+      type: object
+      required:
+        - id
+        - full_name
+      properties:
+        id:
+          type: string
+          format: uuid
+        full_name:
+          type: string
+    DriverPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Driver'
+        next_cursor:
+          type: string
+          nullable: true
+    PaymentStatus:
+      type: string
+      enum:
+        - posted
+        - void
+    PaymentWithholding:
+      type: object
+      required:
+        - kind
+        - amount
+      properties:
+        kind:
+          $ref: '#/components/schemas/WithholdingKind'
+        amount:
+          $ref: '#/components/schemas/PositiveMoney'
+    PaymentCheck:
+      type: object
+      required:
+        - bank
+        - number
+        - due_date
+      properties:
+        bank:
+          $ref: '#/components/schemas/Name'
+        number:
+          $ref: '#/components/schemas/Name'
+        due_date:
+          type: string
+          format: date
+    PaymentAllocation:
+      type: object
+      required:
+        - order_id
+        - order_number
+        - amount
+      properties:
+        order_id:
+          type: string
+          format: uuid
+        order_number:
+          type: integer
+        amount:
+          $ref: '#/components/schemas/MoneyTotal'
+    PaymentCreation:
+      type: object
+      description: It is in the currency of the register. Without `order_id` it settles the oldest debt first.
+      required:
+        - customer_id
+        - amount
+        - method
+        - register_id
+      properties:
+        customer_id:
+          type: string
+          format: uuid
+        order_id:
+          type: string
+          format: uuid
+        amount:
+          $ref: '#/components/schemas/PositiveMoney'
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        register_id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        withholdings:
+          type: array
+          maxItems: 500
+          items:
+            $ref: '#/components/schemas/PaymentWithholding'
+        check:
+          $ref: '#/components/schemas/PaymentCheck'
+        note:
+          $ref: '#/components/schemas/Note'
+    Payment:
+      type: object
+      description: '`amount` enters the register. `total` adds the withholdings, and is credited to the customer.'
+      required:
+        - id
+        - company_id
+        - number
+        - date
+        - customer_id
+        - customer_name
+        - register_id
+        - register_name
+        - user_id
+        - user_name
+        - currency
+        - method
+        - amount
+        - withholdings
+        - total
+        - allocations
+        - note
+        - status
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        date:
+          type: string
+          format: date
+        customer_id:
+          type: string
+          format: uuid
+        customer_name:
+          type: string
+        order_id:
+          type: string
+          format: uuid
+        register_id:
+          type: string
+          format: uuid
+        register_name:
+          type: string
+        user_id:
+          type: string
+          format: uuid
+        user_name:
+          type: string
+        currency:
+          $ref: '#/components/schemas/Currency'
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        amount:
+          $ref: '#/components/schemas/PositiveMoney'
+        withholdings:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentWithholding'
+        total:
+          $ref: '#/components/schemas/MoneyTotal'
+        allocations:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentAllocation'
+        check:
+          $ref: '#/components/schemas/PaymentCheck'
+        note:
+          type: string
+        status:
+          $ref: '#/components/schemas/PaymentStatus'
+        void_reason:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+    PaymentPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+        next_cursor:
+          type: string
+          nullable: true
+    PaymentTotal:
+      type: object
+      required:
+        - method
+        - currency
+        - amount
+      properties:
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        amount:
+          $ref: '#/components/schemas/MoneyTotal'
+    PaymentTotals:
+      type: object
+      required:
+        - groups
+      properties:
+        groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentTotal'
     SpreadsheetKind:
       type: string
       enum:

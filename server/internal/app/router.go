@@ -9,6 +9,7 @@ import (
 	"hornero/api/auditapi"
 	"hornero/api/authapi"
 	"hornero/api/catalogapi"
+	"hornero/api/channelsapi"
 	"hornero/api/documentsapi"
 	"hornero/api/expensesapi"
 	"hornero/api/filesapi"
@@ -19,6 +20,7 @@ import (
 	"hornero/api/payablesapi"
 	"hornero/api/productionapi"
 	"hornero/api/receiptsapi"
+	"hornero/api/salesapi"
 	"hornero/api/spreadsheetsapi"
 	"hornero/api/systemapi"
 	"hornero/api/treasuryapi"
@@ -63,6 +65,7 @@ func registerRoutes(router gin.IRouter, app *App) {
 	m := app.Modules
 	auditapi.RegisterHandlers(router, auditapi.NewStrictHandlerWithOptions(m.Audit, nil, strictOptions))
 	authapi.RegisterHandlers(router, authapi.NewStrictHandlerWithOptions(m.Auth, nil, strictOptions))
+	channelsapi.RegisterHandlers(router, channelsapi.NewStrictHandlerWithOptions(m.Intake, nil, strictOptions))
 	documentsapi.RegisterHandlers(router, documentsapi.NewStrictHandlerWithOptions(m.Documents, nil, strictOptions))
 	filesapi.RegisterHandlers(router, filesapi.NewStrictHandlerWithOptions(m.Files, nil, strictOptions))
 	systemapi.RegisterHandlers(router, systemapi.NewStrictHandlerWithOptions(systemService{app.Pool}, nil, strictOptions))
@@ -78,5 +81,6 @@ func registerRoutes(router gin.IRouter, app *App) {
 	catalogapi.RegisterHandlers(router, catalogapi.NewStrictHandlerWithOptions(m.Catalog, nil, strictOptions))
 	productionapi.RegisterHandlers(router, productionapi.NewStrictHandlerWithOptions(m.Production, nil, strictOptions))
 	receiptsapi.RegisterHandlers(router, receiptsapi.NewStrictHandlerWithOptions(m.Receipts, nil, strictOptions))
+	salesapi.RegisterHandlers(router, salesapi.NewStrictHandlerWithOptions(m.Sales, nil, strictOptions))
 	spreadsheetsapi.RegisterHandlers(router, spreadsheetsapi.NewStrictHandlerWithOptions(m.Spreadsheets, nil, strictOptions))
 }
