@@ -216,6 +216,32 @@ paths:
           description: Every expense that `GET /expenses` lists.
           content: {application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {schema: {type: string, format: binary}}}
         default: {$ref: './common.yaml#/components/responses/Failure'}
+  /reports/orders/xlsx:
+    get:
+      operationId: exportOrders
+      tags: [reports]
+      x-access: [orders.create, orders.view_all, orders.dispatch, deliveries.deliver, deliveries.view_all]
+      parameters:
+        - $ref: './common.yaml#/components/parameters/CompanyFilter'
+        - $ref: './common.yaml#/components/parameters/Search'
+        - $ref: './common.yaml#/components/parameters/DateFrom'
+        - $ref: './common.yaml#/components/parameters/DateTo'
+        - $ref: './sales.yaml#/components/parameters/OrderStatusFilter'
+        - $ref: './sales.yaml#/components/parameters/OrderCustomerFilter'
+        - $ref: './sales.yaml#/components/parameters/OrderSalespersonFilter'
+        - $ref: './sales.yaml#/components/parameters/OrderDriverFilter'
+        - $ref: './sales.yaml#/components/parameters/OrderProductFilter'
+        - $ref: './sales.yaml#/components/parameters/OrderCurrencyFilter'
+        - $ref: './sales.yaml#/components/parameters/OrderDeliveredFilter'
+        - $ref: './sales.yaml#/components/parameters/OrderUninvoicedFilter'
+        - $ref: './sales.yaml#/components/parameters/OrderDueFromFilter'
+        - $ref: './sales.yaml#/components/parameters/OrderDueToFilter'
+        - $ref: '#/components/parameters/ReportLanguage'
+      responses:
+        '200':
+          description: Every order that `GET /orders` lists.
+          content: {application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {schema: {type: string, format: binary}}}
+        default: {$ref: './common.yaml#/components/responses/Failure'}
 components:
   parameters:
     ReportCompany: {name: company_id, in: query, required: true, schema: {type: string, format: uuid}}

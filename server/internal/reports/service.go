@@ -13,6 +13,7 @@ import (
 	"hornero/internal/expenses"
 	"hornero/internal/files"
 	"hornero/internal/parties"
+	"hornero/internal/sales"
 	"hornero/internal/treasury"
 )
 
@@ -25,6 +26,7 @@ type Lists struct {
 	Parties  *parties.Service
 	Treasury *treasury.Service
 	Expenses *expenses.Service
+	Sales    *sales.Service
 }
 
 // Service implements the report, reconciliation and export routes.
