@@ -28,6 +28,13 @@ overrides:
       - {column: payments.withholdings, go_type: {import: hornero/api/salesapi, type: PaymentWithholding, slice: true}}
       - {column: payments.check_details, go_type: {import: hornero/api/salesapi, type: PaymentCheck, pointer: true}}
       - {column: last_orders.lines, go_type: {import: hornero/api/salesapi, type: OrderLineEntry, slice: true}}
+      - {column: withholding_regimes.scale, go_type: {import: hornero/api/taxesapi, type: WithholdingBracket, slice: true}}
+      - {column: payment_orders.income_tax_overrides, go_type: {import: hornero/api/taxesapi, type: IncomeTaxOverrides, pointer: true}}
+      - {column: payment_orders.income_tax_calculation, go_type: {import: hornero/api/taxesapi, type: IncomeTaxCalculation, pointer: true}}
+      - {column: booked_invoices.vat_lines, go_type: {import: hornero/api/invoicesapi, type: VATLine, slice: true}}
+      - {column: booked_invoices.withholdings, go_type: {import: hornero/api/invoicesapi, type: InvoiceWithholding, slice: true}}
+      - {column: reconciliation_rows.voucher, go_type: {import: hornero/api/reportsapi, type: ReconciliationVoucher, pointer: true}}
+      - {column: reconciliation_rows.prefill, go_type: {import: hornero/api/invoicesapi, type: InvoiceFields, pointer: true}}
 sql:
   - &package
     engine: postgresql
@@ -66,3 +73,5 @@ sql:
   - {<<: *package, queries: internal/receipts/queries.sql, gen: {go: {<<: *go, out: internal/receipts/db}}}
   - {<<: *package, queries: internal/intake/queries.sql, gen: {go: {<<: *go, out: internal/intake/db}}}
   - {<<: *package, queries: internal/sales/queries.sql, gen: {go: {<<: *go, out: internal/sales/db}}}
+  - {<<: *package, queries: internal/taxes/queries.sql, gen: {go: {<<: *go, out: internal/taxes/db}}}
+  - {<<: *package, queries: internal/reports/queries.sql, gen: {go: {<<: *go, out: internal/reports/db}}}

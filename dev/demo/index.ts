@@ -8,6 +8,7 @@ import {seedOrganizations} from './organizations';
 import {seedPayables} from './payables';
 import {seedProduction} from './production';
 import {seedSales} from './sales';
+import {seedTaxes} from './taxes';
 import {seedTreasury} from './treasury';
 
 /** Fills an empty database through the API. */
@@ -18,6 +19,7 @@ export async function seedDemoData(server: LocalServer): Promise<void> {
     seedInvoices,
     seedChannels,
     seedTreasury,
+    seedTaxes,
     seedPayables,
     seedExpenses,
     seedCatalog,

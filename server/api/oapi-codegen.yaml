@@ -16,3 +16,8 @@ import-mapping:
   ./catalog.yaml: hornero/api/catalogapi
   ./common.yaml: hornero/api/commonapi
   ./invoices.yaml: hornero/api/invoicesapi
+  ./expenses.yaml: hornero/api/expensesapi
+  ./spreadsheets.yaml: hornero/api/spreadsheetsapi
+  ./taxes.yaml: hornero/api/taxesapi
+  ./treasury.yaml: hornero/api/treasuryapi
+  ./sales.yaml: hornero/api/salesapi

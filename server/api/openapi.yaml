@@ -36,12 +36,16 @@ tags:
     x-displayName: production
   - name: receipts
     x-displayName: receipts
+  - name: reports
+    x-displayName: reports
   - name: sales
     x-displayName: sales
   - name: spreadsheets
     x-displayName: spreadsheets
   - name: system
     x-displayName: system
+  - name: taxes
+    x-displayName: taxes
   - name: treasury
     x-displayName: treasury
 paths:
@@ -1541,6 +1545,29 @@ paths:
                 $ref: '#/components/schemas/Invoice'
         default:
           $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateInvoice
+      tags:
+        - invoices
+      description: Changes how the invoice enters the VAT book. In a closed period, the answer is 409 `vat_period_closed`.
+      x-access:
+        - invoices.approve
+        - taxes.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvoiceUpdate'
+      responses:
+        '200':
+          description: The invoice.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+        default:
+          $ref: '#/components/responses/Failure'
   /invoices/{id}/void:
     servers: []
     parameters:
@@ -2536,7 +2563,10 @@ paths:
       operationId: payPaymentOrder
       tags:
         - payables
-      description: Takes `net_paid` from the register, and credits the supplier with it and with each withholding.
+      description: |
+        Takes `net_paid` from the register, and credits the supplier with it and with each withholding.
+        If the RG 830 withholding has changed, the answer is 409 `withholding_changed` with `amount` and `net_paid` in
+        `details`. Repeating the request with that `income_tax_amount` accepts it.
       x-access:
         - payment_orders.pay
       requestBody:
@@ -2705,6 +2735,59 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Balances'
+        default:
+          $ref: '#/components/responses/Failure'
+  /payment-orders/{id}/withholdings/{withholding_id}/pdf:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+      - name: withholding_id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getWithholdingCertificatePDF
+      tags:
+        - payables
+      x-access:
+        - payment_orders.view
+        - payment_orders.prepare
+        - payment_orders.approve
+        - payment_orders.pay
+        - payment_orders.void
+      responses:
+        '200':
+          description: The numbered record of a withholding of an order that was paid.
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+  /income-tax-previews:
+    servers: []
+    post:
+      operationId: previewIncomeTax
+      tags:
+        - payables
+      x-access:
+        - payment_orders.prepare
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentOrderCreation'
+      responses:
+        '200':
+          description: The RG 830 withholding that this order would get today. Nothing is saved.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IncomeTaxPreview'
         default:
           $ref: '#/components/responses/Failure'
   /recipes:
@@ -3151,6 +3234,425 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ReceiptInvoicePage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /reports/vat-purchases:
+    servers: []
+    get:
+      operationId: getVATPurchases
+      tags:
+        - reports
+      description: |
+        The purchases VAT book. `format=arca` is a ZIP of the two Libro IVA files, in each voucher's own currency.
+        The other formats are in pesos, with credit notes negative.
+      x-access:
+        - taxes.view
+        - taxes.manage
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/ReportCompany'
+        - $ref: '#/components/parameters/ReportPeriod'
+        - name: format
+          in: query
+          schema:
+            $ref: '#/components/schemas/VATBookFormat'
+      responses:
+        '200':
+          description: The period's invoices by date.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VATBookEntryPage'
+            application/zip:
+              schema:
+                type: string
+                format: binary
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+  /reports/month-end:
+    servers: []
+    get:
+      operationId: getMonthEnd
+      tags:
+        - reports
+      x-access:
+        - taxes.view
+        - taxes.manage
+      parameters:
+        - $ref: '#/components/parameters/ReportCompany'
+        - $ref: '#/components/parameters/ReportPeriod'
+      responses:
+        '200':
+          description: The period's totals, in pesos.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MonthEnd'
+        default:
+          $ref: '#/components/responses/Failure'
+  /reports/month-end/zip:
+    servers: []
+    get:
+      operationId: exportMonthEnd
+      tags:
+        - reports
+      x-access:
+        - taxes.view
+        - taxes.manage
+      parameters:
+        - $ref: '#/components/parameters/ReportCompany'
+        - $ref: '#/components/parameters/ReportPeriod'
+      responses:
+        '200':
+          description: The VAT book, the Libro IVA and SICORE files, and the perceptions and withholdings.
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+  /reports/sicore:
+    servers: []
+    get:
+      operationId: exportSicore
+      tags:
+        - reports
+      x-access:
+        - taxes.view
+        - taxes.manage
+      parameters:
+        - $ref: '#/components/parameters/ReportCompany'
+        - $ref: '#/components/parameters/ReportPeriod'
+      responses:
+        '200':
+          description: The income tax withheld from suppliers, in SICORE's layout 9.0.
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+  /reports/tax-lines:
+    servers: []
+    get:
+      operationId: listTaxLines
+      tags:
+        - reports
+      x-access:
+        - taxes.view
+        - taxes.manage
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/ReportCompany'
+        - $ref: '#/components/parameters/ReportPeriod'
+        - name: source
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/TaxLineSource'
+        - name: kind
+          in: query
+          schema:
+            $ref: '#/components/schemas/WithholdingKind'
+        - name: jurisdiction
+          in: query
+          schema:
+            $ref: '#/components/schemas/TaxJurisdiction'
+      responses:
+        '200':
+          description: The period's perceptions or withholdings by date.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaxLinePage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /reports/tax-lines/xlsx:
+    servers: []
+    get:
+      operationId: exportTaxLines
+      tags:
+        - reports
+      x-access:
+        - taxes.view
+        - taxes.manage
+      parameters:
+        - $ref: '#/components/parameters/ReportCompany'
+        - $ref: '#/components/parameters/ReportPeriod'
+      responses:
+        '200':
+          description: The totals by kind and jurisdiction, and a sheet for each source.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+  /reconciliations:
+    servers: []
+    get:
+      operationId: listReconciliations
+      tags:
+        - reports
+      x-access:
+        - taxes.view
+        - taxes.manage
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Imported files, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReconciliationPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createReconciliation
+      tags:
+        - reports
+      description: Imports ARCA's "Mis Comprobantes - Recibidos" as CSV, ZIP or XLSX. It changes no invoice.
+      x-access:
+        - taxes.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReconciliationCreation'
+      responses:
+        '201':
+          description: The reconciliation.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reconciliation'
+        default:
+          $ref: '#/components/responses/Failure'
+  /reconciliations/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getReconciliation
+      tags:
+        - reports
+      x-access:
+        - taxes.view
+        - taxes.manage
+      responses:
+        '200':
+          description: The reconciliation, with `counts`.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reconciliation'
+        default:
+          $ref: '#/components/responses/Failure'
+  /reconciliations/{id}/items:
+    servers: []
+    get:
+      operationId: listReconciliationItems
+      tags:
+        - reports
+      x-access:
+        - taxes.view
+        - taxes.manage
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - name: status
+          in: query
+          schema:
+            $ref: '#/components/schemas/ReconciliationStatus'
+      responses:
+        '200':
+          description: The file's vouchers compared with today's invoices.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReconciliationItemPage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /suppliers/{id}/statement/xlsx:
+    servers: []
+    get:
+      operationId: exportSupplierStatement
+      tags:
+        - reports
+      x-access:
+        - suppliers.view
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - name: currency
+          in: query
+          schema:
+            $ref: '#/components/schemas/Currency'
+        - $ref: '#/components/parameters/ReportLanguage'
+      responses:
+        '200':
+          description: Every entry that the statement lists.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+  /customers/{id}/statement/xlsx:
+    servers: []
+    get:
+      operationId: exportCustomerStatement
+      tags:
+        - reports
+      x-access:
+        - customers.view
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - name: currency
+          in: query
+          schema:
+            $ref: '#/components/schemas/Currency'
+        - $ref: '#/components/parameters/ReportLanguage'
+      responses:
+        '200':
+          description: Every entry that the statement lists.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+  /reports/cash-movements/xlsx:
+    servers: []
+    get:
+      operationId: exportCashMovements
+      tags:
+        - reports
+      x-access:
+        - cash.view
+        - cash.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - name: register_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: category_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: direction
+          in: query
+          schema:
+            $ref: '#/components/schemas/CashDirection'
+        - name: categorized
+          in: query
+          schema:
+            type: boolean
+        - $ref: '#/components/parameters/ReportLanguage'
+      responses:
+        '200':
+          description: Every movement that `GET /cash-movements` lists.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+  /reports/expenses/xlsx:
+    servers: []
+    get:
+      operationId: exportExpenses
+      tags:
+        - reports
+      x-access:
+        - expenses.create
+        - expenses.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - name: user_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: status
+          in: query
+          schema:
+            $ref: '#/components/schemas/ExpenseStatus'
+        - $ref: '#/components/parameters/ReportLanguage'
+      responses:
+        '200':
+          description: Every expense that `GET /expenses` lists.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
+  /reports/orders/xlsx:
+    servers: []
+    get:
+      operationId: exportOrders
+      tags:
+        - reports
+      x-access:
+        - orders.create
+        - orders.view_all
+        - orders.dispatch
+        - deliveries.deliver
+        - deliveries.view_all
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - $ref: '#/components/parameters/OrderStatusFilter'
+        - $ref: '#/components/parameters/OrderCustomerFilter'
+        - $ref: '#/components/parameters/OrderSalespersonFilter'
+        - $ref: '#/components/parameters/OrderDriverFilter'
+        - $ref: '#/components/parameters/OrderProductFilter'
+        - $ref: '#/components/parameters/OrderCurrencyFilter'
+        - $ref: '#/components/parameters/OrderDeliveredFilter'
+        - $ref: '#/components/parameters/OrderUninvoicedFilter'
+        - $ref: '#/components/parameters/OrderDueFromFilter'
+        - $ref: '#/components/parameters/OrderDueToFilter'
+        - $ref: '#/components/parameters/ReportLanguage'
+      responses:
+        '200':
+          description: Every order that `GET /orders` lists.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
         default:
           $ref: '#/components/responses/Failure'
   /orders:
@@ -3947,6 +4449,158 @@ paths:
                 $ref: '#/components/schemas/SyncToken'
         default:
           $ref: '#/components/responses/Failure'
+  /withholding-regimes:
+    servers: []
+    get:
+      operationId: listWithholdingRegimes
+      tags:
+        - taxes
+      x-access:
+        - taxes.view
+        - taxes.manage
+        - suppliers.view
+        - suppliers.manage
+        - payment_orders.prepare
+      responses:
+        '200':
+          description: Every dated version of each RG 830 regime, by code and latest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WithholdingRegimeList'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: saveWithholdingRegime
+      tags:
+        - taxes
+      description: Posting a `code` and `valid_from` again replaces that version for the whole organization.
+      x-access:
+        - taxes.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WithholdingRegimeFields'
+      responses:
+        '201':
+          description: The version.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WithholdingRegime'
+        default:
+          $ref: '#/components/responses/Failure'
+  /withholding-regimes/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    delete:
+      operationId: deleteWithholdingRegime
+      tags:
+        - taxes
+      description: Deletes one of the organization's versions. A built-in version that it replaced applies again.
+      x-access:
+        - taxes.manage
+      responses:
+        '204':
+          description: The version is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
+  /suppliers/{id}/tax-profile:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getSupplierTaxProfile
+      tags:
+        - taxes
+      x-access:
+        - taxes.view
+        - taxes.manage
+        - suppliers.view
+        - suppliers.manage
+        - payment_orders.prepare
+      responses:
+        '200':
+          description: The profile, which is empty until it is first saved.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupplierTaxProfile'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: saveSupplierTaxProfile
+      tags:
+        - taxes
+      description: Replaces the profile. It requires `income_tax_status` and, if that is subject to withholding, `regime_code`.
+      x-access:
+        - taxes.manage
+        - suppliers.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SupplierTaxProfile'
+      responses:
+        '200':
+          description: The profile.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupplierTaxProfile'
+        default:
+          $ref: '#/components/responses/Failure'
+  /vat-periods/close:
+    servers: []
+    post:
+      operationId: closeVATPeriod
+      tags:
+        - taxes
+      description: Freezes the period's book. Its invoices cannot be voided or moved, and new ones go to the next open period.
+      x-access:
+        - taxes.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VATPeriod'
+      responses:
+        '200':
+          description: The closed period.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VATPeriod'
+        default:
+          $ref: '#/components/responses/Failure'
+  /vat-periods/reopen:
+    servers: []
+    post:
+      operationId: reopenVATPeriod
+      tags:
+        - taxes
+      x-access:
+        - taxes.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VATPeriodReopening'
+      responses:
+        '200':
+          description: The reopened period.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VATPeriod'
+        default:
+          $ref: '#/components/responses/Failure'
   /registers:
     servers: []
     get:
@@ -4499,6 +5153,24 @@ components:
         type: integer
         format: int64
         minimum: 0
+    ReportCompany:
+      name: company_id
+      in: query
+      required: true
+      schema:
+        type: string
+        format: uuid
+    ReportPeriod:
+      name: period
+      in: query
+      required: true
+      schema:
+        $ref: '#/components/schemas/TaxPeriod'
+    ReportLanguage:
+      name: language
+      in: query
+      schema:
+        $ref: '#/components/schemas/SpreadsheetLanguage'
     OrderStatusFilter:
       name: status
       in: query
@@ -6329,8 +7001,14 @@ components:
       enum:
         - approved
         - void
+    TaxPeriod:
+      type: string
+      pattern: ^20\d{2}-(0[1-9]|1[0-2])$
+      description: A month, as YYYY-MM.
     InvoiceEntry:
-      description: The parts must add up to `total` within 0.01, or the answer is 422 `total_mismatch`.
+      description: |
+        The parts must add up to `total` within 0.01, or the answer is 422 `total_mismatch`.
+        `vat_period` defaults to the first open month from that of `date`.
       required:
         - supplier_tax_id
         - type
@@ -6346,6 +7024,8 @@ components:
             company_id:
               type: string
               format: uuid
+            vat_period:
+              $ref: '#/components/schemas/TaxPeriod'
             version:
               $ref: '#/components/schemas/Version'
     ExpenseStatus:
@@ -6518,6 +7198,15 @@ components:
           type: string
         content_type:
           type: string
+    InvoiceUpdate:
+      type: object
+      properties:
+        vat_period:
+          $ref: '#/components/schemas/TaxPeriod'
+        exchange_rate:
+          $ref: '#/components/schemas/ExchangeRate'
+        version:
+          $ref: '#/components/schemas/Version'
     Invoice:
       required:
         - id
@@ -6541,6 +7230,7 @@ components:
         - rounding
         - total
         - open_amount
+        - vat_period
         - status
         - version
       allOf:
@@ -6564,6 +7254,8 @@ components:
               format: uuid
             open_amount:
               $ref: '#/components/schemas/NonNegativeMoney'
+            vat_period:
+              $ref: '#/components/schemas/TaxPeriod'
             status:
               $ref: '#/components/schemas/InvoiceStatus'
             void_reason:
@@ -6885,6 +7577,7 @@ components:
         - tax_id
         - base_currency
         - address
+        - is_withholding_agent
         - version
       properties:
         id:
@@ -6901,6 +7594,9 @@ components:
           $ref: '#/components/schemas/Currency'
         address:
           type: string
+        is_withholding_agent:
+          type: boolean
+          description: Its payment orders withhold income tax under RG 830.
         version:
           $ref: '#/components/schemas/Version'
     CompanyPage:
@@ -6932,6 +7628,8 @@ components:
         address:
           type: string
           maxLength: 300
+        is_withholding_agent:
+          type: boolean
     CompanyUpdate:
       type: object
       properties:
@@ -6944,6 +7642,8 @@ components:
         address:
           type: string
           maxLength: 300
+        is_withholding_agent:
+          type: boolean
         version:
           $ref: '#/components/schemas/Version'
     FirstStep:
@@ -7321,10 +8021,17 @@ components:
         - id
         - kind
         - amount
+        - is_calculated
       properties:
         id:
           type: string
           format: uuid
+        is_calculated:
+          type: boolean
+          description: The server added it under RG 830.
+        certificate_number:
+          type: integer
+          description: Assigned at payment.
         kind:
           $ref: '#/components/schemas/WithholdingKind'
         base:
@@ -7339,6 +8046,8 @@ components:
         `on_account` is paid besides the invoices, and `credit_applied` uses what earlier orders paid on account.
         Both are in the order's currency: that of its invoices or, with none, `currency` or else the register's.
         `exchange_rate`, in pesos per dollar, is required to pay dollars from a register in pesos.
+        A withholding agent's order gets the RG 830 withholding unless `withholdings` has one of kind `income_tax`;
+        from a register in dollars it requires `tax_exchange_rate`, in pesos per dollar.
       properties:
         register_id:
           type: string
@@ -7368,6 +8077,10 @@ components:
           maxItems: 50
           items:
             $ref: '#/components/schemas/PaymentOrderWithholdingEntry'
+        tax_exchange_rate:
+          $ref: '#/components/schemas/ExchangeRate'
+        income_tax_overrides:
+          $ref: '#/components/schemas/IncomeTaxOverrides'
         note:
           $ref: '#/components/schemas/Note'
     PaymentOrderCreation:
@@ -7395,6 +8108,8 @@ components:
           type: string
           format: date
           description: Today when omitted.
+        income_tax_amount:
+          $ref: '#/components/schemas/NonNegativeMoney'
         version:
           $ref: '#/components/schemas/Version'
     PaymentOrder:
@@ -7479,6 +8194,12 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PaymentOrderWithholding'
+        tax_exchange_rate:
+          $ref: '#/components/schemas/ExchangeRate'
+        income_tax_overrides:
+          $ref: '#/components/schemas/IncomeTaxOverrides'
+        income_tax_calculation:
+          $ref: '#/components/schemas/IncomeTaxCalculation'
         net_paid:
           $ref: '#/components/schemas/NonNegativeMoney'
         note:
@@ -7501,6 +8222,16 @@ components:
           type: string
         version:
           $ref: '#/components/schemas/Version'
+    IncomeTaxPreview:
+      type: object
+      description: '`amount` is in the register''s currency. `calculation` is absent unless the company is a withholding agent.'
+      required:
+        - amount
+      properties:
+        calculation:
+          $ref: '#/components/schemas/IncomeTaxCalculation'
+        amount:
+          $ref: '#/components/schemas/MoneyTotal'
     PaymentOrderPage:
       type: object
       required:
@@ -7524,6 +8255,86 @@ components:
           type: integer
         approved:
           type: integer
+    RegimeCode:
+      type: integer
+      minimum: 1
+      maximum: 999
+      description: SICORE's code of an RG 830 regime.
+    IncomeTaxOverrides:
+      type: object
+      description: What replaces the proposal. `base` is in pesos and `amount` in the register's currency; 0 withholds nothing.
+      properties:
+        regime_code:
+          $ref: '#/components/schemas/RegimeCode'
+        base:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        amount:
+          $ref: '#/components/schemas/NonNegativeMoney'
+    IncomeTaxCalculationStatus:
+      type: string
+      enum:
+        - calculated
+        - below_minimum
+        - not_subject
+        - excluded
+        - profile_missing
+        - regime_missing
+    IncomeTaxStatus:
+      type: string
+      enum:
+        - registered
+        - unregistered
+        - monotributo
+        - exempt
+    IncomeTaxSteps:
+      type: object
+      required:
+        - regime_code
+        - regime_name
+        - income_tax_status
+        - previous_base
+        - non_taxable_minimum
+        - taxable_amount
+        - monthly_tax_amount
+        - previous_withheld_amount
+        - minimum_withholding
+      properties:
+        regime_code:
+          $ref: '#/components/schemas/RegimeCode'
+        regime_name:
+          type: string
+        income_tax_status:
+          $ref: '#/components/schemas/IncomeTaxStatus'
+        previous_base:
+          $ref: '#/components/schemas/MoneyTotal'
+        non_taxable_minimum:
+          $ref: '#/components/schemas/MoneyTotal'
+        taxable_amount:
+          $ref: '#/components/schemas/MoneyTotal'
+        rate:
+          $ref: '#/components/schemas/Percent'
+        monthly_tax_amount:
+          $ref: '#/components/schemas/MoneyTotal'
+        previous_withheld_amount:
+          $ref: '#/components/schemas/MoneyTotal'
+        minimum_withholding:
+          $ref: '#/components/schemas/MoneyTotal'
+    IncomeTaxCalculation:
+      type: object
+      description: An RG 830 withholding, in pesos. `steps` is present when a regime was applied.
+      required:
+        - status
+        - base
+        - amount
+      properties:
+        status:
+          $ref: '#/components/schemas/IncomeTaxCalculationStatus'
+        base:
+          $ref: '#/components/schemas/MoneyTotal'
+        steps:
+          $ref: '#/components/schemas/IncomeTaxSteps'
+        amount:
+          $ref: '#/components/schemas/MoneyTotal'
     RecipeLineEntry:
       type: object
       required:
@@ -8024,6 +8835,373 @@ components:
         next_cursor:
           type: string
           nullable: true
+    VATBookFormat:
+      type: string
+      enum:
+        - json
+        - xlsx
+        - arca
+      description: JSON when omitted.
+    VATBookRate:
+      type: object
+      required:
+        - rate
+        - base
+        - amount
+      properties:
+        rate:
+          $ref: '#/components/schemas/Percent'
+        base:
+          $ref: '#/components/schemas/MoneyTotal'
+        amount:
+          $ref: '#/components/schemas/MoneyTotal'
+    VATBookAmounts:
+      type: object
+      description: '`without_credit` is the amount of B, C and E vouchers. `net` and `vat` are the sums of `rates`.'
+      required:
+        - rates
+        - net
+        - vat
+        - untaxed
+        - exempt
+        - without_credit
+        - perceptions
+        - total
+      properties:
+        rates:
+          type: array
+          items:
+            $ref: '#/components/schemas/VATBookRate'
+        net:
+          $ref: '#/components/schemas/MoneyTotal'
+        vat:
+          $ref: '#/components/schemas/MoneyTotal'
+        untaxed:
+          $ref: '#/components/schemas/MoneyTotal'
+        exempt:
+          $ref: '#/components/schemas/MoneyTotal'
+        without_credit:
+          $ref: '#/components/schemas/MoneyTotal'
+        perceptions:
+          $ref: '#/components/schemas/MoneyTotal'
+        total:
+          $ref: '#/components/schemas/MoneyTotal'
+    VATBookEntry:
+      type: object
+      required:
+        - id
+        - date
+        - kind
+        - reference
+        - supplier_name
+        - supplier_tax_id
+        - lacks_exchange_rate
+        - amounts
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The invoice's id.
+        date:
+          type: string
+          format: date
+        kind:
+          $ref: '#/components/schemas/InvoiceKind'
+        reference:
+          type: string
+        supplier_name:
+          type: string
+        supplier_tax_id:
+          type: string
+        lacks_exchange_rate:
+          type: boolean
+          description: It is in dollars and counts as zero until it has a rate.
+        amounts:
+          $ref: '#/components/schemas/VATBookAmounts'
+    VATBookEntryPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/VATBookEntry'
+        next_cursor:
+          type: string
+          nullable: true
+    TaxLineSource:
+      type: string
+      enum:
+        - perception
+        - supplier_withholding
+        - customer_withholding
+    TaxJurisdiction:
+      type: integer
+      minimum: 0
+      maximum: 924
+      description: A province, from 901, or 0 for none.
+    TaxLine:
+      type: object
+      required:
+        - id
+        - record_id
+        - date
+        - reference
+        - certificate_number
+        - party_name
+        - party_tax_id
+        - kind
+        - jurisdiction
+        - currency
+        - amount
+      properties:
+        id:
+          type: string
+        record_id:
+          type: string
+          format: uuid
+          description: The invoice, payment order or payment.
+        date:
+          type: string
+          format: date
+        reference:
+          type: string
+        certificate_number:
+          type: string
+        party_name:
+          type: string
+        party_tax_id:
+          type: string
+        kind:
+          $ref: '#/components/schemas/WithholdingKind'
+        jurisdiction:
+          $ref: '#/components/schemas/TaxJurisdiction'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        amount:
+          $ref: '#/components/schemas/MoneyTotal'
+        peso_amount:
+          $ref: '#/components/schemas/MoneyTotal'
+    TaxLinePage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaxLine'
+        next_cursor:
+          type: string
+          nullable: true
+    TaxTotal:
+      type: object
+      required:
+        - source
+        - kind
+        - jurisdiction
+        - amount
+        - unconverted_count
+      properties:
+        source:
+          $ref: '#/components/schemas/TaxLineSource'
+        kind:
+          $ref: '#/components/schemas/WithholdingKind'
+        jurisdiction:
+          $ref: '#/components/schemas/TaxJurisdiction'
+        amount:
+          $ref: '#/components/schemas/MoneyTotal'
+        unconverted_count:
+          type: integer
+          description: The lines in dollars that `amount` omits for lack of a rate.
+    MonthEnd:
+      type: object
+      required:
+        - is_closed
+        - invoice_count
+        - unconverted_invoice_count
+        - purchases
+        - tax_totals
+        - sicore_omitted_orders
+      properties:
+        is_closed:
+          type: boolean
+        invoice_count:
+          type: integer
+        unconverted_invoice_count:
+          type: integer
+        purchases:
+          $ref: '#/components/schemas/VATBookAmounts'
+        sicore_omitted_orders:
+          type: array
+          description: The numbers of the orders with a VAT withholding, or one of income tax that lacks a regime or a rate.
+          items:
+            type: integer
+        tax_totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaxTotal'
+    ReconciliationCreation:
+      type: object
+      required:
+        - company_id
+        - file_key
+      properties:
+        company_id:
+          type: string
+          format: uuid
+        file_key:
+          type: string
+          format: uuid
+    Reconciliation:
+      type: object
+      description: '`date_from` and `date_to` span the whole months of the file''s vouchers.'
+      required:
+        - id
+        - company_id
+        - file_name
+        - date_from
+        - date_to
+        - voucher_count
+        - created_at
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        file_name:
+          type: string
+        date_from:
+          type: string
+          format: date
+        date_to:
+          type: string
+          format: date
+        voucher_count:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        counts:
+          type: object
+          description: The items of each status that has any.
+          additionalProperties:
+            type: integer
+    ReconciliationPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reconciliation'
+        next_cursor:
+          type: string
+          nullable: true
+    ReconciliationStatus:
+      type: string
+      description: '`unsupported` is a voucher whose code, currency, number or total no invoice can have.'
+      enum:
+        - missing_here
+        - missing_there
+        - different
+        - matched
+        - unsupported
+    ReconciliationDifference:
+      type: string
+      enum:
+        - voucher_code
+        - date
+        - total
+        - vat
+    ReconciliationVoucher:
+      type: object
+      required:
+        - supplier_name
+        - supplier_tax_id
+        - voucher_code
+        - reference
+        - date
+        - currency
+        - total
+      properties:
+        supplier_name:
+          type: string
+        supplier_tax_id:
+          type: string
+        voucher_code:
+          type: integer
+        kind:
+          $ref: '#/components/schemas/InvoiceKind'
+        reference:
+          type: string
+        date:
+          type: string
+          format: date
+        currency:
+          type: string
+          description: ARS, USD, or another currency as the file writes it.
+        vat:
+          $ref: '#/components/schemas/MoneyTotal'
+        total:
+          $ref: '#/components/schemas/MoneyTotal'
+    ReconciliationItem:
+      type: object
+      description: '`reported` is ARCA''s voucher, `recorded` is the invoice, and `prefill` starts a missing invoice.'
+      required:
+        - id
+        - status
+        - differences
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/ReconciliationStatus'
+        differences:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReconciliationDifference'
+        reported:
+          $ref: '#/components/schemas/ReconciliationVoucher'
+        recorded:
+          $ref: '#/components/schemas/ReconciliationVoucher'
+        invoice_id:
+          type: string
+          format: uuid
+        prefill:
+          $ref: '#/components/schemas/InvoiceFields'
+    ReconciliationItemPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReconciliationItem'
+        next_cursor:
+          type: string
+          nullable: true
+    SpreadsheetLanguage:
+      type: string
+      enum:
+        - es
+        - en
+      description: Spanish when omitted.
+    CashDirection:
+      type: string
+      enum:
+        - in
+        - out
     OrderStatus:
       type: string
       enum:
@@ -8723,12 +9901,6 @@ components:
         - products
         - customers
         - suppliers
-    SpreadsheetLanguage:
-      type: string
-      enum:
-        - es
-        - en
-      description: Spanish when omitted.
     ImportRequest:
       type: object
       required:
@@ -8839,17 +10011,109 @@ components:
       properties:
         status:
           type: string
+    VATPeriod:
+      type: object
+      required:
+        - company_id
+        - period
+      properties:
+        company_id:
+          type: string
+          format: uuid
+        period:
+          $ref: '#/components/schemas/TaxPeriod'
+    VATPeriodReopening:
+      allOf:
+        - $ref: '#/components/schemas/VATPeriod'
+        - type: object
+          required:
+            - reason
+          properties:
+            reason:
+              $ref: '#/components/schemas/Reason'
+    WithholdingBracket:
+      type: object
+      required:
+        - lower_bound
+        - rate
+      properties:
+        lower_bound:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        rate:
+          $ref: '#/components/schemas/Percent'
+    WithholdingRegimeFields:
+      type: object
+      required:
+        - code
+        - valid_from
+        - name
+        - non_taxable_minimum
+        - scale
+        - minimum_withholding
+        - unregistered_rate
+        - unregistered_minimum_withholding
+      properties:
+        code:
+          $ref: '#/components/schemas/RegimeCode'
+        valid_from:
+          type: string
+          format: date
+        name:
+          $ref: '#/components/schemas/Name'
+        non_taxable_minimum:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        scale:
+          type: array
+          description: The marginal rates of registered suppliers, ascending from 0. A flat rate is a single bracket.
+          minItems: 1
+          maxItems: 20
+          items:
+            $ref: '#/components/schemas/WithholdingBracket'
+        minimum_withholding:
+          $ref: '#/components/schemas/NonNegativeMoney'
+        unregistered_rate:
+          $ref: '#/components/schemas/Percent'
+        unregistered_minimum_withholding:
+          $ref: '#/components/schemas/NonNegativeMoney'
+    WithholdingRegime:
+      allOf:
+        - $ref: '#/components/schemas/WithholdingRegimeFields'
+        - type: object
+          required:
+            - id
+            - is_built_in
+          properties:
+            id:
+              type: string
+              format: uuid
+            is_built_in:
+              type: boolean
+    WithholdingRegimeList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/WithholdingRegime'
+    SupplierTaxProfile:
+      type: object
+      properties:
+        income_tax_status:
+          $ref: '#/components/schemas/IncomeTaxStatus'
+        regime_code:
+          $ref: '#/components/schemas/RegimeCode'
+        excluded_until:
+          type: string
+          format: date
+          description: The last day of a total exclusion certificate.
     RegisterKind:
       type: string
       enum:
         - cash
         - bank
         - checks
-    CashDirection:
-      type: string
-      enum:
-        - in
-        - out
     CashPostingStatus:
       type: string
       enum:

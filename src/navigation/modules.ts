@@ -18,6 +18,7 @@ import {settingsModule} from '../screens/settings/module';
 import {spreadsheetsModule} from '../screens/spreadsheets/module';
 import {suppliersModule} from '../screens/suppliers/module';
 import {syncModule} from '../screens/sync/module';
+import {taxesModule} from '../screens/taxes/module';
 import {treasuryModule} from '../screens/treasury/module';
 import type {AppModule} from './types';
 
@@ -32,6 +33,7 @@ export const modules: AppModule[] = [
   suppliersModule,
   customersModule,
   expensesModule,
+  taxesModule,
   productionModule,
   receiptsModule,
   catalogModule,

@@ -337,7 +337,7 @@ components:
         version: {$ref: './common.yaml#/components/schemas/Version'}
     Company:
       type: object
-      required: [id, org_id, legal_name, tax_id, base_currency, address, version]
+      required: [id, org_id, legal_name, tax_id, base_currency, address, is_withholding_agent, version]
       properties:
         id: {type: string, format: uuid}
         org_id: {type: string, format: uuid}
@@ -345,6 +345,7 @@ components:
         tax_id: {$ref: './common.yaml#/components/schemas/TaxID'}
         base_currency: {$ref: './common.yaml#/components/schemas/Currency'}
         address: {type: string}
+        is_withholding_agent: {type: boolean, description: Its payment orders withhold income tax under RG 830.}
         version: {$ref: './common.yaml#/components/schemas/Version'}
     CompanyPage:
       type: object
@@ -360,6 +361,7 @@ components:
         tax_id: {$ref: './common.yaml#/components/schemas/TaxID'}
         base_currency: {$ref: './common.yaml#/components/schemas/Currency'}
         address: {type: string, maxLength: 300}
+        is_withholding_agent: {type: boolean}
     CompanyUpdate:
       type: object
       properties:
@@ -367,6 +369,7 @@ components:
         tax_id: {$ref: './common.yaml#/components/schemas/TaxID'}
         base_currency: {$ref: './common.yaml#/components/schemas/Currency'}
         address: {type: string, maxLength: 300}
+        is_withholding_agent: {type: boolean}
         version: {$ref: './common.yaml#/components/schemas/Version'}
     FirstStep: {type: string, enum: [company, user, register, product, customer, document]}
     FirstSteps:

@@ -30,8 +30,10 @@ import (
 	"hornero/internal/platform/postgres"
 	"hornero/internal/production"
 	"hornero/internal/receipts"
+	"hornero/internal/reports"
 	"hornero/internal/sales"
 	"hornero/internal/spreadsheets"
+	"hornero/internal/taxes"
 	"hornero/internal/treasury"
 )
 
@@ -55,6 +57,8 @@ type Modules struct {
 	Receipts      *receipts.Service
 	Sales         *sales.Service
 	Spreadsheets  *spreadsheets.Service
+	Taxes         *taxes.Service
+	Reports       *reports.Service
 }
 
 func newModules(runner *command.Runner, hub *live.Hub, store blob.Store, config Config, options Options) *Modules {
@@ -77,6 +81,10 @@ func newModules(runner *command.Runner, hub *live.Hub, store blob.Store, config 
 	m.Sales = sales.NewService(runner)
 	m.Spreadsheets = spreadsheets.NewService(runner, m.Files)
 	m.Intake = intake.NewService(runner, m.Files, config.SecretKey, options.Intake)
+	m.Taxes = taxes.NewService(runner)
+	m.Reports = reports.NewService(runner, m.Files, reports.Lists{
+		Parties: m.Parties, Treasury: m.Treasury, Expenses: m.Expenses, Sales: m.Sales,
+	})
 
 	m.Files.RegisterOwner(commonapi.EntityDocument, m.Documents.AuthorizeRead)
 	m.Files.RegisterOwner(commonapi.EntityExpense, m.Expenses.AuthorizeRead)

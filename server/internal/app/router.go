@@ -20,9 +20,11 @@ import (
 	"hornero/api/payablesapi"
 	"hornero/api/productionapi"
 	"hornero/api/receiptsapi"
+	"hornero/api/reportsapi"
 	"hornero/api/salesapi"
 	"hornero/api/spreadsheetsapi"
 	"hornero/api/systemapi"
+	"hornero/api/taxesapi"
 	"hornero/api/treasuryapi"
 	"hornero/internal/platform/apperror"
 )
@@ -83,4 +85,6 @@ func registerRoutes(router gin.IRouter, app *App) {
 	receiptsapi.RegisterHandlers(router, receiptsapi.NewStrictHandlerWithOptions(m.Receipts, nil, strictOptions))
 	salesapi.RegisterHandlers(router, salesapi.NewStrictHandlerWithOptions(m.Sales, nil, strictOptions))
 	spreadsheetsapi.RegisterHandlers(router, spreadsheetsapi.NewStrictHandlerWithOptions(m.Spreadsheets, nil, strictOptions))
+	taxesapi.RegisterHandlers(router, taxesapi.NewStrictHandlerWithOptions(m.Taxes, nil, strictOptions))
+	reportsapi.RegisterHandlers(router, reportsapi.NewStrictHandlerWithOptions(m.Reports, nil, strictOptions))
 }

@@ -18,6 +18,7 @@ var tiers = [][]string{
 	{"reports", "spreadsheets", "intake"},
 	{"documents", "payables", "treasury", "expenses", "sales", "receipts", "production", "hr"},
 	{"invoices", "organizations"},
+	{"taxes"},
 	{"parties", "catalog", "auth", "audit"},
 	{"ledger", "files", "notifications"},
 	{"command"},

@@ -85,12 +85,13 @@ func GetCompany(ctx context.Context, querier postgres.Querier, id uuid.UUID) (ap
 func (s *Service) createCompany(ctx context.Context, tx *command.Tx, body api.CompanyCreation) (api.Company, error) {
 	queries := db.New(tx)
 	row, err := queries.InsertCompany(ctx, db.InsertCompanyParams{
-		ID:           postgres.NewID(),
-		OrgID:        tx.Scope.OrgID,
-		LegalName:    body.LegalName,
-		TaxID:        body.TaxID,
-		BaseCurrency: string(body.BaseCurrency),
-		Address:      optional.GetOr(body.Address, ""),
+		ID:                 postgres.NewID(),
+		OrgID:              tx.Scope.OrgID,
+		LegalName:          body.LegalName,
+		TaxID:              body.TaxID,
+		BaseCurrency:       string(body.BaseCurrency),
+		Address:            optional.GetOr(body.Address, ""),
+		IsWithholdingAgent: optional.GetOr(body.IsWithholdingAgent, false),
 	})
 	if err != nil {
 		return api.Company{}, wrapCompanyError(err)
@@ -125,11 +126,12 @@ func updateCompany(ctx context.Context, tx *command.Tx, id uuid.UUID, body api.C
 	}
 
 	row, err := db.New(tx).UpdateCompany(ctx, db.UpdateCompanyParams{
-		ID:           id,
-		LegalName:    optional.GetOr(body.LegalName, before.LegalName),
-		TaxID:        optional.GetOr(body.TaxID, before.TaxID),
-		BaseCurrency: string(optional.GetOr(body.BaseCurrency, before.BaseCurrency)),
-		Address:      optional.GetOr(body.Address, before.Address),
+		ID:                 id,
+		LegalName:          optional.GetOr(body.LegalName, before.LegalName),
+		TaxID:              optional.GetOr(body.TaxID, before.TaxID),
+		BaseCurrency:       string(optional.GetOr(body.BaseCurrency, before.BaseCurrency)),
+		Address:            optional.GetOr(body.Address, before.Address),
+		IsWithholdingAgent: optional.GetOr(body.IsWithholdingAgent, before.IsWithholdingAgent),
 	})
 	if err != nil {
 		return api.Company{}, wrapCompanyError(err)
@@ -155,12 +157,13 @@ func wrapCompanyError(err error) error {
 
 func mapCompany(row db.Company) api.Company {
 	return api.Company{
-		ID:           row.ID,
-		OrgID:        row.OrgID,
-		LegalName:    row.LegalName,
-		TaxID:        row.TaxID,
-		BaseCurrency: commonapi.Currency(row.BaseCurrency),
-		Address:      row.Address,
-		Version:      row.Version,
+		ID:                 row.ID,
+		OrgID:              row.OrgID,
+		LegalName:          row.LegalName,
+		TaxID:              row.TaxID,
+		BaseCurrency:       commonapi.Currency(row.BaseCurrency),
+		Address:            row.Address,
+		IsWithholdingAgent: row.IsWithholdingAgent,
+		Version:            row.Version,
 	}
 }

@@ -35,8 +35,8 @@ SELECT EXISTS (
 );
 
 -- name: InsertCompany :one
-INSERT INTO companies (id, org_id, legal_name, tax_id, base_currency, address)
-VALUES (@id, @org_id, @legal_name, @tax_id, @base_currency, @address)
+INSERT INTO companies (id, org_id, legal_name, tax_id, base_currency, address, is_withholding_agent)
+VALUES (@id, @org_id, @legal_name, @tax_id, @base_currency, @address, @is_withholding_agent)
 RETURNING *;
 
 -- name: GetCompany :one
@@ -56,7 +56,8 @@ LIMIT @row_limit::integer;
 
 -- name: UpdateCompany :one
 UPDATE companies
-SET legal_name = @legal_name, tax_id = @tax_id, base_currency = @base_currency, address = @address, version = version + 1
+SET legal_name = @legal_name, tax_id = @tax_id, base_currency = @base_currency, address = @address,
+    is_withholding_agent = @is_withholding_agent, version = version + 1
 WHERE id = @id
 RETURNING *;
 

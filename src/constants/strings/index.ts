@@ -23,12 +23,15 @@ import {permissions} from './permissions';
 import {prices} from './prices';
 import {production} from './production';
 import {receipts} from './receipts';
+import {reconciliation} from './reconciliation';
 import {settings} from './settings';
 import {spreadsheets} from './spreadsheets';
 import {suppliers} from './suppliers';
 import {switcher} from './switcher';
 import {sync} from './sync';
+import {taxes} from './taxes';
 import {treasury} from './treasury';
+import {withholding} from './withholding';
 
 const catalogs = {
   admin,
@@ -55,13 +58,16 @@ const catalogs = {
   production,
   receipts,
   payments,
+  reconciliation,
   permissions,
   settings,
   spreadsheets,
   suppliers,
   switcher,
   sync,
+  taxes,
   treasury,
+  withholding,
 };
 
 type Strings = {[Name in keyof typeof catalogs]: (typeof catalogs)[Name]['es']};

@@ -20,11 +20,12 @@ import {
   StatusTabs,
   useDialogs,
 } from '../../components';
-import {useCompanyTag, useHasPermission} from '../../hooks/useSession';
+import {useActiveCompanyId, useCompanyTag, useHasPermission} from '../../hooks/useSession';
 import {useQueuedWrites} from '../../hooks/useSyncQueue';
 import {type ScreenProps, useAppNavigation} from '../../navigation/types';
 import {formatDate} from '../../utils/dates';
 import {formatMoney} from '../../utils/decimals';
+import {ExportButton} from '../spreadsheets/ExportButton';
 import {OrderBadges} from './OrderBadges';
 import {OrderFilterBand} from './OrderFilterBand';
 import {countOrders, OrderTotalBar} from './OrderTotalBar';
@@ -52,7 +53,8 @@ export function OrderListScreen({route}: ScreenProps<'OrderList'>): ReactElement
   const [search, setSearch] = useState('');
   const status = tab === 'all' || tab === 'uninvoiced' ? undefined : tab;
   const tabFilters = {...filters, uninvoiced: tab === 'uninvoiced' || undefined};
-  const orders = useOrderList({...tabFilters, status, search});
+  const query = {company_id: useActiveCompanyId(), ...tabFilters, status, search};
+  const orders = useOrderList(query);
   const allGroups = useOrderTotalsQuery(filters).data?.groups ?? [];
   const tabGroups = useOrderTotalsQuery(tabFilters).data?.groups;
   const pendingGroups = allGroups.filter(
@@ -61,7 +63,14 @@ export function OrderListScreen({route}: ScreenProps<'OrderList'>): ReactElement
   const queuedWrites = useQueuedWrites('order');
 
   return (
-    <Screen title={t('orders.title')} actions={<PriceListButton />}>
+    <Screen
+      title={t('orders.title')}
+      actions={
+        <>
+          <ExportButton route="/reports/orders/xlsx" request={{query}} name={t('orders.title')} />
+          <PriceListButton />
+        </>
+      }>
       <OrderFilterBand filters={filters} names={route.params?.names} onChange={setFilters} />
       <StatusTabs<Tab>
         tabs={tabs.map(value => ({

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useDownloadShare} from '../../api/files';
 import {IconButton} from '../../components';
+import {ExportButton} from '../spreadsheets/ExportButton';
 import type {StatementFilters} from './Statement';
 
 interface ShareStatementButtonProps {
@@ -11,16 +12,23 @@ interface ShareStatementButtonProps {
   filters: StatementFilters;
 }
 
-/** The top bar action that shares a statement as a PDF, with the filters on screen. */
+/** The top bar actions that share a statement as XLSX or PDF, with the filters on screen. */
 export function ShareStatementButton({kind, id, filters}: ShareStatementButtonProps): ReactElement {
   const {t} = useTranslation();
   const sharePdf = useDownloadShare(`/${kind}s/{id}/statement/pdf`);
 
   return (
-    <IconButton
-      icon="share-variant"
-      label={t('common.share')}
-      onPress={() => sharePdf({path: {id}, query: filters}, t('parties.statementFileName'))}
-    />
+    <>
+      <ExportButton
+        route={`/${kind}s/{id}/statement/xlsx`}
+        request={{path: {id}, query: filters}}
+        name={t('parties.statement')}
+      />
+      <IconButton
+        icon="share-variant"
+        label={t('common.share')}
+        onPress={() => sharePdf({path: {id}, query: filters}, t('parties.statementFileName'))}
+      />
+    </>
   );
 }

@@ -1,7 +1,7 @@
 // Package account is the append-only ledger of suppliers and customers.
 //
-// A transaction takes its locks in this order: the party's account, that party's records (invoices, payment
-// orders, orders, payments), registers by id, products by id.
+// A transaction takes its locks in this order: the company's VAT periods, the party's account, that party's records
+// (invoices, payment orders, orders, payments), registers by id, products by id.
 package account
 
 import (
