@@ -9719,6 +9719,13 @@ components:
           $ref: '#/components/schemas/WithholdingKind'
         amount:
           $ref: '#/components/schemas/PositiveMoney'
+        jurisdiction:
+          type: integer
+          minimum: 901
+          maximum: 924
+          description: The province of a gross-income line.
+        certificate_number:
+          $ref: '#/components/schemas/Name'
     PaymentCheck:
       type: object
       required:

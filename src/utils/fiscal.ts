@@ -9,7 +9,10 @@ const provinceNames = (
   'Santiago del Estero,Tierra del Fuego,Tucumán'
 ).split(',');
 
-export const jurisdictions = provinceNames.map((name, index) => ({code: 901 + index, name}));
+export const jurisdictionOptions = provinceNames.map((label, index) => ({
+  value: String(901 + index),
+  label,
+}));
 
 export const vatRates = ['21', '10.5', '27', '5', '2.5', '0'];
 
@@ -24,7 +27,12 @@ export const withholdingKinds: Schemas['WithholdingKind'][] = [
 ];
 
 export function getJurisdictionName(code: number | undefined): string | undefined {
-  return jurisdictions.find(jurisdiction => jurisdiction.code === code)?.name;
+  return jurisdictionOptions.find(option => option.value === String(code))?.label;
+}
+
+/** Returns the jurisdiction that a form's line sends, which only gross income has. */
+export function parseJurisdiction(line: {kind: string; jurisdiction: string}): number | undefined {
+  return line.kind === 'gross_income' && line.jurisdiction ? Number(line.jurisdiction) : undefined;
 }
 
 /** Checks the prefix and the modulo-11 check digit of a CUIT or CUIL given as 11 digits. */

@@ -663,6 +663,8 @@ components:
       properties:
         kind: {$ref: './common.yaml#/components/schemas/WithholdingKind'}
         amount: {$ref: './common.yaml#/components/schemas/PositiveMoney'}
+        jurisdiction: {type: integer, minimum: 901, maximum: 924, description: The province of a gross-income line.}
+        certificate_number: {$ref: './common.yaml#/components/schemas/Name'}
     PaymentCheck:
       type: object
       required: [bank, number, due_date]

@@ -27,6 +27,7 @@ const es = {
   checkDueDate: 'Fecha de pago del cheque',
   noRegisterHint: 'No tenés una caja para este medio de pago y esta moneda. Pedísela a tesorería.',
   withholding: 'Retención',
+  certificateNumber: 'Número de certificado',
   withheldAmount: 'Importe retenido',
   withholdingHint: 'Se suma al importe cobrado. Baja la deuda sin entrar a la caja.',
   addWithholding: 'Agregar retención',
@@ -68,6 +69,7 @@ const en: typeof es = {
   checkDueDate: 'Check due date',
   noRegisterHint: 'You have no register for this method and currency. Ask the treasurer for one.',
   withholding: 'Withholding',
+  certificateNumber: 'Certificate number',
   withheldAmount: 'Amount withheld',
   withholdingHint:
     'It adds to the amount collected, and lowers the debt without entering the register.',

@@ -15,7 +15,7 @@ import {
   SelectField,
 } from '../../components';
 import {formatDecimal} from '../../utils/decimals';
-import {jurisdictions, vatRates, withholdingKinds} from '../../utils/fiscal';
+import {jurisdictionOptions, vatRates, withholdingKinds} from '../../utils/fiscal';
 import type {InvoiceValues} from './invoiceSchema';
 import type {FieldReview} from './useFieldReview';
 
@@ -121,7 +121,7 @@ function WithholdingLines({
                 control={control}
                 name={`withholdings.${index}.jurisdiction`}
                 label={t('invoices.jurisdiction')}
-                options={jurisdictions.map(({code, name}) => ({value: String(code), label: name}))}
+                options={jurisdictionOptions}
               />
             )}
           </RemovableLine>

@@ -2,6 +2,7 @@ import type Big from 'big.js';
 
 import type {Currency, Schemas} from '../../api/types';
 import {sumDecimals, toDecimal} from '../../utils/decimals';
+import {parseJurisdiction} from '../../utils/fiscal';
 import {
   buildChoiceSchema,
   buildDecimalSchema,
@@ -118,7 +119,7 @@ export function buildInvoiceEntry(values: InvoiceValues): Schemas['InvoiceEntry'
     withholdings: values.withholdings.map(({kind, amount, jurisdiction}) => ({
       kind,
       amount,
-      jurisdiction: kind === 'gross_income' && jurisdiction ? Number(jurisdiction) : undefined,
+      jurisdiction: parseJurisdiction({kind, jurisdiction}),
     })),
     rounding: values.rounding || undefined,
     cae: values.cae || undefined,

@@ -17,7 +17,7 @@ import {
 } from '../../components';
 import {useUser} from '../../hooks/useSession';
 import {formatMoney, sumDecimals, toDecimal} from '../../utils/decimals';
-import {withholdingKinds} from '../../utils/fiscal';
+import {jurisdictionOptions, withholdingKinds} from '../../utils/fiscal';
 import {useBaseCurrency} from '../customers/terms';
 import {clearPicker, RegisterField} from '../treasury/pickers';
 import {acceptsMethod, paymentMethods, type PaymentValues, suggestRegister} from './paymentSchema';
@@ -154,6 +154,19 @@ export function WithholdingFields({control}: {control: Control<PaymentValues>}):
             hint={t('payments.withholdingHint')}
             currency={currency}
           />
+          {(withholdings[index] ?? field).kind === 'gross_income' && (
+            <SelectField
+              control={control}
+              name={`withholdings.${index}.jurisdiction`}
+              label={t('invoices.jurisdiction')}
+              options={jurisdictionOptions}
+            />
+          )}
+          <TextField
+            control={control}
+            name={`withholdings.${index}.certificateNumber`}
+            label={t('payments.certificateNumber')}
+          />
         </RemovableLine>
       ))}
       <DetailRow
@@ -165,7 +178,9 @@ export function WithholdingFields({control}: {control: Control<PaymentValues>}):
         variant="text"
         icon="plus"
         label={t('payments.addWithholding')}
-        onPress={() => append({kind: 'gross_income', amount: ''})}
+        onPress={() =>
+          append({kind: 'gross_income', amount: '', jurisdiction: '', certificateNumber: ''})
+        }
       />
     </>
   );

@@ -20,6 +20,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {useRecordLink} from '../../navigation/useRecordLink';
 import {formatDate} from '../../utils/dates';
 import {formatMoney, sumDecimals, toDecimal} from '../../utils/decimals';
+import {getJurisdictionName} from '../../utils/fiscal';
 import {VoidButton, VoidNotice} from '../treasury/VoidControls';
 import {useReceiptShare} from './useReceiptShare';
 
@@ -104,10 +105,16 @@ function PaymentDetails({payment}: {payment: Payment}) {
         <DetailRow label={t('payments.collector')} value={payment.user_name} />
         <DetailRow label={t('common.company')} value={getCompanyName(payment.company_id)} />
         <DetailRow label={t('common.note')} value={payment.note} />
-        {withholdings.map(({kind, amount}, index) => (
+        {withholdings.map(({kind, amount, jurisdiction, certificate_number}, index) => (
           <DetailRow
             key={index}
-            label={t('parties.withholding', {kind: t(`common.withholdingKinds.${kind}`)})}
+            label={[
+              t('parties.withholding', {kind: t(`common.withholdingKinds.${kind}`)}),
+              getJurisdictionName(jurisdiction),
+              certificate_number,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
             value={formatMoney(amount, currency)}
           />
         ))}

@@ -1,6 +1,7 @@
 import type {OrderSummary} from '../../api/orders';
 import {isRegisterVisible, type Register} from '../../api/treasury';
 import type {Schemas} from '../../api/types';
+import {parseJurisdiction} from '../../utils/fiscal';
 import {buildChoiceSchema, buildMoneySchema, buildTextSchema, yup} from '../../utils/validation';
 import type {CustomerChoice} from '../customers/customerPicker';
 import {computeAmountDue} from '../orders/amounts';
@@ -37,6 +38,8 @@ export const paymentSchema = yup.object({
       yup.object({
         kind: buildChoiceSchema<Schemas['WithholdingKind']>(),
         amount: buildMoneySchema().required(),
+        jurisdiction: buildTextSchema(),
+        certificateNumber: buildTextSchema(),
       }),
     )
     .required(),
@@ -109,7 +112,12 @@ export function buildPaymentBody(values: PaymentValues): Schemas['PaymentCreatio
         : undefined,
     method,
     amount,
-    withholdings,
+    withholdings: withholdings.map(line => ({
+      kind: line.kind,
+      amount: line.amount,
+      jurisdiction: parseJurisdiction(line),
+      certificate_number: line.certificateNumber || undefined,
+    })),
     date,
     note,
   };

@@ -42,12 +42,18 @@ test('a check with a withholding goes to the register of checks and settles the 
   await pickDate('Fecha de pago del cheque', '2030-05-10');
   await pressButton('Agregar retención');
   await fillField('Importe retenido', '30');
+  await chooseOption('Jurisdicción', 'CABA');
+  await fillField('Número de certificado', '0001-4521');
 
   await pressButton('Confirmar cobro');
   await screen.findByText('Cobro registrado');
 
   expect((await fixture.api.get('/payments', {})).items).toMatchObject([
-    {register_name: 'Cartera', check: {bank: 'Nación', number: '412', due_date: '2030-05-10'}},
+    {
+      register_name: 'Cartera',
+      check: {bank: 'Nación', number: '412', due_date: '2030-05-10'},
+      withholdings: [{jurisdiction: 901, certificate_number: '0001-4521'}],
+    },
   ]);
   expect(await getCustomerBalance(fixture)).toBe('0.00');
 });
