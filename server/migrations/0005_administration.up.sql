@@ -35,3 +35,4 @@ CREATE TABLE notifications (
     FOREIGN KEY (org_id, company_id) REFERENCES companies (org_id, id)
 );
 CREATE INDEX notifications_unread ON notifications (org_id, user_id, id) WHERE NOT is_read;
+CREATE INDEX notifications_unread_by_record ON notifications (entity_id) WHERE NOT is_read;

@@ -11,6 +11,7 @@ import (
 	api "hornero/api/documentsapi"
 	"hornero/api/invoicesapi"
 	"hornero/internal/command"
+	"hornero/internal/notifications"
 	"hornero/internal/documents/db"
 	"hornero/internal/invoices"
 	"hornero/internal/platform/apperror"
@@ -71,6 +72,9 @@ func approveDocument(
 	if err != nil {
 		return api.Document{}, fmt.Errorf("approve document %s: %w", id, err)
 	}
+	if err := notifications.Resolve(ctx, tx, id); err != nil {
+		return api.Document{}, err
+	}
 	return recordChange(ctx, tx, id, commonapi.VerbApprove, before)
 }
 
@@ -83,6 +87,9 @@ func rejectDocument(ctx context.Context, tx *command.Tx, id uuid.UUID, body comm
 
 	if err := db.New(tx).RejectDocument(ctx, db.RejectDocumentParams{ID: id, Reason: body.Reason}); err != nil {
 		return api.Document{}, fmt.Errorf("reject document %s: %w", id, err)
+	}
+	if err := notifications.Resolve(ctx, tx, id); err != nil {
+		return api.Document{}, err
 	}
 	return recordChange(ctx, tx, id, commonapi.VerbReject, before)
 }

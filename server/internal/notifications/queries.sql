@@ -28,5 +28,9 @@ RETURNING *;
 -- name: MarkAllNotificationsRead :exec
 UPDATE notifications SET is_read = true WHERE org_id = @org_id AND user_id = @user_id AND NOT is_read;
 
+-- name: MarkRecordNotificationsRead :many
+UPDATE notifications SET is_read = true WHERE org_id = @org_id AND entity_id = @entity_id AND NOT is_read
+RETURNING user_id;
+
 -- name: DeleteOldNotifications :exec
 DELETE FROM notifications WHERE created_at < now() - interval '180 days';

@@ -61,6 +61,17 @@ func Send(ctx context.Context, tx *command.Tx, notification Notification) error 
 	return nil
 }
 
+// Resolve marks every notification about the record entityID as read, once it needs nobody's attention.
+func Resolve(ctx context.Context, tx *command.Tx, entityID uuid.UUID) error {
+	params := db.MarkRecordNotificationsReadParams{OrgID: tx.Scope.OrgID, EntityID: entityID}
+	recipientIDs, err := db.New(tx).MarkRecordNotificationsRead(ctx, params)
+	if err != nil {
+		return fmt.Errorf("mark notifications of record %s as read: %w", entityID, err)
+	}
+	publishChange(tx, recipientIDs...)
+	return nil
+}
+
 func publishChange(tx *command.Tx, userIDs ...uuid.UUID) {
 	tx.PublishEvent(live.Event{Entity: commonapi.EntityNotification, OwnerIDs: userIDs})
 }

@@ -122,6 +122,9 @@ func deleteDraft(ctx context.Context, tx *command.Tx, id uuid.UUID) error {
 	if err := db.New(tx).DeleteDraft(ctx, id); err != nil {
 		return fmt.Errorf("delete payment order %s: %w", id, err)
 	}
+	if err := notifications.Resolve(ctx, tx, id); err != nil {
+		return err
+	}
 
 	change := describeChange(order, commonapi.VerbDelete)
 	change.Before = order

@@ -138,3 +138,21 @@ func TestPayables_AreHiddenFromOutsiders(t *testing.T) {
 		require.Equal(t, "0.00", client.Get(t, "/open-invoice-totals").GetString("overdue.ARS"))
 	}
 }
+
+func TestDraft_NotifiesApprovers(t *testing.T) {
+	f := createFixture(t)
+	approver := f.CreateMember(t, "accountant")
+
+	id := f.Admin.CreateRecord(t, "/payment-orders", f.buildOrder(f.createInvoice(t, "100", nil)))
+
+	require.Equal(t, []string{id}, approver.Get(t, "/notifications?unread=true").GetStrings("items.#.entity_id"))
+}
+
+func TestApproval_ClearsTheNotificationOfOtherApprovers(t *testing.T) {
+	f := createFixture(t)
+	approver := f.CreateMember(t, "accountant")
+
+	f.createApprovedOrder(t, f.buildOrder(f.createInvoice(t, "100", nil)))
+
+	require.Empty(t, approver.Get(t, "/notifications?unread=true").GetStrings("items"))
+}

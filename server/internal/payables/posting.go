@@ -14,6 +14,7 @@ import (
 	api "hornero/api/payablesapi"
 	"hornero/api/treasuryapi"
 	"hornero/internal/command"
+	"hornero/internal/notifications"
 	"hornero/internal/invoices"
 	"hornero/internal/ledger/account"
 	"hornero/internal/ledger/cash"
@@ -63,6 +64,9 @@ func approveOrder(ctx context.Context, tx *command.Tx, id uuid.UUID, version *in
 	}
 	if err := db.New(tx).ApprovePaymentOrder(ctx, db.ApprovePaymentOrderParams{ID: id, UserID: tx.Scope.UserID}); err != nil {
 		return order, fmt.Errorf("approve payment order %s: %w", id, err)
+	}
+	if err := notifications.Resolve(ctx, tx, id); err != nil {
+		return order, err
 	}
 	return recordChange(ctx, tx, id, commonapi.VerbApprove, order)
 }
@@ -130,6 +134,9 @@ func voidOrder(ctx context.Context, tx *command.Tx, id uuid.UUID, body commonapi
 	}
 	if err := db.New(tx).VoidPaymentOrder(ctx, db.VoidPaymentOrderParams{ID: id, Reason: body.Reason}); err != nil {
 		return order, fmt.Errorf("void payment order %s: %w", id, err)
+	}
+	if err := notifications.Resolve(ctx, tx, id); err != nil {
+		return order, err
 	}
 	return recordChange(ctx, tx, id, commonapi.VerbVoid, order)
 }
