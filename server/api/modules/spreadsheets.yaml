@@ -6,7 +6,7 @@ paths:
       operationId: importSpreadsheet
       tags: [spreadsheets]
       description: Needs the list's `manage` permission. With any refused row it saves nothing and answers 422 `import_refused`.
-      x-access: [products.manage, customers.manage, suppliers.manage]
+      x-access: [products.manage, customers.manage, suppliers.manage, hr.manage]
       requestBody:
         required: true
         content: {application/json: {schema: {$ref: '#/components/schemas/ImportRequest'}}}
@@ -19,7 +19,7 @@ paths:
     post:
       operationId: previewImport
       tags: [spreadsheets]
-      x-access: [products.manage, customers.manage, suppliers.manage]
+      x-access: [products.manage, customers.manage, suppliers.manage, hr.manage]
       requestBody:
         required: true
         content: {application/json: {schema: {$ref: '#/components/schemas/ImportRequest'}}}
@@ -33,7 +33,8 @@ paths:
       operationId: exportSpreadsheet
       tags: [spreadsheets]
       description: Needs the list's `view` or `manage` permission.
-      x-access: [products.view, customers.view, suppliers.view, products.manage, customers.manage, suppliers.manage]
+      x-access: [products.view, customers.view, suppliers.view, products.manage, customers.manage, suppliers.manage,
+        hr.view, hr.manage]
       parameters:
         - {name: kind, in: query, required: true, schema: {$ref: '#/components/schemas/SpreadsheetKind'}}
         - {name: company_id, in: query, required: true, schema: {type: string, format: uuid}}
@@ -46,7 +47,7 @@ paths:
         default: {$ref: './common.yaml#/components/responses/Failure'}
 components:
   schemas:
-    SpreadsheetKind: {type: string, enum: [products, customers, suppliers]}
+    SpreadsheetKind: {type: string, enum: [products, customers, suppliers, employees]}
     SpreadsheetLanguage: {type: string, enum: [es, en], description: Spanish when omitted.}
     ImportRequest:
       type: object

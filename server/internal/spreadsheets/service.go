@@ -22,6 +22,7 @@ var listKinds = map[api.SpreadsheetKind]listKind{
 	api.SpreadsheetKindProducts:  productKind,
 	api.SpreadsheetKindCustomers: customerKind,
 	api.SpreadsheetKindSuppliers: supplierKind,
+	api.SpreadsheetKindEmployees: employeeKind,
 }
 
 // listKind is a list that can be imported and exported.

@@ -13,6 +13,10 @@ const es = {
       name: 'Proveedores',
       hint: 'Un Excel o CSV con una fila por proveedor, con nombre y CUIT. El saldo es lo que le debés, y se carga solo en los proveedores nuevos.',
     },
+    employees: {
+      name: 'Empleados',
+      hint: 'Un Excel o CSV con una fila por persona, con nombre, CUIL o DNI y fecha de ingreso.',
+    },
   },
   import: 'Importar',
   importTitle: 'Importar {{name}}',
@@ -90,6 +94,10 @@ const en: typeof es = {
     suppliers: {
       name: 'Suppliers',
       hint: 'An Excel or CSV file with one row per supplier, with a name and a tax ID. The balance is what you owe, and is entered only for new suppliers.',
+    },
+    employees: {
+      name: 'Employees',
+      hint: 'An Excel or CSV file with one row per person, with a name, a CUIL or DNI and a hire date.',
     },
   },
   import: 'Import',

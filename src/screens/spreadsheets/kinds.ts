@@ -7,6 +7,7 @@ export const kindPermissions: Record<SpreadsheetKind, {view: Permission; manage:
   products: {view: 'products.view', manage: 'products.manage'},
   customers: {view: 'customers.view', manage: 'customers.manage'},
   suppliers: {view: 'suppliers.view', manage: 'suppliers.manage'},
+  employees: {view: 'hr.view', manage: 'hr.manage'},
 };
 
 export function listExportableKinds(membership: Schemas['Membership']): SpreadsheetKind[] {
