@@ -98,7 +98,7 @@ func readEmployeeRevision(
 	}
 
 	employee := optional.GetOr(revision.Before, hrapi.Employee{ID: postgres.NewID(), CompanyID: companyID})
-	employee.FullName = fullName
+	employee.FullName = strings.Join(strings.Fields(fullName), " ")
 	// A DNI does not replace the stored CUIL that contains it.
 	if docNumber != payroll.GetDNI(employee.DocNumber) {
 		employee.DocNumber = docNumber
