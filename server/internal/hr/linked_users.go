@@ -83,6 +83,9 @@ func (s *Service) inviteEmployee(
 	userID, code, err := s.organizations.InviteUser(ctx, tx, organizationsapi.UserCreation{
 		Email: body.Email, FullName: before.FullName, RoleID: roleID, CompanyIDs: []uuid.UUID{before.CompanyID},
 	})
+	if apperror.GetCode(err) == "duplicate" {
+		return invitation{}, apperror.Conflict("email_has_user", "the organization already has a user with this email")
+	}
 	if err != nil {
 		return invitation{}, err
 	}

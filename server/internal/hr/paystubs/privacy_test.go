@@ -82,11 +82,12 @@ func TestPayStubs_AreOutOfReachOfOutsiders(t *testing.T) {
 	data := renderPayroll(t, ownPage)
 	stubPath, uploadPath := f.createStub(t), f.uploadPayroll(t, data)
 	page := f.officer.Get(t, uploadPath+"/pages")
+	filePath := "/files/" + page.GetString("items.0.file_key")
 	assignment := apitest.Object{"page_id": page.GetString("items.0.id")}
 
 	for _, outsider := range f.CreateOutsiders(t) {
 		client, batch := outsider.Admin, periodBatch.With(apitest.Object{"company_id": f.CompanyID})
-		for _, path := range []string{stubPath, uploadPath, uploadPath + "/pages", "/files/" + page.GetString("items.0.file_key")} {
+		for _, path := range []string{stubPath, uploadPath, uploadPath + "/pages", filePath} {
 			client.Get(t, path).RequireNotFound(t)
 		}
 		for _, path := range []string{stubPath + "/send", stubPath + "/remind", uploadPath + "/confirm"} {

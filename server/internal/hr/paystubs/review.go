@@ -72,7 +72,8 @@ func assignPage(
 	}
 
 	before, after := mapPage(rows[0]), mapPage(rows[0])
-	after.MatchStatus, after.EmployeeID, after.EmployeeName, after.DocNumber = api.PayrollPageMatchExcluded, body.EmployeeID, nil, nil
+	after.MatchStatus = api.PayrollPageMatchExcluded
+	after.EmployeeID, after.EmployeeName, after.DocNumber = body.EmployeeID, nil, nil
 	if body.EmployeeID != nil {
 		employee, err := hr.GetEmployee(ctx, tx, *body.EmployeeID)
 		if err != nil {
@@ -81,7 +82,8 @@ func assignPage(
 		if employee.CompanyID != upload.CompanyID {
 			return upload, apperror.NotFound(commonapi.EntityEmployee, employee.ID)
 		}
-		after.MatchStatus, after.EmployeeName, after.DocNumber = api.PayrollPageMatchManual, &employee.FullName, &employee.DocNumber
+		after.MatchStatus = api.PayrollPageMatchManual
+		after.EmployeeName, after.DocNumber = &employee.FullName, &employee.DocNumber
 	}
 
 	params := db.AssignPageParams{ID: after.ID, Match: string(after.MatchStatus), EmployeeID: after.EmployeeID}

@@ -32,7 +32,8 @@ func TestSignPayStub_AppendsTheRecordToTheSignedCopy(t *testing.T) {
 	pages := strings.Split(apitest.ReadPDFText(t, f.officer.DownloadFile(t, stub.GetString("signed_file_key"))), "\n")
 	require.Len(t, pages, 2)
 	require.Contains(t, pages[0], "1.310.000,00")
-	for _, expected := range []string{"En disconformidad", "Faltan 8 horas al 50 %p", "31/03/2026 22:30", stub.GetString("file_sha256")} {
+	require.Contains(t, pages[1], stub.GetString("file_sha256"))
+	for _, expected := range []string{"En disconformidad", "Faltan 8 horas al 50 %p", "31/03/2026 22:30"} {
 		require.Contains(t, pages[1], expected)
 	}
 }

@@ -49,7 +49,8 @@ func buildSharedResourcesPDF() []byte {
 	}
 	return []byte("%PDF-1.4\n1 0 obj\n<</Type/Catalog/Pages 2 0 R>>\nendobj\n" +
 		"2 0 obj\n<</Type/Pages/MediaBox[0 0 595 842]/Count 3/Kids[" + pageReferences.String() + "]>>\nendobj\n" +
-		"3 0 obj\n<</Font<</F1<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>>>/XObject<<" + resources.String() + ">>>>\nendobj\n" +
+		"3 0 obj\n<</Font<</F1<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>>>/XObject<<" +
+		resources.String() + ">>>>\nendobj\n" +
 		objects.String() + "trailer\n<</Root 1 0 R>>\n%%EOF\n")
 }
 
