@@ -62,3 +62,5 @@ sql:
   - {<<: *package, queries: internal/production/queries.sql, gen: {go: {<<: *go, out: internal/production/db}}}
   - {<<: *package, queries: internal/receipts/queries.sql, gen: {go: {<<: *go, out: internal/receipts/db}}}
   - {<<: *package, queries: internal/intake/queries.sql, gen: {go: {<<: *go, out: internal/intake/db}}}
+  - {<<: *package, queries: internal/hr/queries.sql, gen: {go: {<<: *go, out: internal/hr/db}}}
+  - {<<: *package, queries: internal/hr/paystubs/queries.sql, gen: {go: {<<: *go, out: internal/hr/paystubs/db}}}

@@ -3,6 +3,7 @@ import {seedAdministration} from './administration';
 import {seedCatalog} from './catalog';
 import {seedChannels} from './channels';
 import {seedExpenses} from './expenses';
+import {seedHr} from './hr';
 import {seedInvoices} from './invoices';
 import {seedOrganizations} from './organizations';
 import {seedPayables} from './payables';
@@ -21,6 +22,7 @@ export async function seedDemoData(server: LocalServer): Promise<void> {
     seedExpenses,
     seedCatalog,
     seedProduction,
+    seedHr,
   ]) {
     await seedModule(demo);
   }

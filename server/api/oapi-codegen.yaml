@@ -15,4 +15,5 @@ import-mapping:
   ./auth.yaml: hornero/api/authapi
   ./catalog.yaml: hornero/api/catalogapi
   ./common.yaml: hornero/api/commonapi
+  ./hr.yaml: hornero/api/hrapi
   ./invoices.yaml: hornero/api/invoicesapi

@@ -22,6 +22,8 @@ tags:
     x-displayName: expenses
   - name: files
     x-displayName: files
+  - name: hr
+    x-displayName: hr
   - name: invoices
     x-displayName: invoices
   - name: notifications
@@ -32,6 +34,8 @@ tags:
     x-displayName: parties
   - name: payables
     x-displayName: payables
+  - name: pay-stubs
+    x-displayName: pay-stubs
   - name: production
     x-displayName: production
   - name: receipts
@@ -1471,6 +1475,450 @@ paths:
                 format: binary
         default:
           $ref: '#/components/responses/Failure'
+  /employees:
+    servers: []
+    get:
+      operationId: listEmployees
+      tags:
+        - hr
+      description: With only `hr.pay_stubs` it is a pick list, without contact details.
+      x-access:
+        - hr.view
+        - hr.manage
+        - hr.pay_stubs
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/ArchivedFilter'
+      responses:
+        '200':
+          description: Employees by name.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmployeePage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createEmployee
+      tags:
+        - hr
+      description: Setting `user_id` also needs `hr.pay_stubs`.
+      x-access:
+        - hr.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmployeeCreation'
+      responses:
+        '201':
+          description: The employee.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+        default:
+          $ref: '#/components/responses/Failure'
+  /employees/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getEmployee
+      tags:
+        - hr
+      x-access:
+        - hr.view
+        - hr.manage
+      responses:
+        '200':
+          description: The employee.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateEmployee
+      tags:
+        - hr
+      description: Changing `user_id`, or the DNI of an employee who has one, also needs `hr.pay_stubs`.
+      x-access:
+        - hr.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmployeeUpdate'
+      responses:
+        '200':
+          description: The employee.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+        default:
+          $ref: '#/components/responses/Failure'
+  /employees/{id}/invite:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: inviteEmployee
+      tags:
+        - hr
+      description: Creates and links a user with the Employee role in the employee's company. Also needs `hr.pay_stubs`.
+      x-access:
+        - hr.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmployeeInvitation'
+      responses:
+        '200':
+          description: The employee, with `invitation_code`.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+        default:
+          $ref: '#/components/responses/Failure'
+  /employees/{id}/reinvite:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: reinviteEmployee
+      tags:
+        - hr
+      description: Replaces the open invitation of a linked user with the Employee role. Also needs `hr.pay_stubs`.
+      x-access:
+        - hr.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+      responses:
+        '200':
+          description: The employee, with `invitation_code`.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Employee'
+        default:
+          $ref: '#/components/responses/Failure'
+  /employee-documents:
+    servers: []
+    get:
+      operationId: listEmployeeDocuments
+      tags:
+        - hr
+      x-access:
+        - hr.view
+        - hr.manage
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/ArchivedFilter'
+        - name: employee_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+      responses:
+        '200':
+          description: Documents, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmployeeDocumentPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createEmployeeDocument
+      tags:
+        - hr
+      x-access:
+        - hr.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmployeeDocumentCreation'
+      responses:
+        '201':
+          description: The document.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmployeeDocument'
+        default:
+          $ref: '#/components/responses/Failure'
+  /employee-documents/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getEmployeeDocument
+      tags:
+        - hr
+      x-access:
+        - hr.view
+        - hr.manage
+      responses:
+        '200':
+          description: The document.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmployeeDocument'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateEmployeeDocument
+      tags:
+        - hr
+      description: Changing `expires_on`, or archiving the document, resolves its deadline notices.
+      x-access:
+        - hr.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmployeeDocumentUpdate'
+      responses:
+        '200':
+          description: The document.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmployeeDocument'
+        default:
+          $ref: '#/components/responses/Failure'
+  /hr-notices:
+    servers: []
+    get:
+      operationId: listHrNotices
+      tags:
+        - hr
+      description: Without `hr.view` or `hr.manage`, only the caller's own. An absence matches any dates that it spans.
+      x-access:
+        - member
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/DateFrom'
+        - $ref: '#/components/parameters/DateTo'
+        - name: employee_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: kind
+          in: query
+          schema:
+            $ref: '#/components/schemas/HrNoticeKind'
+        - name: mine
+          in: query
+          description: Only what the caller sees as an employee.
+          schema:
+            type: boolean
+      responses:
+        '200':
+          description: Notices, latest date first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HrNoticePage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createHrNotice
+      tags:
+        - hr
+      x-access:
+        - hr.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HrNoticeCreation'
+      responses:
+        '201':
+          description: The notice.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HrNotice'
+        default:
+          $ref: '#/components/responses/Failure'
+  /hr-notices/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getHrNotice
+      tags:
+        - hr
+      x-access:
+        - member
+      responses:
+        '200':
+          description: The notice.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HrNotice'
+        default:
+          $ref: '#/components/responses/Failure'
+    patch:
+      operationId: updateHrNotice
+      tags:
+        - hr
+      description: A paid advance and a document's deadline cannot be edited.
+      x-access:
+        - hr.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HrNoticeUpdate'
+      responses:
+        '200':
+          description: The notice.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HrNotice'
+        default:
+          $ref: '#/components/responses/Failure'
+  /hr-notices/{id}/pay:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: payHrNotice
+      tags:
+        - hr
+      x-access:
+        - hr.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdvancePayment'
+      responses:
+        '200':
+          description: The advance, paid today.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HrNotice'
+        default:
+          $ref: '#/components/responses/Failure'
+  /hr-notices/{id}/resolve:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: resolveHrNotice
+      tags:
+        - hr
+      x-access:
+        - hr.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+      responses:
+        '200':
+          description: The resolved deadline.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HrNotice'
+        default:
+          $ref: '#/components/responses/Failure'
+  /hr-notices/{id}/void:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: voidHrNotice
+      tags:
+        - hr
+      x-access:
+        - hr.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+      responses:
+        '200':
+          description: The voided notice. A paid advance returns to its register.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HrNotice'
+        default:
+          $ref: '#/components/responses/Failure'
+  /hr-notice-exports:
+    servers: []
+    get:
+      operationId: exportHrNotices
+      tags:
+        - hr
+      x-access:
+        - hr.view
+        - hr.manage
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - name: period
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/PayrollPeriod'
+        - name: language
+          in: query
+          description: Spanish when omitted.
+          schema:
+            type: string
+            enum:
+              - es
+              - en
+      responses:
+        '200':
+          description: The month's notices by employee, with the days of each absence that fall in the month.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Failure'
   /invoices:
     servers: []
     get:
@@ -2705,6 +3153,472 @@ paths:
                 $ref: '#/components/schemas/Balances'
         default:
           $ref: '#/components/responses/Failure'
+  /pay-stubs:
+    servers: []
+    get:
+      operationId: listPayStubs
+      tags:
+        - pay-stubs
+      description: Without `hr.pay_stubs`, only the caller's own, once HR has sent them.
+      x-access:
+        - member
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - name: employee_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: period
+          in: query
+          schema:
+            $ref: '#/components/schemas/PayrollPeriod'
+        - name: filter
+          in: query
+          schema:
+            $ref: '#/components/schemas/PayStubFilter'
+        - name: mine
+          in: query
+          description: Only what the caller sees as an employee.
+          schema:
+            type: boolean
+      responses:
+        '200':
+          description: Stubs, latest period first. Voided ones are listed only with `filter=void`.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayStubPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createPayStub
+      tags:
+        - pay-stubs
+      description: The file is kept byte for byte. A page that names another employee gets 422.
+      x-access:
+        - hr.pay_stubs
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayStubCreation'
+      responses:
+        '201':
+          description: The stub, not yet sent.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayStub'
+        default:
+          $ref: '#/components/responses/Failure'
+  /pay-stubs/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getPayStub
+      tags:
+        - pay-stubs
+      x-access:
+        - member
+      responses:
+        '200':
+          description: The stub.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayStub'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deletePayStub
+      tags:
+        - pay-stubs
+      x-access:
+        - hr.pay_stubs
+      responses:
+        '204':
+          description: The caller's unsent stub is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
+  /pay-stubs/{id}/send:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: sendPayStub
+      tags:
+        - pay-stubs
+      description: Sends a stub that is unsent, `failed` or `no_chat`.
+      x-access:
+        - hr.pay_stubs
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+      responses:
+        '200':
+          description: The stub, `pending` while it is delivered, or `no_chat`.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayStub'
+        default:
+          $ref: '#/components/responses/Failure'
+  /pay-stubs/{id}/remind:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: remindPayStub
+      tags:
+        - pay-stubs
+      x-access:
+        - hr.pay_stubs
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+      responses:
+        '200':
+          description: The stub, whose employee has been notified.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayStub'
+        default:
+          $ref: '#/components/responses/Failure'
+  /pay-stubs/{id}/sign:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: signPayStub
+      tags:
+        - pay-stubs
+      description: Only the stub's employee can sign it, once.
+      x-access:
+        - member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayStubSignature'
+      responses:
+        '200':
+          description: The signed stub.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayStub'
+        default:
+          $ref: '#/components/responses/Failure'
+  /pay-stubs/{id}/void:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: voidPayStub
+      tags:
+        - pay-stubs
+      description: A signed stub cannot be voided.
+      x-access:
+        - hr.pay_stubs
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+      responses:
+        '200':
+          description: The stub, which its employee no longer sees.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayStub'
+        default:
+          $ref: '#/components/responses/Failure'
+  /pay-stub-totals:
+    servers: []
+    get:
+      operationId: getPayStubTotals
+      tags:
+        - pay-stubs
+      x-access:
+        - member
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - name: period
+          in: query
+          schema:
+            $ref: '#/components/schemas/PayrollPeriod'
+        - name: mine
+          in: query
+          description: Only what the caller sees as an employee.
+          schema:
+            type: boolean
+      responses:
+        '200':
+          description: The counts of the unvoided stubs that the caller may list.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayStubTotals'
+        default:
+          $ref: '#/components/responses/Failure'
+  /pay-stub-batches/send:
+    servers: []
+    post:
+      operationId: sendPayStubBatch
+      tags:
+        - pay-stubs
+      x-access:
+        - hr.pay_stubs
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayStubBatch'
+      responses:
+        '200':
+          description: The period's unsent stubs are sent.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayStubBatchResult'
+        default:
+          $ref: '#/components/responses/Failure'
+  /pay-stub-batches/resend:
+    servers: []
+    post:
+      operationId: resendPayStubBatch
+      tags:
+        - pay-stubs
+      x-access:
+        - hr.pay_stubs
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayStubBatch'
+      responses:
+        '200':
+          description: The period's undelivered stubs are sent again.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayStubBatchResult'
+        default:
+          $ref: '#/components/responses/Failure'
+  /pay-stub-batches/remind:
+    servers: []
+    post:
+      operationId: remindPayStubBatch
+      tags:
+        - pay-stubs
+      x-access:
+        - hr.pay_stubs
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayStubBatch'
+      responses:
+        '200':
+          description: The users who have not signed are notified.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayStubBatchResult'
+        default:
+          $ref: '#/components/responses/Failure'
+  /pay-stub-batches/delete:
+    servers: []
+    post:
+      operationId: deletePayStubBatch
+      tags:
+        - pay-stubs
+      x-access:
+        - hr.pay_stubs
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayStubBatch'
+      responses:
+        '200':
+          description: The caller's unsent stubs of the period are deleted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayStubBatchResult'
+        default:
+          $ref: '#/components/responses/Failure'
+  /pay-stub-uploads:
+    servers: []
+    get:
+      operationId: listPayStubUploads
+      tags:
+        - pay-stubs
+      x-access:
+        - hr.pay_stubs
+      parameters:
+        - $ref: '#/components/parameters/CompanyFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The caller's unconfirmed uploads, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayStubUploadPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createPayStubUpload
+      tags:
+        - pay-stubs
+      x-access:
+        - hr.pay_stubs
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayStubUploadCreation'
+      responses:
+        '201':
+          description: The upload, which a job splits and matches.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayStubUpload'
+        default:
+          $ref: '#/components/responses/Failure'
+  /pay-stub-uploads/{id}:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: getPayStubUpload
+      tags:
+        - pay-stubs
+      x-access:
+        - hr.pay_stubs
+      responses:
+        '200':
+          description: The upload.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayStubUpload'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deletePayStubUpload
+      tags:
+        - pay-stubs
+      x-access:
+        - hr.pay_stubs
+      responses:
+        '204':
+          description: The caller's unconfirmed upload is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
+  /pay-stub-uploads/{id}/pages:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    get:
+      operationId: listPayrollPages
+      tags:
+        - pay-stubs
+      x-access:
+        - hr.pay_stubs
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Search'
+        - name: filter
+          in: query
+          schema:
+            $ref: '#/components/schemas/PayrollPageFilter'
+      responses:
+        '200':
+          description: Pages in the order of the files.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayrollPagePage'
+        default:
+          $ref: '#/components/responses/Failure'
+  /pay-stub-uploads/{id}/assign:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: assignPayrollPage
+      tags:
+        - pay-stubs
+      x-access:
+        - hr.pay_stubs
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayrollPageAssignment'
+      responses:
+        '200':
+          description: The upload.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayStubUpload'
+        default:
+          $ref: '#/components/responses/Failure'
+  /pay-stub-uploads/{id}/confirm:
+    servers: []
+    parameters:
+      - $ref: '#/components/parameters/RecordID'
+    post:
+      operationId: confirmPayStubUpload
+      tags:
+        - pay-stubs
+      description: Creates one unsent stub per employee and file. Every page must be assigned or excluded.
+      x-access:
+        - hr.pay_stubs
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActionRequest'
+      responses:
+        '200':
+          description: The confirmed upload.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayStubUpload'
+        default:
+          $ref: '#/components/responses/Failure'
   /recipes:
     servers: []
     get:
@@ -3162,6 +4076,7 @@ paths:
         - products.manage
         - customers.manage
         - suppliers.manage
+        - hr.manage
       requestBody:
         required: true
         content:
@@ -3187,6 +4102,7 @@ paths:
         - products.manage
         - customers.manage
         - suppliers.manage
+        - hr.manage
       requestBody:
         required: true
         content:
@@ -3216,6 +4132,8 @@ paths:
         - products.manage
         - customers.manage
         - suppliers.manage
+        - hr.view
+        - hr.manage
       parameters:
         - name: kind
           in: query
@@ -4050,6 +4968,7 @@ components:
         - employee_document
         - hr_notice
         - pay_stub
+        - pay_stub_upload
         - chat_link
         - spreadsheet_import
         - vat_period
@@ -4392,6 +5311,7 @@ components:
         - role_name
         - permissions
         - companies
+        - is_employee
       properties:
         org_id:
           type: string
@@ -4412,6 +5332,9 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/MembershipCompany'
+        is_employee:
+          type: boolean
+          description: The user is linked to an employee of one of these companies.
     MembershipCompany:
       type: object
       required:
@@ -5812,6 +6735,381 @@ components:
           type: string
         content_type:
           type: string
+    PayrollPeriod:
+      type: string
+      pattern: ^20\d\d-(0[1-9]|1[0-2])$
+      description: A month as YYYY-MM.
+    DocNumber:
+      type: string
+      maxLength: 20
+      description: A DNI or a CUIL. It is stored without separators.
+    Employee:
+      type: object
+      required:
+        - id
+        - company_id
+        - full_name
+        - doc_number
+        - hire_date
+        - job_title
+        - phone
+        - address
+        - invitation_pending
+        - has_linked_chat
+        - archived
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        full_name:
+          type: string
+        doc_number:
+          $ref: '#/components/schemas/DocNumber'
+        hire_date:
+          type: string
+          format: date
+        job_title:
+          type: string
+        phone:
+          type: string
+        address:
+          type: string
+        user_id:
+          type: string
+          format: uuid
+        user_name:
+          type: string
+        user_email:
+          type: string
+        invitation_pending:
+          type: boolean
+        invitation_code:
+          type: string
+          description: Only in the first response that issues it.
+        has_linked_chat:
+          type: boolean
+        archived:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+    EmployeePage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Employee'
+        next_cursor:
+          type: string
+          nullable: true
+    EmployeeCreation:
+      type: object
+      required:
+        - company_id
+        - full_name
+        - doc_number
+        - hire_date
+      properties:
+        company_id:
+          type: string
+          format: uuid
+        full_name:
+          $ref: '#/components/schemas/Name'
+        doc_number:
+          $ref: '#/components/schemas/DocNumber'
+        hire_date:
+          type: string
+          format: date
+        job_title:
+          type: string
+          maxLength: 200
+        phone:
+          type: string
+          maxLength: 50
+        address:
+          type: string
+          maxLength: 300
+        user_id:
+          type: string
+          format: uuid
+    EmployeeUpdate:
+      type: object
+      properties:
+        full_name:
+          $ref: '#/components/schemas/Name'
+        doc_number:
+          $ref: '#/components/schemas/DocNumber'
+        hire_date:
+          type: string
+          format: date
+        job_title:
+          type: string
+          maxLength: 200
+        phone:
+          type: string
+          maxLength: 50
+        address:
+          type: string
+          maxLength: 300
+        user_id:
+          type: string
+          format: uuid
+          nullable: true
+          x-go-type: nullable.Nullable[openapi_types.UUID]
+          x-go-type-skip-optional-pointer: true
+        archived:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+    EmployeeInvitation:
+      type: object
+      required:
+        - email
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+        version:
+          $ref: '#/components/schemas/Version'
+    EmployeeDocument:
+      type: object
+      required:
+        - id
+        - company_id
+        - employee_id
+        - employee_name
+        - title
+        - file_key
+        - archived
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        employee_id:
+          type: string
+          format: uuid
+        employee_name:
+          type: string
+        title:
+          type: string
+        file_key:
+          type: string
+          format: uuid
+        expires_on:
+          type: string
+          format: date
+        archived:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+    EmployeeDocumentPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/EmployeeDocument'
+        next_cursor:
+          type: string
+          nullable: true
+    EmployeeDocumentCreation:
+      type: object
+      required:
+        - employee_id
+        - title
+        - file_key
+      properties:
+        employee_id:
+          type: string
+          format: uuid
+        title:
+          $ref: '#/components/schemas/Name'
+        file_key:
+          type: string
+          format: uuid
+        expires_on:
+          type: string
+          format: date
+    EmployeeDocumentUpdate:
+      type: object
+      properties:
+        title:
+          $ref: '#/components/schemas/Name'
+        file_key:
+          type: string
+          format: uuid
+        expires_on:
+          type: string
+          format: date
+          nullable: true
+          x-go-type: nullable.Nullable[calendar.Date]
+          x-go-type-skip-optional-pointer: true
+        archived:
+          type: boolean
+        version:
+          $ref: '#/components/schemas/Version'
+    HrNoticeKind:
+      type: string
+      enum:
+        - absence
+        - advance
+        - update
+        - deadline
+    HrNoticeStatus:
+      type: string
+      enum:
+        - active
+        - resolved
+        - void
+    HrNotice:
+      type: object
+      required:
+        - id
+        - company_id
+        - company_name
+        - employee_id
+        - employee_name
+        - kind
+        - date
+        - text
+        - currency
+        - status
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        company_name:
+          type: string
+        employee_id:
+          type: string
+          format: uuid
+        employee_name:
+          type: string
+        employee_user_id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/HrNoticeKind'
+        date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          description: The last day of an absence.
+        text:
+          type: string
+        amount:
+          $ref: '#/components/schemas/PositiveMoney'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        register_id:
+          type: string
+          format: uuid
+        register_name:
+          type: string
+        paid_on:
+          type: string
+          format: date
+        document_id:
+          type: string
+          format: uuid
+          description: The document whose expiry created the notice.
+        expires_on:
+          type: string
+          format: date
+        status:
+          $ref: '#/components/schemas/HrNoticeStatus'
+        void_reason:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+    HrNoticePage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/HrNotice'
+        next_cursor:
+          type: string
+          nullable: true
+    HrNoticeCreation:
+      type: object
+      description: |
+        `amount` is in the company's base currency. With `register_id`, an advance is paid on `date`, in the register's.
+      required:
+        - employee_id
+        - kind
+        - date
+        - text
+      properties:
+        employee_id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/HrNoticeKind'
+        date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+        text:
+          $ref: '#/components/schemas/Note'
+        amount:
+          $ref: '#/components/schemas/PositiveMoney'
+        register_id:
+          type: string
+          format: uuid
+    HrNoticeUpdate:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          nullable: true
+          x-go-type: nullable.Nullable[calendar.Date]
+          x-go-type-skip-optional-pointer: true
+        text:
+          $ref: '#/components/schemas/Note'
+        amount:
+          $ref: '#/components/schemas/PositiveMoney'
+        version:
+          $ref: '#/components/schemas/Version'
+    AdvancePayment:
+      type: object
+      required:
+        - register_id
+      properties:
+        register_id:
+          type: string
+          format: uuid
+        version:
+          $ref: '#/components/schemas/Version'
     Invoice:
       required:
         - id
@@ -6794,6 +8092,365 @@ components:
           type: integer
         approved:
           type: integer
+    PayStubSendStatus:
+      type: string
+      enum:
+        - pending
+        - sent
+        - failed
+        - no_chat
+    PayStubFilter:
+      type: string
+      description: '`unsigned` stubs have been sent. The `undelivered` ones among them are `failed` or `no_chat`.'
+      enum:
+        - unsent
+        - unsigned
+        - undelivered
+        - signed
+        - disputed
+        - void
+    PayStubTitle:
+      type: string
+      maxLength: 60
+      description: Tells apart the stubs of one period, such as "Aguinaldo".
+    PayStub:
+      type: object
+      required:
+        - id
+        - company_id
+        - employee_id
+        - employee_name
+        - period
+        - title
+        - file_key
+        - created_by
+        - send_status
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        employee_id:
+          type: string
+          format: uuid
+        employee_name:
+          type: string
+        employee_user_id:
+          type: string
+          format: uuid
+        period:
+          $ref: '#/components/schemas/PayrollPeriod'
+        title:
+          $ref: '#/components/schemas/PayStubTitle'
+        file_key:
+          type: string
+          format: uuid
+        created_by:
+          type: string
+          format: uuid
+        released_at:
+          type: string
+          format: date-time
+          description: When HR first sent the stub.
+        send_status:
+          $ref: '#/components/schemas/PayStubSendStatus'
+        sent_at:
+          type: string
+          format: date-time
+          description: When the chat service accepted it.
+        reminded_at:
+          type: string
+          format: date-time
+        signed_at:
+          type: string
+          format: date-time
+        signed_by:
+          type: string
+          format: uuid
+        signer_email:
+          type: string
+        signature_key:
+          type: string
+          format: uuid
+        signed_file_key:
+          type: string
+          format: uuid
+          description: The stub followed by a page that records the signature.
+        file_sha256:
+          type: string
+          description: The hash of the file that was signed.
+        in_agreement:
+          type: boolean
+        comment:
+          type: string
+        void_reason:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+    PayStubPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayStub'
+        next_cursor:
+          type: string
+          nullable: true
+    PayStubCreation:
+      type: object
+      required:
+        - employee_id
+        - period
+        - file_key
+      properties:
+        employee_id:
+          type: string
+          format: uuid
+        period:
+          $ref: '#/components/schemas/PayrollPeriod'
+        title:
+          $ref: '#/components/schemas/PayStubTitle'
+        file_key:
+          type: string
+          format: uuid
+    PayStubSignature:
+      type: object
+      required:
+        - signature_key
+      properties:
+        signature_key:
+          type: string
+          format: uuid
+          description: A PNG or JPEG drawing that the caller uploaded.
+        in_agreement:
+          type: boolean
+          description: True when omitted. False needs a `comment`.
+        comment:
+          $ref: '#/components/schemas/Note'
+        version:
+          $ref: '#/components/schemas/Version'
+    PayStubTotals:
+      type: object
+      description: One count per `PayStubFilter`. `sending` stubs are waiting for the chat service.
+      required:
+        - unsent
+        - unsigned
+        - undelivered
+        - signed
+        - disputed
+        - sending
+      properties:
+        unsent:
+          type: integer
+        unsigned:
+          type: integer
+        undelivered:
+          type: integer
+        signed:
+          type: integer
+        disputed:
+          type: integer
+        sending:
+          type: integer
+    PayStubBatch:
+      type: object
+      required:
+        - period
+      properties:
+        period:
+          $ref: '#/components/schemas/PayrollPeriod'
+        company_id:
+          type: string
+          format: uuid
+          description: Every company of the membership when omitted.
+        expected_count:
+          type: integer
+          minimum: 0
+          description: Another number of matching stubs gets 409 `stale_version`.
+    PayStubBatchResult:
+      type: object
+      required:
+        - stub_count
+      properties:
+        stub_count:
+          type: integer
+    PayStubUploadStatus:
+      type: string
+      enum:
+        - processing
+        - to_review
+        - confirmed
+        - failed
+    PayStubUpload:
+      type: object
+      required:
+        - id
+        - company_id
+        - period
+        - title
+        - created_by
+        - status
+        - page_count
+        - processed_page_count
+        - assigned_page_count
+        - unassigned_page_count
+        - excluded_page_count
+        - stub_count
+        - repeated_employee_count
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_id:
+          type: string
+          format: uuid
+        period:
+          $ref: '#/components/schemas/PayrollPeriod'
+        title:
+          $ref: '#/components/schemas/PayStubTitle'
+        created_by:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/PayStubUploadStatus'
+        page_count:
+          type: integer
+          description: Zero until the files have been read.
+        processed_page_count:
+          type: integer
+        assigned_page_count:
+          type: integer
+        unassigned_page_count:
+          type: integer
+        excluded_page_count:
+          type: integer
+        stub_count:
+          type: integer
+          description: The stubs that the assigned pages make.
+        repeated_employee_count:
+          type: integer
+          description: Its employees who already have a stub of this period and title.
+        failure_code:
+          type: string
+        failed_file_name:
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+    PayStubUploadPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayStubUpload'
+        next_cursor:
+          type: string
+          nullable: true
+    PayStubUploadCreation:
+      type: object
+      required:
+        - company_id
+        - period
+        - file_keys
+      properties:
+        company_id:
+          type: string
+          format: uuid
+        period:
+          $ref: '#/components/schemas/PayrollPeriod'
+        title:
+          $ref: '#/components/schemas/PayStubTitle'
+        file_keys:
+          type: array
+          description: PDF files of at most 1,000 pages and 100 MB in all.
+          minItems: 1
+          maxItems: 500
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+    PayrollPageMatch:
+      type: string
+      enum:
+        - matched
+        - manual
+        - excluded
+        - no_person
+        - unknown_person
+        - several_people
+    PayrollPageFilter:
+      type: string
+      enum:
+        - assigned
+        - unassigned
+        - excluded
+    PayrollPage:
+      type: object
+      required:
+        - id
+        - file_name
+        - page_number
+        - file_key
+        - match_status
+      properties:
+        id:
+          type: string
+          format: uuid
+        file_name:
+          type: string
+        page_number:
+          type: integer
+        file_key:
+          type: string
+          format: uuid
+          description: A PDF of only this page.
+        match_status:
+          $ref: '#/components/schemas/PayrollPageMatch'
+        employee_id:
+          type: string
+          format: uuid
+        employee_name:
+          type: string
+        doc_number:
+          type: string
+    PayrollPagePage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayrollPage'
+        next_cursor:
+          type: string
+          nullable: true
+    PayrollPageAssignment:
+      type: object
+      required:
+        - page_id
+      properties:
+        page_id:
+          type: string
+          format: uuid
+        employee_id:
+          type: string
+          format: uuid
+          description: The page is excluded when omitted.
+        version:
+          $ref: '#/components/schemas/Version'
     RecipeLineEntry:
       type: object
       required:
@@ -7300,6 +8957,7 @@ components:
         - products
         - customers
         - suppliers
+        - employees
     SpreadsheetLanguage:
       type: string
       enum:

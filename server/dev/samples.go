@@ -15,10 +15,13 @@ import (
 func newWriteSamplesCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "write-samples DIRECTORY",
-		Short: "Write the demo's sample invoices, dated in the last weeks, and spreadsheets",
+		Short: "Write the demo's sample invoices, dated in the last weeks, payrolls and spreadsheets",
 		Args:  cobra.ExactArgs(1),
 		RunE: func(command *cobra.Command, arguments []string) error {
 			if err := writeSampleInvoices(command.Context(), arguments[0]); err != nil {
+				return err
+			}
+			if err := writeSamplePayrolls(arguments[0]); err != nil {
 				return err
 			}
 			return writeSampleSpreadsheets(arguments[0])

@@ -4,9 +4,11 @@ import {catalogModule} from '../screens/catalog/module';
 import {channelsModule} from '../screens/channels/module';
 import {expensesModule} from '../screens/expenses/module';
 import {filesModule} from '../screens/files/module';
+import {hrModule} from '../screens/hr/module';
 import {invoicesModule} from '../screens/invoices/module';
 import {notificationsModule} from '../screens/notifications/module';
 import {payablesModule} from '../screens/payables/module';
+import {payStubsModule} from '../screens/payStubs/module';
 import {pricesModule} from '../screens/prices/module';
 import {productionModule} from '../screens/production/module';
 import {receiptsModule} from '../screens/receipts/module';
@@ -28,6 +30,8 @@ export const modules: AppModule[] = [
   receiptsModule,
   catalogModule,
   pricesModule,
+  hrModule,
+  payStubsModule,
   spreadsheetsModule,
   adminModule,
   auditModule,

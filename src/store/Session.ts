@@ -31,7 +31,11 @@ export function findMembership(
 
 /** Returns a value that changes when what membership may see changes. */
 export function getAccessFingerprint(membership?: Schemas['Membership']): string {
-  return JSON.stringify([membership?.permissions, membership?.companies.map(({id}) => id)]);
+  return JSON.stringify([
+    membership?.permissions,
+    membership?.companies.map(({id}) => id),
+    membership?.is_employee,
+  ]);
 }
 
 /** Who is signed in, and their active organization and company. */

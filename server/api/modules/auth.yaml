@@ -205,7 +205,7 @@ components:
         full_name: {type: string}
     Membership:
       type: object
-      required: [org_id, org_name, time_zone, role_name, permissions, companies]
+      required: [org_id, org_name, time_zone, role_name, permissions, companies, is_employee]
       properties:
         org_id: {type: string, format: uuid}
         org_name: {type: string}
@@ -214,6 +214,7 @@ components:
         role_key: {$ref: '#/components/schemas/RoleKey'}
         permissions: {type: array, items: {$ref: './common.yaml#/components/schemas/Permission'}}
         companies: {type: array, items: {$ref: '#/components/schemas/MembershipCompany'}}
+        is_employee: {type: boolean, description: The user is linked to an employee of one of these companies.}
     MembershipCompany:
       type: object
       required: [id, legal_name, tax_id, base_currency]

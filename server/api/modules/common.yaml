@@ -96,7 +96,7 @@ components:
         register, category, cash_movement, transfer, payment_order, expense,
         product, price_list, recipe, production_order, production_report, receipt,
         order, payment,
-        employee, employee_document, hr_notice, pay_stub, chat_link,
+        employee, employee_document, hr_notice, pay_stub, pay_stub_upload, chat_link,
         spreadsheet_import, vat_period, withholding_regime, reconciliation]
     Verb:
       type: string

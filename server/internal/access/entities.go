@@ -43,10 +43,11 @@ var viewAllPermissions = map[api.Entity][]api.Permission{
 	api.EntityOrder:   {api.PermissionOrdersViewAll, api.PermissionDeliveriesViewAll},
 	api.EntityPayment: {api.PermissionPaymentsViewAll},
 
-	api.EntityEmployee:         {api.PermissionHrView},
-	api.EntityEmployeeDocument: {api.PermissionHrView},
-	api.EntityHrNotice:         {api.PermissionHrView},
+	api.EntityEmployee:         {api.PermissionHrView, api.PermissionHrManage},
+	api.EntityEmployeeDocument: {api.PermissionHrView, api.PermissionHrManage},
+	api.EntityHrNotice:         {api.PermissionHrView, api.PermissionHrManage},
 	api.EntityPayStub:          {api.PermissionHrPayStubs},
+	api.EntityPayStubUpload:    {api.PermissionHrPayStubs},
 	api.EntityChatLink:         {api.PermissionHrPayStubs},
 
 	api.EntitySpreadsheetImport: {api.PermissionAuditView},

@@ -23,6 +23,7 @@ var pickListPermissions = map[api.Entity][]api.Permission{
 	api.EntityRecipe:            {api.PermissionProductionManage},
 	api.EntityProductionOrder:   {api.PermissionProductionManage, api.PermissionProductionReport},
 	api.EntityInvoice:           {api.PermissionPaymentOrdersPrepare, api.PermissionReceiptsCreate},
+	api.EntityEmployee:          {api.PermissionHrPayStubs},
 	api.EntityWithholdingRegime: {api.PermissionPaymentOrdersPrepare},
 }
 

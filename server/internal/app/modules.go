@@ -14,6 +14,8 @@ import (
 	"hornero/internal/expenses"
 	"hornero/internal/extraction"
 	"hornero/internal/files"
+	"hornero/internal/hr"
+	"hornero/internal/hr/paystubs"
 	"hornero/internal/intake"
 	"hornero/internal/invoices"
 	"hornero/internal/ledger/account"
@@ -42,6 +44,7 @@ type Modules struct {
 	Documents     *documents.Service
 	Expenses      *expenses.Service
 	Files         *files.Service
+	HR            *hr.Service
 	Intake        *intake.Service
 	Invoices      *invoices.Service
 	Notifications *notifications.Service
@@ -49,6 +52,7 @@ type Modules struct {
 	Outbox        *mail.Outbox
 	Parties       *parties.Service
 	Payables      *payables.Service
+	PayStubs      *paystubs.Service
 	Treasury      *treasury.Service
 	Production    *production.Service
 	Receipts      *receipts.Service
@@ -74,9 +78,15 @@ func newModules(runner *command.Runner, hub *live.Hub, store blob.Store, config 
 	m.Receipts = receipts.NewService(runner)
 	m.Spreadsheets = spreadsheets.NewService(runner, m.Files)
 	m.Intake = intake.NewService(runner, m.Files, config.SecretKey, options.Intake)
+	m.HR = hr.NewService(runner, m.Organizations)
+	m.PayStubs = paystubs.NewService(runner, m.Files, m.Intake)
 
 	m.Files.RegisterOwner(commonapi.EntityDocument, m.Documents.AuthorizeRead)
 	m.Files.RegisterOwner(commonapi.EntityExpense, m.Expenses.AuthorizeRead)
+	m.Files.RegisterOwner(commonapi.EntityEmployeeDocument, m.HR.AuthorizeDocumentRead)
+	m.Files.RegisterOwner(commonapi.EntityPayStub, m.PayStubs.AuthorizeRead)
+	m.Files.RegisterOwner(commonapi.EntityPayStubUpload, m.PayStubs.AuthorizeUploadRead)
+	m.Intake.RegisterDeliveryFailureHandler(paystubs.RecordDeliveryFailure)
 	return m
 }
 
@@ -87,6 +97,9 @@ func (m *Modules) defineJobs(runner *command.Runner) []jobs.Definition {
 		m.Documents.DefineExtractionJob(),
 		m.Notifications.DefineCleanupJob(),
 		m.Outbox.DefineSendJob(),
+		m.HR.DefineDeadlineJob(),
+		m.PayStubs.DefineDeliveryJob(),
+		m.PayStubs.DefineSplitJob(),
 	)
 }
 

@@ -13,11 +13,13 @@ import (
 	"hornero/api/documentsapi"
 	"hornero/api/expensesapi"
 	"hornero/api/filesapi"
+	"hornero/api/hrapi"
 	"hornero/api/invoicesapi"
 	"hornero/api/notificationsapi"
 	"hornero/api/organizationsapi"
 	"hornero/api/partiesapi"
 	"hornero/api/payablesapi"
+	"hornero/api/paystubsapi"
 	"hornero/api/productionapi"
 	"hornero/api/receiptsapi"
 	"hornero/api/spreadsheetsapi"
@@ -80,5 +82,7 @@ func registerRoutes(router gin.IRouter, app *App) {
 	catalogapi.RegisterHandlers(router, catalogapi.NewStrictHandlerWithOptions(m.Catalog, nil, strictOptions))
 	productionapi.RegisterHandlers(router, productionapi.NewStrictHandlerWithOptions(m.Production, nil, strictOptions))
 	receiptsapi.RegisterHandlers(router, receiptsapi.NewStrictHandlerWithOptions(m.Receipts, nil, strictOptions))
+	hrapi.RegisterHandlers(router, hrapi.NewStrictHandlerWithOptions(m.HR, nil, strictOptions))
+	paystubsapi.RegisterHandlers(router, paystubsapi.NewStrictHandlerWithOptions(m.PayStubs, nil, strictOptions))
 	spreadsheetsapi.RegisterHandlers(router, spreadsheetsapi.NewStrictHandlerWithOptions(m.Spreadsheets, nil, strictOptions))
 }

@@ -101,6 +101,7 @@ func mapMembership(row db.ListMembershipsRow, companies []db.ListMembershipCompa
 		RoleName:    row.RoleName,
 		RoleKey:     optional.Convert[api.RoleKey](row.RoleKey),
 		Permissions: row.Permissions,
+		IsEmployee:  row.IsEmployee,
 		Companies:   []api.MembershipCompany{},
 	}
 	for _, company := range companies {

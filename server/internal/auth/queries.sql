@@ -19,7 +19,8 @@ SELECT * FROM users WHERE email = lower(@email) FOR NO KEY UPDATE;
 UPDATE users SET password_hash = @password_hash WHERE id = @id;
 
 -- name: ListMemberships :many
-SELECT m.org_id, m.full_name, o.name AS org_name, o.time_zone, r.name AS role_name, r.key AS role_key, r.permissions
+SELECT m.org_id, m.full_name, o.name AS org_name, o.time_zone, r.name AS role_name, r.key AS role_key, r.permissions,
+    EXISTS (SELECT FROM employees e WHERE e.user_id = m.user_id AND e.company_id = ANY(m.company_ids)) AS is_employee
 FROM memberships m
 JOIN organizations o ON o.id = m.org_id
 JOIN roles r ON r.id = m.role_id

@@ -8,13 +8,17 @@ import {channels} from './channels';
 import {channelSteps} from './channelSteps';
 import {chatLinks} from './chatLinks';
 import {common} from './common';
+import {employees} from './employees';
 import {expenses} from './expenses';
 import {files} from './files';
 import {home} from './home';
+import {hrNotices} from './hrNotices';
 import {invoices} from './invoices';
 import {notifications} from './notifications';
 import {parties} from './parties';
 import {payables} from './payables';
+import {payStubs} from './payStubs';
+import {payStubUploads} from './payStubUploads';
 import {permissions} from './permissions';
 import {prices} from './prices';
 import {production} from './production';
@@ -37,13 +41,17 @@ const catalogs = {
   channelSteps,
   chatLinks,
   common,
+  employees,
   expenses,
   files,
   home,
+  hrNotices,
   invoices,
   notifications,
   parties,
   payables,
+  payStubs,
+  payStubUploads,
   prices,
   production,
   receipts,

@@ -19,7 +19,11 @@ declare module '../../navigation/types' {
     UserList: undefined;
     User: {id: string};
     UserForm: {user: Schemas['User']} | undefined;
-    AccessCode: {kind: 'invitation' | 'reset'; code: string; user: Schemas['User']};
+    AccessCode: {
+      kind: 'invitation' | 'reset';
+      code: string;
+      user: Pick<Schemas['User'], 'email' | 'full_name'>;
+    };
     RoleList: undefined;
     Role: {id: string};
     /** With isCopy, the form creates a new role from role. */
