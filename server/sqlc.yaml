@@ -75,3 +75,5 @@ sql:
   - {<<: *package, queries: internal/sales/queries.sql, gen: {go: {<<: *go, out: internal/sales/db}}}
   - {<<: *package, queries: internal/taxes/queries.sql, gen: {go: {<<: *go, out: internal/taxes/db}}}
   - {<<: *package, queries: internal/reports/queries.sql, gen: {go: {<<: *go, out: internal/reports/db}}}
+  - {<<: *package, queries: internal/hr/queries.sql, gen: {go: {<<: *go, out: internal/hr/db}}}
+  - {<<: *package, queries: internal/hr/paystubs/queries.sql, gen: {go: {<<: *go, out: internal/hr/paystubs/db}}}

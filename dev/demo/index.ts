@@ -3,6 +3,7 @@ import {seedAdministration} from './administration';
 import {seedCatalog} from './catalog';
 import {seedChannels} from './channels';
 import {seedExpenses} from './expenses';
+import {seedHr} from './hr';
 import {seedInvoices} from './invoices';
 import {seedOrganizations} from './organizations';
 import {seedPayables} from './payables';
@@ -25,6 +26,7 @@ export async function seedDemoData(server: LocalServer): Promise<void> {
     seedCatalog,
     seedProduction,
     seedSales,
+    seedHr,
   ]) {
     await seedModule(demo);
   }

@@ -15,6 +15,7 @@ import-mapping:
   ./auth.yaml: hornero/api/authapi
   ./catalog.yaml: hornero/api/catalogapi
   ./common.yaml: hornero/api/commonapi
+  ./hr.yaml: hornero/api/hrapi
   ./invoices.yaml: hornero/api/invoicesapi
   ./expenses.yaml: hornero/api/expensesapi
   ./spreadsheets.yaml: hornero/api/spreadsheetsapi

@@ -6,11 +6,13 @@ import {customersModule} from '../screens/customers/module';
 import {deliveriesModule} from '../screens/deliveries/module';
 import {expensesModule} from '../screens/expenses/module';
 import {filesModule} from '../screens/files/module';
+import {hrModule} from '../screens/hr/module';
 import {invoicesModule} from '../screens/invoices/module';
 import {notificationsModule} from '../screens/notifications/module';
 import {ordersModule} from '../screens/orders/module';
 import {payablesModule} from '../screens/payables/module';
 import {paymentsModule} from '../screens/payments/module';
+import {payStubsModule} from '../screens/payStubs/module';
 import {pricesModule} from '../screens/prices/module';
 import {productionModule} from '../screens/production/module';
 import {receiptsModule} from '../screens/receipts/module';
@@ -38,6 +40,8 @@ export const modules: AppModule[] = [
   receiptsModule,
   catalogModule,
   pricesModule,
+  hrModule,
+  payStubsModule,
   spreadsheetsModule,
   adminModule,
   auditModule,

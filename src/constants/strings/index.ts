@@ -10,15 +10,19 @@ import {chatLinks} from './chatLinks';
 import {common} from './common';
 import {customers} from './customers';
 import {deliveries} from './deliveries';
+import {employees} from './employees';
 import {expenses} from './expenses';
 import {files} from './files';
 import {home} from './home';
+import {hrNotices} from './hrNotices';
 import {invoices} from './invoices';
 import {notifications} from './notifications';
 import {orders} from './orders';
 import {parties} from './parties';
 import {payables} from './payables';
 import {payments} from './payments';
+import {payStubs} from './payStubs';
+import {payStubUploads} from './payStubUploads';
 import {permissions} from './permissions';
 import {prices} from './prices';
 import {production} from './production';
@@ -46,14 +50,18 @@ const catalogs = {
   common,
   customers,
   deliveries,
+  employees,
   expenses,
   files,
   home,
+  hrNotices,
   invoices,
   notifications,
   orders,
   parties,
   payables,
+  payStubs,
+  payStubUploads,
   prices,
   production,
   receipts,
