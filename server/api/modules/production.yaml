@@ -78,6 +78,10 @@ paths:
         - $ref: './common.yaml#/components/parameters/Search'
         - {name: status, in: query, schema: {$ref: '#/components/schemas/ProductionOrderStatus'}}
         - {name: open, in: query, description: Only planned orders and those in progress., schema: {type: boolean}}
+        - {name: exclude_cancelled, in: query, schema: {type: boolean}}
+        - {name: product_id, in: query, schema: {type: string, format: uuid}}
+        - $ref: './common.yaml#/components/parameters/DateFrom'
+        - $ref: './common.yaml#/components/parameters/DateTo'
       responses:
         '200':
           description: Orders, newest first.

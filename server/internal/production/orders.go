@@ -13,6 +13,7 @@ import (
 	api "hornero/api/productionapi"
 	"hornero/internal/access"
 	"hornero/internal/ledger/stock"
+	"hornero/internal/platform/calendar"
 	"hornero/internal/platform/optional"
 	"hornero/internal/platform/pagination"
 	"hornero/internal/platform/postgres"
@@ -38,6 +39,9 @@ func (s *Service) ListProductionOrders(
 	rows, err := db.New(s.runner.Pool).ListOrders(ctx, db.ListOrdersParams{
 		CompanyIDs: access.GetScope(ctx).FilterCompanies(params.CompanyID),
 		Statuses:   listRequestedStatuses(params),
+		ProductID:  params.ProductID,
+		DateFrom:   optional.GetOr(params.DateFrom, calendar.MinDate),
+		DateTo:     optional.GetOr(params.DateTo, calendar.MaxDate),
 		Search:     postgres.BuildSearchPattern(params.Search),
 		AfterID:    page.After,
 		RowLimit:   page.RowLimit,
@@ -64,6 +68,9 @@ func (s *Service) GetProductionOrder(
 func listRequestedStatuses(params api.ListProductionOrdersParams) []string {
 	var statuses []string
 	for _, status := range []api.ProductionOrderStatus{statusPlanned, statusInProgress, statusDone, statusCancelled} {
+		if status == statusCancelled && optional.GetOr(params.ExcludeCancelled, false) {
+			continue
+		}
 		matchesStatus := params.Status == nil || *params.Status == status
 		if matchesStatus && (isOpen(status) || !optional.GetOr(params.Open, false)) {
 			statuses = append(statuses, string(status))

@@ -72,6 +72,8 @@ CROSS JOIN unnest(@statuses::text[]) AS selected (status)
 CROSS JOIN LATERAL (
     SELECT * FROM production_orders o
     WHERE o.company_id = scope.company_id AND o.status = selected.status AND o.id < @after_id
+        AND o.date >= @date_from::date AND o.date <= @date_to::date
+        AND (sqlc.narg(product_id)::uuid IS NULL OR o.product_id = sqlc.narg(product_id))
         AND (sqlc.narg(search)::text IS NULL OR o.search_text LIKE normalize_search(sqlc.narg(search)))
     ORDER BY o.id DESC
     LIMIT @row_limit::integer
