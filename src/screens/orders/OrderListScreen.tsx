@@ -59,6 +59,8 @@ export function OrderListScreen({route}: ScreenProps<'OrderList'>): ReactElement
     group => isUndelivered(group.status) || group.status === 'delivered',
   );
   const queuedWrites = useQueuedWrites('order');
+  const showsOpenAmount =
+    !filters.product_id && Boolean(status === 'delivered' || filters.due_from || filters.due_to);
 
   return (
     <Screen title={t('orders.title')} actions={<PriceListButton />}>
@@ -78,17 +80,14 @@ export function OrderListScreen({route}: ScreenProps<'OrderList'>): ReactElement
         isFiltered={tab !== 'all' || search !== '' || Object.values(filters).some(Boolean)}
         header={<QueuedWriteRows writes={queuedWrites} />}
         empty={{icon: 'cart-outline', title: t('orders.emptyTitle'), hint: t('orders.emptyHint')}}
-        renderItem={order => <OrderRow order={order} />}
+        renderItem={order => <OrderRow order={order} showsOpenAmount={showsOpenAmount} />}
       />
       {tabGroups && search === '' && (
         <OrderTotalBar
           groups={tabGroups.filter(group =>
             status ? group.status === status : isActive(group.status),
           )}
-          showsOpenAmount={
-            !filters.product_id &&
-            Boolean(status === 'delivered' || filters.due_from || filters.due_to)
-          }
+          showsOpenAmount={showsOpenAmount}
         />
       )}
       <ListActions />
@@ -96,25 +95,27 @@ export function OrderListScreen({route}: ScreenProps<'OrderList'>): ReactElement
   );
 }
 
-function OrderRow({order}: {order: OrderSummary}) {
+function OrderRow({order, showsOpenAmount}: {order: OrderSummary; showsOpenAmount: boolean}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const getCompanyTag = useCompanyTag();
   const canViewAll = useHasPermission('orders.view_all');
   const isUnpaid = order.status === 'delivered';
+  const amount = showsOpenAmount ? order.open_amount : (order.product_amount ?? order.total);
+  const partialPaymentDetail = showsOpenAmount
+    ? t('payables.ofTotal', {total: formatMoney(order.total, order.currency)})
+    : t('parties.openAmountOf', {amount: formatMoney(order.open_amount, order.currency)});
 
   return (
     <LedgerRow
       title={order.customer_name}
-      amount={formatMoney(order.product_amount ?? order.total, order.currency)}
+      amount={formatMoney(amount, order.currency)}
       details={[
         t('orders.number', {number: order.number}),
         formatDate(order.date),
         canViewAll && order.salesperson_name,
         isUnpaid && order.due_date && t('parties.dueOn', {date: formatDate(order.due_date)}),
-        isUnpaid &&
-          order.open_amount !== order.total &&
-          t('parties.openAmountOf', {amount: formatMoney(order.open_amount, order.currency)}),
+        isUnpaid && order.open_amount !== order.total && partialPaymentDetail,
         getCompanyTag(order.company_id),
       ]}
       badge={<OrderBadges order={order} />}
