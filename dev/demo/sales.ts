@@ -17,16 +17,24 @@ const customerRows: [string, string, string, number, Schemas['PaymentMethod']][]
   ['Minimercado Bernal', '9 de Julio 240, Bernal', 'Comercios', 7, 'card'],
 ];
 
+/** For each of customerRows: its day within ORDER_INTERVAL_DAYS, and the relative size of its orders. */
+const orderDays = [1, 8, 3, 10, 5, 12, 13, 6];
+const orderSizes = [1.6, 3.2, 0.7, 2, 4.2, 1, 1, 0.8];
+
+/** Orders were smaller in the past, by this fraction per day. */
+const DAILY_GROWTH = 0.003;
+
 type DemoCustomer = Schemas['Party'] & {
   items: Schemas['PriceItem'][];
   method: Schemas['PaymentMethod'];
   registerId: string;
+  orderSize: number;
 };
 
 export async function seedSales(demo: Demo): Promise<void> {
   const customers = await createCustomers(demo);
   for (let ageDays = HISTORY_DAYS; ageDays > 0; ageDays--) {
-    const customer = customers[ageDays % ORDER_INTERVAL_DAYS];
+    const customer = customers[orderDays.indexOf(ageDays % ORDER_INTERVAL_DAYS)];
     if (!customer) {
       continue;
     }
@@ -60,7 +68,11 @@ async function seedCurrentOrders(demo: Demo, customers: DemoCustomer[]) {
 
 async function createCustomers({group}: Demo): Promise<DemoCustomer[]> {
   const {api} = group.admin;
-  const prices = (await api.get('/price-items', {})).items;
+  const prices = (await api.get('/price-items', {})).items.sort(
+    (first, second) =>
+      first.product_name.localeCompare(second.product_name) ||
+      Number(first.factor) - Number(second.factor),
+  );
   const customers: DemoCustomer[] = [];
   for (const [index, [name, address, listName, termDays, method]] of customerRows.entries()) {
     const items = prices.filter(item => item.list_name === listName);
@@ -74,7 +86,7 @@ async function createCustomers({group}: Demo): Promise<DemoCustomer[]> {
         price_list_id: list_id,
         payment_term_days: termDays,
         discount_percent: method === 'check' ? '5' : '0',
-        credit_limit: String(termDays * 30_000),
+        credit_limit: (termDays * 30_000 * orderSizes[index]).toFixed(0),
       },
     });
     const registerName = {
@@ -87,6 +99,7 @@ async function createCustomers({group}: Demo): Promise<DemoCustomer[]> {
       ...customer,
       items,
       method,
+      orderSize: orderSizes[index],
       registerId: await findRegisterId(api, company_id, registerName),
     });
   }
@@ -100,15 +113,15 @@ function createOrder(
   fields: Partial<Schemas['OrderCreation']> = {},
 ) {
   const seed = Math.abs(ageDays) + customer.name.length;
+  const scale = customer.orderSize * (1 - DAILY_GROWTH * ageDays);
   const lines = customer.items
     .filter((_item, index) => (seed + index) % 3 !== 0)
     .filter((item, index, items) => item.product_id !== items[index - 1]?.product_id)
-    .map((item, index) => ({
-      presentation_id: item.presentation_id,
-      qty: String(
-        item.factor === '1' ? 6 + 2 * ((seed + 5 * index) % 11) : 1 + ((seed + index) % 2),
-      ),
-    }));
+    .map((item, index) => {
+      const baseQty =
+        item.factor === '1' ? 12 + ((seed + 5 * index) % 11) : 1 + ((seed + index) % 2);
+      return {presentation_id: item.presentation_id, qty: String(Math.ceil(baseQty * scale))};
+    });
   const salesperson = customer.company_id === bakeryId ? members.seller : members.administrator;
   return salesperson.api.post('/orders', {
     body: {
