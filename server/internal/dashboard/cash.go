@@ -17,7 +17,11 @@ import (
 	"hornero/internal/platform/optional"
 )
 
-var registerKinds = []api.RegisterGroupKind{api.RegisterGroupKindCash, api.RegisterGroupKindBank, api.RegisterGroupKindChecks}
+var registerKinds = []api.RegisterGroupKind{
+	api.RegisterGroupKindCash,
+	api.RegisterGroupKindBank,
+	api.RegisterGroupKindChecks,
+}
 
 // listRegisters returns the registers whose movements the caller may see, archived ones included, and their ids.
 func (s *Service) listRegisters(
@@ -51,7 +55,10 @@ func (s *Service) GetCashPosition(
 		return nil, err
 	}
 	firstDay, _ := getTrendPeriod(s.getToday(access.GetScope(ctx)), nil)
-	changes, err := s.queries.SumBalanceChangesByDate(ctx, db.SumBalanceChangesByDateParams{RegisterIDs: ids, DateFrom: firstDay})
+	changes, err := s.queries.SumBalanceChangesByDate(
+		ctx,
+		db.SumBalanceChangesByDateParams{RegisterIDs: ids, DateFrom: firstDay},
+	)
 	if err != nil {
 		return nil, fmt.Errorf("sum balance changes: %w", err)
 	}
@@ -84,7 +91,10 @@ func buildRegisterGroup(registers []db.ListRegistersRow, kind api.RegisterGroupK
 }
 
 // GetCashFlow handles GET /dashboard/cash-flow.
-func (s *Service) GetCashFlow(ctx context.Context, request api.GetCashFlowRequestObject) (api.GetCashFlowResponseObject, error) {
+func (s *Service) GetCashFlow(
+	ctx context.Context,
+	request api.GetCashFlowRequestObject,
+) (api.GetCashFlowResponseObject, error) {
 	params := request.Params
 	_, ids, err := s.listRegisters(ctx, params.CompanyID, params.Currency)
 	if err != nil {

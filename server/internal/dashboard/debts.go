@@ -34,7 +34,10 @@ func (s *Service) GetReceivables(
 }
 
 // GetPayables handles GET /dashboard/payables.
-func (s *Service) GetPayables(ctx context.Context, request api.GetPayablesRequestObject) (api.GetPayablesResponseObject, error) {
+func (s *Service) GetPayables(
+	ctx context.Context,
+	request api.GetPayablesRequestObject,
+) (api.GetPayablesResponseObject, error) {
 	scope := access.GetScope(ctx)
 	if err := requireViewAll(scope, commonapi.EntityPaymentOrder); err != nil {
 		return nil, err
@@ -88,9 +91,14 @@ func (s *Service) ListPartyBalances(
 	if len(rows) > 0 {
 		ranking.Total = money.NewAmount(rows[0].Total)
 	}
-	ranking.Items, ranking.NextCursor = pagination.Build(page, rows, mapPartyBalance, func(row db.ListPartyBalancesRow) rankKey {
-		return rankKey{Value: row.Amount.String(), ID: row.ID}
-	})
+	ranking.Items, ranking.NextCursor = pagination.Build(
+		page,
+		rows,
+		mapPartyBalance,
+		func(row db.ListPartyBalancesRow) rankKey {
+			return rankKey{Value: row.Amount.String(), ID: row.ID}
+		},
+	)
 	return ranking, nil
 }
 

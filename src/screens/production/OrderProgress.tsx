@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -15,14 +16,21 @@ const statusTones = {
   cancelled: 'neutral',
 } as const;
 
+export function formatProgress(
+  t: TFunction,
+  order: Pick<ProductionOrder, 'produced_qty' | 'target_qty' | 'base_unit'>,
+): string {
+  return t('production.progress', {
+    produced: formatDecimal(order.produced_qty),
+    target: formatQuantity(order.target_qty, order.base_unit),
+  });
+}
+
 /** The name, status and progress bar of an order, for use inside a Card. */
 export function OrderProgress({order}: {order: ProductionOrder}): ReactElement {
   const {t} = useTranslation();
   const getCompanyTag = useCompanyTag();
-  const progress = t('production.progress', {
-    produced: formatDecimal(order.produced_qty),
-    target: formatQuantity(order.target_qty, order.base_unit),
-  });
+  const progress = formatProgress(t, order);
 
   return (
     <>
