@@ -10,6 +10,8 @@ module.exports = {
   globalTeardown: '<rootDir>/test/support/stopServer.ts',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  // The d3 packages ship only .mjs files, which the preset does not transform.
+  transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native[^/]*|@react-navigation|@gorhom|@openspacelabs|uuid|d3-[^/]*|internmap)/)',
   ],

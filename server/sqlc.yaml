@@ -45,7 +45,7 @@ sql:
         rename: {ids: IDs, company_ids: CompanyIDs, owner_ids: OwnerIDs, candidate_company_ids: CandidateCompanyIDs,
           product_ids: ProductIDs, presentation_ids: PresentationIDs, reversed_ids: ReversedIDs, skus: SKUs,
           updated_product_ids: UpdatedProductIDs, ingredient_ids: IngredientIDs, party_ids: PartyIDs,
-          invoice_ids: InvoiceIDs, user_ids: UserIDs}
+          invoice_ids: InvoiceIDs, user_ids: UserIDs, register_ids: RegisterIDs}
   - {<<: *package, queries: internal/auth/queries.sql, gen: {go: {<<: *go, out: internal/auth/db}}}
   - {<<: *package, queries: internal/command/queries.sql, gen: {go: {<<: *go, out: internal/command/db}}}
   - {<<: *package, queries: internal/documents/queries.sql, gen: {go: {<<: *go, out: internal/documents/db}}}
@@ -66,3 +66,4 @@ sql:
   - {<<: *package, queries: internal/receipts/queries.sql, gen: {go: {<<: *go, out: internal/receipts/db}}}
   - {<<: *package, queries: internal/intake/queries.sql, gen: {go: {<<: *go, out: internal/intake/db}}}
   - {<<: *package, queries: internal/sales/queries.sql, gen: {go: {<<: *go, out: internal/sales/db}}}
+  - {<<: *package, queries: internal/dashboard/queries.sql, gen: {go: {<<: *go, out: internal/dashboard/db}}}

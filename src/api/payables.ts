@@ -38,8 +38,10 @@ export function useOpenInvoiceList(filters: QueryOf<'/open-invoices'>): ListQuer
   );
 }
 
-export function useOpenInvoiceTotalsQuery(): RecordQuery<Schemas['OpenInvoiceTotals']> {
-  const query = {company_id: useActiveCompanyId()};
+export function useOpenInvoiceTotalsQuery(
+  filters?: QueryOf<'/open-invoice-totals'>,
+): RecordQuery<Schemas['OpenInvoiceTotals']> {
+  const query = {company_id: useActiveCompanyId(), ...filters};
   return useApiQuery('/open-invoice-totals', {query}, {entities: openAmountEntities});
 }
 

@@ -3,6 +3,10 @@ export {AppText} from './AppText';
 export {Badge, CountBadge} from './Badge';
 export {Button, IconButton} from './Button';
 export {Card} from './Card';
+export {BarRow} from './charts/BarRow';
+export {type ChartColumn, ColumnChart} from './charts/ColumnChart';
+export {Sparkline} from './charts/Sparkline';
+export {StackedBar} from './charts/StackedBar';
 export {DetailRow} from './DetailRow';
 export {type Option} from './dialogs/OptionSheet';
 export {useOverlay} from './dialogs/OverlayProvider';
@@ -17,7 +21,7 @@ export {
   FilterRow,
   SelectFilter,
 } from './filters/FilterBand';
-export {type Period, PeriodFilter} from './filters/PeriodFilter';
+export {getRecentMonths, type Period, PeriodFilter} from './filters/PeriodFilter';
 export {SearchBox} from './filters/SearchBox';
 export {StatusTabs} from './filters/StatusTabs';
 export {AttachmentField} from './form/AttachmentField';

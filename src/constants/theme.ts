@@ -20,6 +20,9 @@ export const colors = {
   successText: '#166b45',
   danger: '#c81e1e',
   warning: '#7a5700',
+  chartAmber: '#e8912d',
+  chartOrange: '#c2500f',
+  chartMaroon: '#8f1616',
 } as const;
 
 export type ColorName = keyof typeof colors;

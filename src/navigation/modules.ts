@@ -3,6 +3,7 @@ import {auditModule} from '../screens/audit/module';
 import {catalogModule} from '../screens/catalog/module';
 import {channelsModule} from '../screens/channels/module';
 import {customersModule} from '../screens/customers/module';
+import {dashboardModule} from '../screens/dashboard/module';
 import {deliveriesModule} from '../screens/deliveries/module';
 import {expensesModule} from '../screens/expenses/module';
 import {filesModule} from '../screens/files/module';
@@ -23,6 +24,7 @@ import type {AppModule} from './types';
 
 /** The registry behind the navigator, the tabs and the Home grid, in the order of the tiles. */
 export const modules: AppModule[] = [
+  dashboardModule,
   invoicesModule,
   ordersModule,
   deliveriesModule,

@@ -50,3 +50,8 @@ export function formatMonth(period: string, language: string): string {
   const text = getFormatter(language, {month: 'long', year: 'numeric'}).format(parseISO(period));
   return text[0].toUpperCase() + text.slice(1);
 }
+
+/** Writes a period, YYYY-MM, as "mar 26". */
+export function formatShortMonth(period: string, language: string): string {
+  return getFormatter(language, {month: 'short', year: '2-digit'}).format(parseISO(period));
+}

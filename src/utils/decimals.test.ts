@@ -1,4 +1,4 @@
-import {formatMoney, parseDecimal} from './decimals';
+import {formatCompactDecimal, formatMoney, parseDecimal} from './decimals';
 import {setDeviceLocale} from './locale';
 
 beforeEach(() => setDeviceLocale({languageTag: 'es-AR', decimalSeparator: ','}));
@@ -34,4 +34,13 @@ test('formats with the separators of an English device', () => {
   setDeviceLocale({languageTag: 'en-US', decimalSeparator: '.'});
 
   expect(formatMoney('1234.5', 'ARS')).toBe('$\u00a01,234.50');
+});
+
+test.each([
+  ['0.00', '0'],
+  ['830400.00', '830\u00a0k'],
+  ['999999.00', '1\u00a0M'],
+  ['-1254000.00', '-1,25\u00a0M'],
+])('formatCompactDecimal writes %s as %s', (value, expected) => {
+  expect(formatCompactDecimal(value)).toBe(expected);
 });

@@ -47,6 +47,15 @@ export function formatMoney(value: string | Big, currency: Currency): string {
   return `${sign}${currencySymbols[currency]}${NO_BREAK_SPACE}${formatDecimal(rounded.abs(), 2)}`;
 }
 
+/** Writes value with three significant digits, as "1,25 M" or "830 k". */
+export function formatCompactDecimal(value: string): string {
+  const rounded = Big(value).prec(3);
+  if (rounded.abs().gte(1e6)) {
+    return formatQuantity(rounded.div(1e6), 'M');
+  }
+  return rounded.abs().gte(1e3) ? formatQuantity(rounded.div(1e3), 'k') : formatDecimal(rounded);
+}
+
 export function formatQuantity(value: string | Big, unit: string): string {
   return `${formatDecimal(value)}${NO_BREAK_SPACE}${unit}`;
 }

@@ -147,6 +147,7 @@ paths:
         - $ref: './common.yaml#/components/parameters/DateTo'
         - {name: supplier_id, in: query, schema: {type: string, format: uuid}}
         - {name: debts_only, in: query, description: Leaves out credit notes., schema: {type: boolean}}
+        - {name: currency, in: query, schema: {$ref: './common.yaml#/components/schemas/Currency'}}
       responses:
         '200':
           description: Invoices and notes with an open amount, earliest due date first.
@@ -156,9 +157,12 @@ paths:
     get:
       operationId: getOpenInvoiceTotals
       tags: [payables]
+      description: '`date_from` and `date_to` bound the due date.'
       x-access: [payment_orders.view, payment_orders.prepare, payment_orders.approve, payment_orders.pay, payment_orders.void]
       parameters:
         - $ref: './common.yaml#/components/parameters/CompanyFilter'
+        - $ref: './common.yaml#/components/parameters/DateFrom'
+        - $ref: './common.yaml#/components/parameters/DateTo'
       responses:
         '200':
           description: The open amounts.

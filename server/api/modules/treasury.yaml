@@ -159,6 +159,7 @@ paths:
         - {name: category_id, in: query, schema: {type: string, format: uuid}}
         - $ref: '#/components/parameters/DirectionFilter'
         - $ref: '#/components/parameters/CategorizedFilter'
+        - {name: currency, in: query, schema: {$ref: './common.yaml#/components/schemas/Currency'}}
       responses:
         '200':
           description: Movements, latest day first and, within a day, last posted first.
@@ -219,6 +220,7 @@ paths:
         - {name: category_id, in: query, schema: {type: string, format: uuid}}
         - $ref: '#/components/parameters/DirectionFilter'
         - $ref: '#/components/parameters/CategorizedFilter'
+        - {name: currency, in: query, schema: {$ref: './common.yaml#/components/schemas/Currency'}}
       responses:
         '200':
           description: The totals of the movements that the same filters list.

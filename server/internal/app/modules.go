@@ -10,6 +10,7 @@ import (
 	"hornero/internal/auth"
 	"hornero/internal/catalog"
 	"hornero/internal/command"
+	"hornero/internal/dashboard"
 	"hornero/internal/documents"
 	"hornero/internal/expenses"
 	"hornero/internal/extraction"
@@ -40,6 +41,7 @@ type Modules struct {
 	Audit         *audit.Service
 	Auth          *auth.Service
 	Catalog       *catalog.Service
+	Dashboard     *dashboard.Service
 	Documents     *documents.Service
 	Expenses      *expenses.Service
 	Files         *files.Service
@@ -75,6 +77,7 @@ func newModules(runner *command.Runner, hub *live.Hub, store blob.Store, config 
 	m.Production = production.NewService(runner)
 	m.Receipts = receipts.NewService(runner)
 	m.Sales = sales.NewService(runner)
+	m.Dashboard = dashboard.NewService(runner)
 	m.Spreadsheets = spreadsheets.NewService(runner, m.Files)
 	m.Intake = intake.NewService(runner, m.Files, config.SecretKey, options.Intake)
 
@@ -109,4 +112,5 @@ var LedgerChecks = []LedgerCheck{
 	{RecordName: "order", ListInconsistent: sales.ListInconsistentOrders},
 	{RecordName: "payment", ListInconsistent: sales.ListInconsistentPayments},
 	{RecordName: "order totals of company", ListInconsistent: sales.ListInconsistentMonthlyTotals},
+	{RecordName: "sales totals of company", ListInconsistent: dashboard.ListInconsistentSalesTotals},
 }

@@ -10,6 +10,7 @@ import (
 	"hornero/api/authapi"
 	"hornero/api/catalogapi"
 	"hornero/api/channelsapi"
+	"hornero/api/dashboardapi"
 	"hornero/api/documentsapi"
 	"hornero/api/expensesapi"
 	"hornero/api/filesapi"
@@ -66,6 +67,7 @@ func registerRoutes(router gin.IRouter, app *App) {
 	auditapi.RegisterHandlers(router, auditapi.NewStrictHandlerWithOptions(m.Audit, nil, strictOptions))
 	authapi.RegisterHandlers(router, authapi.NewStrictHandlerWithOptions(m.Auth, nil, strictOptions))
 	channelsapi.RegisterHandlers(router, channelsapi.NewStrictHandlerWithOptions(m.Intake, nil, strictOptions))
+	dashboardapi.RegisterHandlers(router, dashboardapi.NewStrictHandlerWithOptions(m.Dashboard, nil, strictOptions))
 	documentsapi.RegisterHandlers(router, documentsapi.NewStrictHandlerWithOptions(m.Documents, nil, strictOptions))
 	filesapi.RegisterHandlers(router, filesapi.NewStrictHandlerWithOptions(m.Files, nil, strictOptions))
 	systemapi.RegisterHandlers(router, systemapi.NewStrictHandlerWithOptions(systemService{app.Pool}, nil, strictOptions))

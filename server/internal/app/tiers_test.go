@@ -15,7 +15,7 @@ var tiers = [][]string{
 	{"benchmark"},
 	{"apitest"},
 	{"app", "testenv"},
-	{"reports", "spreadsheets", "intake"},
+	{"reports", "dashboard", "spreadsheets", "intake"},
 	{"documents", "payables", "treasury", "expenses", "sales", "receipts", "production", "hr"},
 	{"invoices", "organizations"},
 	{"parties", "catalog", "auth", "audit"},

@@ -40,6 +40,7 @@ func (s *Service) ListOpenInvoices(
 	rows, err := db.New(s.runner.Pool).ListOpenInvoices(ctx, db.ListOpenInvoicesParams{
 		CompanyIDs: access.GetScope(ctx).FilterCompanies(params.CompanyID),
 		SupplierID: params.SupplierID,
+		Currency:   optional.Convert[string](params.Currency),
 		DebtsOnly:  optional.GetOr(params.DebtsOnly, false),
 		Search:     postgres.BuildSearchPattern(params.Search),
 		DateTo:     optional.GetOr(params.DateTo, calendar.MaxDate),
@@ -65,6 +66,8 @@ func (s *Service) GetOpenInvoiceTotals(
 	rows, err := db.New(s.runner.Pool).SumOpenInvoices(ctx, db.SumOpenInvoicesParams{
 		CompanyIDs: scope.FilterCompanies(request.Params.CompanyID),
 		Today:      calendar.GetDate(s.runner.Now(), scope.Location),
+		DateFrom:   optional.GetOr(request.Params.DateFrom, calendar.MinDate),
+		DateTo:     optional.GetOr(request.Params.DateTo, calendar.MaxDate),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("sum open invoices: %w", err)

@@ -122,6 +122,7 @@ CROSS JOIN LATERAL (
     WHERE i.company_id = scope.company_id AND i.is_open AND i.due_date <= @date_to::date
         AND (i.due_date, i.id) > (@after_date::date, @after_id::uuid)
         AND (i.kind <> 'credit_note' OR NOT @debts_only::boolean)
+        AND (sqlc.narg(currency)::text IS NULL OR i.currency = sqlc.narg(currency)::text)
         AND (sqlc.narg(supplier_id)::uuid IS NULL OR i.supplier_id = sqlc.narg(supplier_id))
         AND (sqlc.narg(search)::text IS NULL OR i.search_text LIKE normalize_search(sqlc.narg(search)))
     ORDER BY i.due_date, i.id
@@ -136,6 +137,7 @@ SELECT currency,
     coalesce(sum(open_amount) FILTER (WHERE kind <> 'credit_note' AND due_date >= @today::date), 0)::numeric AS upcoming,
     coalesce(sum(open_amount) FILTER (WHERE kind = 'credit_note'), 0)::numeric AS credit_notes
 FROM payable_invoices WHERE company_id = ANY(@company_ids::uuid[]) AND is_open
+    AND due_date >= @date_from::date AND due_date <= @date_to::date
 GROUP BY currency;
 
 -- name: ListInconsistentInvoices :many

@@ -102,6 +102,7 @@ WITH page AS MATERIALIZED (
     ) m
     WHERE r.company_id = ANY(@company_ids::uuid[])
         AND (sqlc.narg(register_id)::uuid IS NULL OR r.id = sqlc.narg(register_id)::uuid)
+        AND (sqlc.narg(currency)::text IS NULL OR r.currency = sqlc.narg(currency)::text)
         AND (sqlc.narg(owner_id)::uuid IS NULL OR r.user_id = sqlc.narg(owner_id)::uuid)
     ORDER BY m.business_date DESC, m.sequence DESC
     LIMIT @row_limit::integer
@@ -144,6 +145,7 @@ SELECT r.currency, sum(t.total_in)::numeric AS total_in, sum(t.total_out)::numer
 FROM registers r JOIN cash_daily_totals t ON t.register_id = r.id
 WHERE r.company_id = ANY(@company_ids::uuid[])
     AND (sqlc.narg(register_id)::uuid IS NULL OR r.id = sqlc.narg(register_id))
+    AND (sqlc.narg(currency)::text IS NULL OR r.currency = sqlc.narg(currency)::text)
     AND (sqlc.narg(owner_id)::uuid IS NULL OR r.user_id = sqlc.narg(owner_id))
     AND t.business_date >= @date_from::date AND t.business_date <= @date_to::date
     AND sqlc.narg(category_id)::uuid IS NULL AND NOT @categorized::boolean
@@ -153,6 +155,7 @@ SELECT r.currency, coalesce(sum(t.total) FILTER (WHERE c.kind = 'in'), 0), coale
 FROM registers r JOIN cash_category_totals t ON t.register_id = r.id JOIN categories c ON c.id = t.category_id
 WHERE r.company_id = ANY(@company_ids::uuid[])
     AND (sqlc.narg(register_id)::uuid IS NULL OR r.id = sqlc.narg(register_id))
+    AND (sqlc.narg(currency)::text IS NULL OR r.currency = sqlc.narg(currency)::text)
     AND (sqlc.narg(owner_id)::uuid IS NULL OR r.user_id = sqlc.narg(owner_id))
     AND t.business_date >= @date_from::date AND t.business_date <= @date_to::date
     AND (sqlc.narg(category_id)::uuid IS NOT NULL OR @categorized::boolean)

@@ -1,8 +1,9 @@
+import {parseISO, startOfMonth, subMonths} from 'date-fns';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useToday} from '../../hooks/useSession';
-import {formatDate, shiftDate} from '../../utils/dates';
+import {formatDate, shiftDate, toBusinessDate} from '../../utils/dates';
 import type {Option} from '../dialogs/OptionSheet';
 import {useDialogs} from '../dialogs/useDialogs';
 import {FilterRow} from './FilterBand';
@@ -11,6 +12,12 @@ import {FilterRow} from './FilterBand';
 export interface Period {
   date_from?: string;
   date_to?: string;
+}
+
+/** Returns the last monthCount calendar months, of which the current one ends today. */
+export function getRecentMonths(today: string, monthCount: number): Period {
+  const firstDay = startOfMonth(subMonths(parseISO(today), monthCount - 1));
+  return {date_from: toBusinessDate(firstDay), date_to: today};
 }
 
 interface PeriodFilterProps {
@@ -36,6 +43,10 @@ export function PeriodFilter({value, onChange}: PeriodFilterProps): ReactElement
       label: t('common.periods.lastMonth'),
       value: {date_from: getMonthStart(lastMonthEnd), date_to: lastMonthEnd},
     },
+    ...[4, 12].map(monthCount => ({
+      label: t('common.periods.recentMonths', {monthCount}),
+      value: getRecentMonths(today, monthCount),
+    })),
     {
       label: t('common.periods.thisYear'),
       value: {date_from: `${today.slice(0, 4)}-01-01`, date_to: today},

@@ -1,10 +1,10 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, FlatList, ScrollView, StyleSheet} from 'react-native';
 
 import type {ListQuery} from '../../api/queries';
 import {colors, spacing} from '../../constants/theme';
-import {useWorkspace} from '../../store/contexts';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {QueryView} from '../QueryView';
 import {EmptyState, type EmptyStateProps} from '../States';
 
@@ -28,15 +28,7 @@ export function PagedList<Item extends {id: string}>({
   header,
 }: PagedListProps<Item>): ReactElement {
   const {t} = useTranslation();
-  const {queryClient} = useWorkspace();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  // The totals and counts around the list are refreshed with it.
-  async function refreshQueries() {
-    setIsRefreshing(true);
-    await queryClient.invalidateQueries();
-    setIsRefreshing(false);
-  }
+  const refreshProps = usePullToRefresh();
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isError) {
@@ -71,8 +63,7 @@ export function PagedList<Item extends {id: string}>({
               <ActivityIndicator color={colors.primary} style={styles.spinner} />
             ) : null
           }
-          refreshing={isRefreshing}
-          onRefresh={refreshQueries}
+          {...refreshProps}
           onEndReached={loadNextPage}
           keyboardShouldPersistTaps="handled"
           style={[styles.list, layout === 'cards' && styles.cardList]}

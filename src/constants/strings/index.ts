@@ -9,6 +9,7 @@ import {channelSteps} from './channelSteps';
 import {chatLinks} from './chatLinks';
 import {common} from './common';
 import {customers} from './customers';
+import {dashboard} from './dashboard';
 import {deliveries} from './deliveries';
 import {expenses} from './expenses';
 import {files} from './files';
@@ -42,6 +43,7 @@ const catalogs = {
   chatLinks,
   common,
   customers,
+  dashboard,
   deliveries,
   expenses,
   files,

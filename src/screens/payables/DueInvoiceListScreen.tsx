@@ -77,7 +77,13 @@ export function DueInvoiceListScreen(): ReactElement {
   );
 }
 
-function DueInvoiceRow({invoice, today}: {invoice: PayableInvoice; today: string}) {
+export function DueInvoiceRow({
+  invoice,
+  today,
+}: {
+  invoice: PayableInvoice;
+  today: string;
+}): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const getRecordLink = useRecordLink();

@@ -58,6 +58,13 @@ export function MovementLedger(props: MovementLedgerProps): ReactElement {
           onChange={({date_from, date_to}) => onFiltersChange({...filters, date_from, date_to})}
         />
         <CategoryFilter {...props} />
+        {filters.currency && (
+          <FilterRow
+            icon="currency-usd"
+            label={t('common.currency')}
+            value={t(`common.currencies.${filters.currency}`)}
+          />
+        )}
       </FilterBand>
       <PagedList
         query={movements}
@@ -179,6 +186,14 @@ function MovementTotals({register, filters}: Omit<MovementLedgerProps, 'onFilter
   }
   if (!totals) {
     return null;
+  }
+  if (filters.direction) {
+    return (
+      <TotalBar
+        label={t(`treasury.flows.${filters.direction}`)}
+        value={formatTotal(totals[filters.direction])}
+      />
+    );
   }
   const computeNet = (currency: Currency) =>
     toDecimal(totals.in[currency]).minus(totals.out[currency]).toFixed();
