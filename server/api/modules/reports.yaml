@@ -192,6 +192,7 @@ paths:
         - {name: category_id, in: query, schema: {type: string, format: uuid}}
         - {name: direction, in: query, schema: {$ref: './treasury.yaml#/components/schemas/CashDirection'}}
         - {name: categorized, in: query, schema: {type: boolean}}
+        - {name: currency, in: query, schema: {$ref: './common.yaml#/components/schemas/Currency'}}
         - $ref: '#/components/parameters/ReportLanguage'
       responses:
         '200':
