@@ -7,7 +7,6 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	pgxdecimal "github.com/jackc/pgx-shopspring-decimal"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -30,7 +29,7 @@ func OpenPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
-		pgxdecimal.Register(connection.TypeMap())
+		registerDecimal(connection.TypeMap())
 		pgxuuid.Register(connection.TypeMap())
 		return nil
 	}
