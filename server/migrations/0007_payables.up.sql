@@ -1,7 +1,9 @@
 -- What paid payment orders have paid of an invoice, or used of a credit note.
 ALTER TABLE invoices ADD COLUMN settled_amount numeric(14, 2) NOT NULL DEFAULT 0;
 ALTER TABLE invoices ADD CONSTRAINT invoices_settled_amount_check CHECK (settled_amount BETWEEN 0 AND total);
-CREATE INDEX invoices_open ON invoices (company_id, due_date, id) WHERE status = 'approved' AND settled_amount < total;
+-- The planner expects a third of all invoices to be open, and scans the table to sum them unless the index covers the sum.
+CREATE INDEX invoices_open ON invoices (company_id, due_date, id) INCLUDE (kind, currency, status, total, settled_amount)
+WHERE status = 'approved' AND settled_amount < total;
 CREATE INDEX invoices_open_by_supplier ON invoices (supplier_id, due_date, id)
 WHERE status = 'approved' AND settled_amount < total;
 

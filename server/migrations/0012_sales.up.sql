@@ -51,7 +51,8 @@ CREATE TABLE orders (
 );
 CREATE INDEX orders_by_date ON orders (company_id, date, id);
 CREATE INDEX orders_by_status ON orders (company_id, status, date, id);
-CREATE INDEX orders_by_customer ON orders (customer_id, date, id);
+CREATE INDEX orders_by_customer ON orders (customer_id, date, id)
+INCLUDE (company_id, salesperson_id, currency, status, total, open_amount);
 CREATE INDEX orders_by_salesperson ON orders (company_id, salesperson_id, date, id);
 CREATE INDEX orders_by_driver ON orders (company_id, driver_id, date, id) WHERE driver_id IS NOT NULL;
 CREATE INDEX orders_in_dollars ON orders (company_id, date, id) WHERE currency = 'USD';

@@ -66,16 +66,17 @@ WHERE l.recipe_id = @recipe_id
 ORDER BY l.position;
 
 -- name: ListOrders :many
+-- As a range that leads the ordering, status needs its index. As an equality, a rare status scans the table by id.
 SELECT sqlc.embed(production_orders), p.name AS product_name, p.base_unit
 FROM unnest(@company_ids::uuid[]) AS scope (company_id)
 CROSS JOIN unnest(@statuses::text[]) AS selected (status)
 CROSS JOIN LATERAL (
     SELECT * FROM production_orders o
-    WHERE o.company_id = scope.company_id AND o.status = selected.status AND o.id < @after_id
+    WHERE o.company_id = scope.company_id AND o.status BETWEEN selected.status AND selected.status AND o.id < @after_id
         AND o.date >= @date_from::date AND o.date <= @date_to::date
         AND (sqlc.narg(product_id)::uuid IS NULL OR o.product_id = sqlc.narg(product_id))
         AND (sqlc.narg(search)::text IS NULL OR o.search_text LIKE normalize_search(sqlc.narg(search)))
-    ORDER BY o.id DESC
+    ORDER BY o.status DESC, o.id DESC
     LIMIT @row_limit::integer
 ) production_orders
 JOIN products p ON p.id = production_orders.product_id
