@@ -11,8 +11,9 @@ deps: ocr/node_modules/.package-lock.json
 ocr/node_modules/.package-lock.json: ocr/package-lock.json
 	cd ocr && npm ci --no-audit --no-fund
 
+# nomsgpack leaves out a large codec that Gin links by default.
 build: deps
-	go build -o bin/hornero ./cmd/hornero
+	go build -tags nomsgpack -o bin/hornero ./cmd/hornero
 
 test: deps
 	go test -p 4 ./...

@@ -72,11 +72,11 @@ func requireExtractedOnce(t *testing.T, org apitest.Organization, documentCount 
 
 func TestKillingTheServer_LosesAndRepeatsNoWrite(t *testing.T) {
 	installation, address := createInstallation(t), findFreeAddress(t)
-	kill := installation.startServer(t, address, "--no-worker")
+	server := installation.startServer(t, address, "--no-worker")
 
 	balance := postDuringFaults(t, installation.createOrganization(t, address), func() {
-		kill()
-		kill = installation.startServer(t, address, "--no-worker")
+		server.kill()
+		server = installation.startServer(t, address, "--no-worker")
 	})
 
 	require.Equal(t, "400.00", balance)

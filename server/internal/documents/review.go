@@ -11,9 +11,9 @@ import (
 	api "hornero/api/documentsapi"
 	"hornero/api/invoicesapi"
 	"hornero/internal/command"
-	"hornero/internal/notifications"
 	"hornero/internal/documents/db"
 	"hornero/internal/invoices"
+	"hornero/internal/notifications"
 	"hornero/internal/platform/apperror"
 	"hornero/internal/platform/optional"
 )

@@ -54,7 +54,7 @@ func (s *Service) ExportCashMovements(
 		response, err := s.lists.Treasury.ListCashMovements(ctx, treasuryapi.ListCashMovementsRequestObject{
 			Params: treasuryapi.ListCashMovementsParams{
 				Currency: params.Currency,
-				Cursor: cursor, Limit: limit, CompanyID: params.CompanyID, DateFrom: params.DateFrom, DateTo: params.DateTo,
+				Cursor:   cursor, Limit: limit, CompanyID: params.CompanyID, DateFrom: params.DateFrom, DateTo: params.DateTo,
 				RegisterID: params.RegisterID, CategoryID: params.CategoryID,
 				Direction: params.Direction, Categorized: params.Categorized,
 			},
