@@ -2,12 +2,17 @@ import {test as baseTest, expect, type Page} from '@playwright/test';
 
 import {demoLogins} from '../../dev/demo/organizations';
 import {TEST_PASSWORD} from '../../dev/server/accounts';
+import {strings} from '../../src/constants/strings';
+import type {Language} from '../../src/store/preferences';
 
 const SETTLE_DELAY_MS = 600;
 
 /** Drives the preview as a user. Screens under the top one stay in the page, so every lookup asks for visible elements. */
 export class Phone {
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    private readonly language: Language = 'es',
+  ) {}
 
   async signIn(roleKey: keyof typeof demoLogins) {
     await this.fillField('Correo electrónico', demoLogins[roleKey].email);
@@ -18,7 +23,7 @@ export class Phone {
 
   async openModule(title: string) {
     await this.page
-      .getByLabel('Módulos')
+      .getByLabel(strings[this.language].home.modules)
       .getByLabel(new RegExp(`^${title}(,|$)`))
       .click();
   }
@@ -29,7 +34,8 @@ export class Phone {
 
   /** Presses the first button, card or row whose text contains name, other than the top bar's switcher. */
   async pressButton(name: string | RegExp) {
-    const isNotSwitcher = this.page.locator(':not([aria-label*="Cambiar de organización"])');
+    const [, switcherLabel] = strings[this.language].switcher.open.split('. ');
+    const isNotSwitcher = this.page.locator(`:not([aria-label$="${switcherLabel}"])`);
     await this.page.getByRole('button', {name}).and(isNotSwitcher).first().click();
   }
 
@@ -55,12 +61,13 @@ export class Phone {
 }
 
 /** Gives each test a phone on the sign-in screen, and fails it on an uncaught error. */
-export const test = baseTest.extend<{phone: Phone}>({
-  phone: async ({page}, runTest) => {
+export const test = baseTest.extend<{phone: Phone; language: Language}>({
+  language: ['es', {option: true}],
+  phone: async ({page, language}, runTest) => {
     const errors: Error[] = [];
     page.on('pageerror', error => errors.push(error));
     await page.goto(process.env.PREVIEW_URL!);
-    await runTest(new Phone(page));
+    await runTest(new Phone(page, language));
     expect(errors).toEqual([]);
   },
 });

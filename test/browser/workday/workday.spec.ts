@@ -1,0 +1,244 @@
+import {expect} from '@playwright/test';
+
+import {test} from '../Phone';
+import {fullNames, LARGE_AMOUNT, LARGE_AMOUNT_PATTERN, names} from './firm';
+import {applyFontScale, language, locale, t} from './settings';
+import {
+  acceptInvitation,
+  confirmAction,
+  createEmptyOrganization,
+  inviteUser,
+  pickItem,
+  pressExactButton,
+  saveScreenshot,
+  signIn,
+  switchModule,
+} from './steps';
+
+// The first day of an empty organization. Each test uses the records that the earlier ones created.
+test.describe.configure({mode: 'serial'});
+test.use({language, locale, viewport: {width: 360, height: 640}});
+test.beforeAll(createEmptyOrganization);
+test.beforeEach(({phone}) => applyFontScale(phone.page));
+
+test('the administrator invites a user for each job', async ({phone}) => {
+  await acceptInvitation(phone, 'administrator');
+  await phone.pressButton(t('admin.firstSteps.steps.user'));
+  for (const roleKey of [
+    'accountant',
+    'cashier',
+    'seller',
+    'operator',
+    'driver',
+    'hr_officer',
+    'employee',
+  ] as const) {
+    await inviteUser(phone, roleKey);
+  }
+
+  await expect(phone.page.getByText(t('admin.users.statuses.invited'))).toHaveCount(7);
+  await saveScreenshot(phone, 'users');
+});
+
+test('the administrator enters the products and a price', async ({phone}) => {
+  await signIn(phone, 'administrator');
+  await phone.pressButton(t('admin.firstSteps.steps.product'));
+  for (const [sku, name] of [
+    ['HAR-0000', names.ingredient],
+    ['PAN-DULCE', names.product],
+  ]) {
+    await phone.pressButton(t('catalog.create'));
+    await phone.fillField(t('common.name'), name);
+    await phone.fillField(t('catalog.sku'), sku);
+    await saveScreenshot(phone, 'product-form');
+    await pressExactButton(phone, t('common.save'));
+    await phone.expectText(t('catalog.history'));
+    await pressExactButton(phone, t('common.back'));
+  }
+
+  await phone.pressButton(names.product);
+  await phone.pressButton(t('prices.create'));
+  await phone.fillField(t('common.name'), names.priceList);
+  await pressExactButton(phone, t('common.save'));
+  await pickItem(phone, t('prices.addPrice'), names.product);
+  await phone.fillField(t('prices.price'), LARGE_AMOUNT);
+  await pressExactButton(phone, t('common.save'));
+
+  await phone.expectText(LARGE_AMOUNT_PATTERN);
+  await saveScreenshot(phone, 'price-list');
+});
+
+test('the cashier opens the registers', async ({phone}) => {
+  await acceptInvitation(phone, 'cashier');
+  await phone.openModule(t('treasury.title'));
+  await phone.pressButton(t('treasury.createRegister'));
+  await phone.fillField(t('common.name'), names.bankRegister);
+  await phone.page.getByRole('radio', {name: t('treasury.kinds.bank')}).click();
+  await saveScreenshot(phone, 'register-form');
+  await phone.fillField(t('common.amount'), LARGE_AMOUNT);
+  await pressExactButton(phone, t('common.save'));
+  await phone.expectText(LARGE_AMOUNT_PATTERN);
+  await saveScreenshot(phone, 'register');
+  await pressExactButton(phone, t('common.back'));
+
+  await pickItem(phone, t('common.moreActions'), t('treasury.createRegister'));
+  await phone.fillField(t('common.name'), names.driverRegister);
+  await pickItem(phone, t('treasury.assignedUser'), fullNames.driver);
+  await pressExactButton(phone, t('common.save'));
+
+  await phone.expectText(t('treasury.noMovementsTitle'));
+  await saveScreenshot(phone, 'register-empty');
+});
+
+test('the accountant approves a scanned invoice and pays it', async ({phone}) => {
+  await acceptInvitation(phone, 'accountant');
+  await phone.openModule(t('invoices.inboxTitle'));
+  await pickItem(phone, t('invoices.scan'), t('files.takePhoto'));
+  await phone.pressButton('factura-molinos.jpg');
+  await expect(phone.getField(t('invoices.fields.total'))).toHaveValue(/^1.508.916.00$/, {
+    timeout: 30_000,
+  });
+  await saveScreenshot(phone, 'review');
+  await confirmAction(phone, t('invoices.approve'));
+  await expect(phone.getField(t('invoices.fields.total'))).toHaveCount(0);
+
+  await switchModule(phone, t('payables.title'));
+  await pickItem(phone, t('payables.dueTitle'), 'Molinos del Salado');
+  await saveScreenshot(phone, 'payment-order-form');
+  await pickItem(phone, t('payables.payFrom'), names.bankRegister);
+  await phone.pressButton(t('payables.saveDraft'));
+  await confirmAction(phone, t('payables.actions.approve'));
+  await phone.expectText(t('payables.paymentDate'));
+  await saveScreenshot(phone, 'payment-order');
+  await confirmAction(phone, t('payables.actions.pay'));
+
+  await phone.expectText(t('payables.paid'));
+  await saveScreenshot(phone, 'payment-order-paid');
+});
+
+test('the operator receives an ingredient and reports production', async ({phone}) => {
+  await acceptInvitation(phone, 'operator');
+  await phone.openModule(t('receipts.title'));
+  await phone.pressButton(t('receipts.create'));
+  await pickItem(phone, t('suppliers.supplier'), 'Molinos del Salado');
+  await pickItem(phone, t('receipts.addLine'), names.ingredient);
+  await phone.fillField(t('common.quantity'), '1');
+  await phone.fillField(t('receipts.unitCost'), LARGE_AMOUNT);
+  await saveScreenshot(phone, 'receipt-form');
+  await phone.pressButton(t('receipts.submit'));
+  await phone.expectText(t('receipts.saved'));
+  await saveScreenshot(phone, 'receipt');
+
+  await switchModule(phone, t('production.title'));
+  await phone.pressButton(t('production.recipes'));
+  await phone.pressButton(t('production.createRecipe'));
+  await pickItem(phone, t('production.output'), names.product);
+  await phone.fillField(t('production.yield'), '10');
+  await pickItem(phone, t('production.addIngredient'), names.ingredient);
+  await phone.fillField(names.ingredient, '1');
+  await pressExactButton(phone, t('common.save'));
+  await phone.expectText(LARGE_AMOUNT_PATTERN);
+  await saveScreenshot(phone, 'recipe');
+  await phone.pressButton(t('production.createOrder'));
+  await phone.fillField(t('production.targetQty'), '20');
+  await pressExactButton(phone, t('common.save'));
+  await phone.pressButton(t('production.createReport'));
+  await phone.fillField(t('production.producedQty'), '10');
+  await saveScreenshot(phone, 'production-report-form');
+  await pressExactButton(phone, t('common.save'));
+
+  await phone.expectText(t('production.progress', {produced: 10, target: 20}));
+  await saveScreenshot(phone, 'production-order');
+});
+
+test('the seller takes an order from a new customer and files an expense', async ({phone}) => {
+  await acceptInvitation(phone, 'seller');
+  await phone.openModule(t('customers.title'));
+  await phone.pressButton(t('customers.create'));
+  await phone.fillField(t('common.name'), names.customer);
+  await pressExactButton(phone, t('common.save'));
+  await phone.expectText(t('parties.statement'));
+  await saveScreenshot(phone, 'customer');
+
+  await switchModule(phone, t('orders.title'));
+  await pickItem(phone, t('orders.create'), names.customer);
+  await phone.pressButton(t('orders.increase', {name: names.product}));
+  await saveScreenshot(phone, 'order-entry');
+  await phone.pressButton(t('orders.actions.confirm'));
+  await phone.expectText(t('orders.confirmed'));
+  await saveScreenshot(phone, 'order-saved');
+
+  await switchModule(phone, t('expenses.title'));
+  await phone.pressButton(t('expenses.create'));
+  await pickItem(phone, t('treasury.category'), 'Comidas y viáticos');
+  await phone.fillField(t('common.amount'), LARGE_AMOUNT);
+  await saveScreenshot(phone, 'expense-form');
+  await pressExactButton(phone, t('common.save'));
+
+  await phone.expectText(t('expenses.saved'));
+  await saveScreenshot(phone, 'expenses');
+});
+
+test('the administrator dispatches the order', async ({phone}) => {
+  await signIn(phone, 'administrator');
+  await phone.openModule(t('orders.title'));
+  await saveScreenshot(phone, 'orders');
+  await pressExactButton(phone, t('orders.dispatch'));
+  await phone.page.getByRole('checkbox', {name: names.customer}).click();
+  await saveScreenshot(phone, 'order-dispatch');
+  await pickItem(phone, t('orders.assignDriver'), fullNames.driver);
+
+  await phone.expectText(t('orders.dispatched', {count: 1, name: fullNames.driver}));
+});
+
+test('the driver delivers the order and collects it', async ({phone}) => {
+  await acceptInvitation(phone, 'driver');
+  await phone.openModule(t('deliveries.title'));
+  await saveScreenshot(phone, 'deliveries');
+  await pressExactButton(phone, `${t('orders.actions.deliver')}: ${names.customer}`);
+  await saveScreenshot(phone, 'delivery-form');
+  await phone.pressButton(t('deliveries.confirm'));
+  await phone.expectText(t('deliveries.saved'));
+  await saveScreenshot(phone, 'delivery-saved');
+  await phone.pressButton(LARGE_AMOUNT_PATTERN);
+  await phone.expectText(names.driverRegister);
+  await saveScreenshot(phone, 'collection-form');
+  await phone.pressButton(t('payments.confirm'));
+
+  await phone.expectText(t('payments.saved'));
+  await saveScreenshot(phone, 'collection-saved');
+});
+
+test('the cashier takes in the collected cash and reimburses the expense', async ({phone}) => {
+  await signIn(phone, 'cashier');
+  await phone.openModule(t('treasury.title'));
+  await saveScreenshot(phone, 'registers');
+  await phone.pressButton(names.driverRegister);
+  await saveScreenshot(phone, 'driver-register');
+  await phone.pressButton(t('treasury.takeInCash'));
+  await pickItem(phone, t('treasury.destinationRegister'), names.bankRegister);
+  await saveScreenshot(phone, 'transfer-form');
+  await confirmAction(phone, t('common.save'), t('treasury.transferAction'));
+  await phone.expectText(t('treasury.transferSaved'));
+  await saveScreenshot(phone, 'transfer');
+
+  await switchModule(phone, t('expenses.title'));
+  await phone.pressButton('Comidas y viáticos');
+  await saveScreenshot(phone, 'expense');
+  await pickItem(phone, t('expenses.reimburse'), names.bankRegister);
+  await phone.expectText(t('common.cancel'));
+  await pressExactButton(phone, t('expenses.reimburse'));
+
+  await phone.expectText(t('expenses.reimbursedOn'));
+});
+
+test('the administrator finds the day in the audit log', async ({phone}) => {
+  await signIn(phone, 'administrator');
+  await phone.openModule(t('admin.title'));
+  await phone.pressButton(t('audit.title'));
+  await saveScreenshot(phone, 'audit-log');
+  await phone.pressButton(fullNames.cashier);
+
+  await phone.expectText(t('audit.event'));
+  await saveScreenshot(phone, 'audit-event');
+});
