@@ -18,6 +18,7 @@ import {useActiveCompanyId, useCompanyTag, useHasPermission} from '../../hooks/u
 import {useAppNavigation} from '../../navigation/types';
 import {formatDate} from '../../utils/dates';
 import {formatMoney} from '../../utils/decimals';
+import {customerPicker} from '../customers/customerPicker';
 import {PickerFilter} from '../orders/PickerFilter';
 import {buildMemberPicker} from '../treasury/pickers';
 import {CollectedTodayBar} from './CollectedTodayBar';
@@ -35,15 +36,24 @@ export function PaymentListScreen(): ReactElement {
     'orders.view_all',
   );
   const [period, setPeriod] = useState<Period>({});
+  const [customerId, setCustomerId] = useState<string>();
   const [userId, setUserId] = useState<string>();
   const [search, setSearch] = useState('');
-  const filters = {...period, user_id: userId, search};
+  const filters = {...period, customer_id: customerId, user_id: userId, search};
   const payments = usePaymentList(filters);
 
   return (
     <Screen title={t('payments.title')}>
       <FilterBand>
         <PeriodFilter value={period} onChange={setPeriod} />
+        {canPickCustomer && (
+          <PickerFilter
+            icon="storefront-outline"
+            label={t('customers.customer')}
+            picker={customerPicker}
+            onChange={setCustomerId}
+          />
+        )}
         {canViewAll && (
           <PickerFilter
             icon="account-outline"
