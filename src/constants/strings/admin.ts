@@ -179,7 +179,7 @@ const en: typeof es = {
     administrator: 'Administrator',
     accountant: 'Accountant',
     cashier: 'Cashier',
-    seller: 'Seller',
+    seller: 'Salesperson',
     operator: 'Operator',
     driver: 'Driver',
     hr_officer: 'HR officer',

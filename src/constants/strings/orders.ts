@@ -154,7 +154,8 @@ const es = {
   errors: {
     empty_order: 'Sumá al menos un producto.',
     invalid_line_qty: 'Revisá la cantidad de {{product}}.',
-    no_price_list: 'La empresa de este cliente todavía no tiene listas de precios.',
+    no_price_list:
+      'La empresa de este cliente todavía no tiene listas de precios. Un administrador las crea en Listas de precios.',
     customer_archived: 'El cliente está archivado.',
     price_list_archived: 'La lista de precios está archivada. Elegí otra.',
     product_not_for_sale: '{{product}} ya no se vende con esta lista. Quitalo del pedido.',
@@ -321,7 +322,8 @@ const en: typeof es = {
   errors: {
     empty_order: 'Add at least one product.',
     invalid_line_qty: 'Check the quantity of {{product}}.',
-    no_price_list: 'This customer’s company has no price lists yet.',
+    no_price_list:
+      'This customer’s company has no price lists yet. An administrator creates them in Price lists.',
     customer_archived: 'The customer is archived.',
     price_list_archived: 'The price list is archived. Choose another.',
     product_not_for_sale: '{{product}} is no longer sold on this list. Remove it from the order.',

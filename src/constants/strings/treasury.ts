@@ -115,7 +115,7 @@ const en: typeof es = {
   editRegister: 'Edit register',
   emptyTitle: 'No registers yet',
   emptyHint: 'Create one for each place that holds money: the counter, the bank, a driver.',
-  noRegisterToPick: 'Ask the treasurer to create a register or assign you one.',
+  noRegisterToPick: 'Ask the cashier to create a register or assign you one.',
   kind: 'Kind',
   kinds: {cash: 'Cash', bank: 'Bank', checks: 'Checks'},
   archived: 'Archived',

@@ -93,6 +93,7 @@ function PayerFields({form: {control, setValue}}: {form: AppForm<PaymentValues>}
           customer?.balances &&
           t('parties.runningBalance', {amount: formatBalances(customer.balances).join(' · ')})
         }
+        emptyHint={t('payments.noCustomers')}
         onChange={() => setValue('order', null)}
       />
       {customer && (
@@ -101,6 +102,7 @@ function PayerFields({form: {control, setValue}}: {form: AppForm<PaymentValues>}
           name="order"
           label={t('orders.order')}
           hint={t('payments.orderHint')}
+          emptyHint={t('payments.noOpenOrders')}
           isClearable
           useItems={useOrders}
           describeItem={order => ({

@@ -101,6 +101,7 @@ function SupplierField({
         title: supplier.name,
         details: [getCompanyTag(supplier.company_id)],
       })}
+      emptyHint={t('receipts.noSuppliers')}
       onChange={() => form.setValue('invoice', null)}
     />
   );
