@@ -6,7 +6,7 @@ import {useRuntime, useWorkspace} from '../store/contexts';
 import {ApiError, isRejection} from './errors';
 import type {RequestOf, RequestParts, ResponseOf, Route, WriteMethod} from './types';
 
-export type Mutation<M extends WriteMethod, R extends Route<M>> = (
+type Mutation<M extends WriteMethod, R extends Route<M>> = (
   request: RequestOf<M, R>,
 ) => Promise<ResponseOf<M, R>>;
 

@@ -18,7 +18,7 @@ const variants = {
   text: {background: undefined, border: undefined, text: 'primary'},
 } as const;
 
-export type ButtonVariant = keyof typeof variants;
+type ButtonVariant = keyof typeof variants;
 
 /** While a returned promise is pending, the button spins and ignores presses. A rejection is shown as a toast. */
 type PressHandler = () => unknown;

@@ -8,7 +8,7 @@ export {type Option} from './dialogs/OptionSheet';
 export {useOverlay} from './dialogs/OverlayProvider';
 export {Sheet} from './dialogs/Sheet';
 export {useDialogs} from './dialogs/useDialogs';
-export {FilePreview, LocalFilePreview, PreviewPlaceholder} from './files/FilePreview';
+export {FilePreview, PreviewPlaceholder} from './files/FilePreview';
 export {useFileChooser} from './files/useFileChooser';
 export {
   ArchivedFilter,
@@ -32,7 +32,7 @@ export {RemovableLine} from './form/RemovableLine';
 export {DigitsField, PasswordField, TaxIdField, TextField} from './form/TextField';
 export {type AppForm, useAppForm, useDiscardConfirmation, useSubmit} from './form/useAppForm';
 export {Icon, type IconName} from './Icon';
-export {CheckMark, CheckRow} from './lists/CheckRow';
+export {CheckRow} from './lists/CheckRow';
 export {LedgerLines, LedgerRow} from './lists/LedgerRow';
 export {MenuRow} from './lists/MenuRow';
 export {PagedList} from './lists/PagedList';

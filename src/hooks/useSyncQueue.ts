@@ -7,7 +7,7 @@ import type {NewWrite, WriteOutcome} from '../cache/SyncQueue';
 import type {LocalFile} from '../services/types';
 import {useServices, useWorkspace} from '../store/contexts';
 
-export type QueuedMutation<M extends WriteMethod, R extends Route<M>> = (
+type QueuedMutation<M extends WriteMethod, R extends Route<M>> = (
   request: RequestOf<M, R>,
   options: Pick<
     NewWrite,

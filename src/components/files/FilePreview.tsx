@@ -46,13 +46,7 @@ export function PreviewPlaceholder({
   );
 }
 
-export function LocalFilePreview({
-  file,
-  onRetry,
-}: {
-  file: LocalFile;
-  onRetry?(): void;
-}): ReactElement {
+function LocalFilePreview({file, onRetry}: {file: LocalFile; onRetry?(): void}): ReactElement {
   const {t} = useTranslation();
   const {PdfView} = useServices();
   const [hasFailed, setHasFailed] = useState(false);

@@ -10,7 +10,7 @@ import {IconButton} from '../Button';
 import {Icon, type IconName} from '../Icon';
 import {Touchable} from '../Touchable';
 
-export interface FieldAppearance {
+interface FieldAppearance {
   label: string;
   hint?: string;
   /** Marks a value that the user should check. */

@@ -33,7 +33,7 @@ export function CheckRow({title, subtitle, isChecked, onChange}: CheckRowProps):
   );
 }
 
-export function CheckMark({isChecked}: {isChecked: boolean}): ReactElement {
+function CheckMark({isChecked}: {isChecked: boolean}): ReactElement {
   return isChecked ? (
     <Icon name="checkbox-marked" color="primary" />
   ) : (

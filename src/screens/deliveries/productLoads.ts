@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import type {Order} from '../../api/orders';
 
-export interface ProductLoad {
+interface ProductLoad {
   id: string;
   name: string;
   baseUnit: string;

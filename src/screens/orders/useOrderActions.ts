@@ -12,7 +12,7 @@ import {computeAmountDue} from './amounts';
 import {isActive, isAwaitingDelivery, isDelivered, isUndelivered} from './statuses';
 import {useOrderDispatch} from './useOrderDispatch';
 
-export interface OrderAction {
+interface OrderAction {
   label: string;
   /** True for the next step of the usual flow. The others go in a menu. */
   isNextStep: boolean;

@@ -18,7 +18,7 @@ export interface EntryParams {
   rejectedWriteId?: string;
 }
 
-export interface InitialEntry {
+interface InitialEntry {
   /** Absent when the user has yet to choose a customer. */
   entry?: OrderEntry;
   /** True for an order that was half entered when the app closed. */
