@@ -48,6 +48,8 @@ export function OverlayProvider({children}: PropsWithChildren): ReactElement {
             resolve(result);
           };
           Keyboard.dismiss();
+          // The toast of the previous action would cover the sheet's text.
+          setToast(current => (current?.tone === 'success' ? null : current));
           setLayers(current => [...current, {id, content: render(close), dismiss: () => close()}]);
         }),
       showToast: (text, tone = 'success') => setToast({text, tone}),
