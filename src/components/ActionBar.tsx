@@ -1,9 +1,11 @@
-import {Children, type PropsWithChildren, type ReactElement} from 'react';
+import {Children, createContext, type PropsWithChildren, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {colors, spacing} from '../constants/theme';
 
-/** The row of equally wide buttons at the foot of a screen. It is absent when it has none. */
+export const IsInActionBarContext = createContext(false);
+
+/** The row of equally sized buttons at the foot of a screen. It is absent when it has none. */
 export function ActionBar({children}: PropsWithChildren): ReactElement | null {
   const buttons = Children.toArray(children) as ReactElement[];
   if (buttons.length === 0) {
@@ -13,7 +15,7 @@ export function ActionBar({children}: PropsWithChildren): ReactElement | null {
     <View style={styles.bar}>
       {buttons.map(button => (
         <View key={button.key} style={styles.slot}>
-          {button}
+          <IsInActionBarContext value={true}>{button}</IsInActionBarContext>
         </View>
       ))}
     </View>

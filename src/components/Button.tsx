@@ -3,6 +3,7 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 
 import {type ColorName, colors, radii, sizes, spacing} from '../constants/theme';
 import {describeError} from '../utils/i18n';
+import {IsInActionBarContext} from './ActionBar';
 import {AppText} from './AppText';
 import {OverlayContext} from './dialogs/OverlayProvider';
 import {Icon, type IconName} from './Icon';
@@ -42,6 +43,7 @@ export function Button({
   accessibilityLabel = label,
 }: ButtonProps): ReactElement {
   const {isBusy, handlePress} = usePressHandler(onPress);
+  const isInActionBar = useContext(IsInActionBarContext);
   const {background, border, text} = variants[variant];
 
   return (
@@ -56,6 +58,7 @@ export function Button({
           styles.framed,
           {backgroundColor: colors[background], borderColor: colors[border]},
         ],
+        isInActionBar && styles.fullHeight,
         isDisabled && styles.disabled,
       ]}>
       {isBusy ? (
@@ -130,6 +133,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   framed: {borderWidth: 1, borderRadius: radii.button},
+  fullHeight: {flexGrow: 1},
   disabled: {opacity: 0.45},
   label: {flexShrink: 1},
   iconButton: {

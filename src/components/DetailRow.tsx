@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {colors, sizes, spacing} from '../constants/theme';
 import {AppText} from './AppText';
@@ -26,14 +26,16 @@ export function DetailRow({label, value, isTotal, onPress}: DetailRowProps): Rea
         style={styles.label}>
         {label}
       </AppText>
-      <AppText
-        variant={isTotal ? 'title' : 'strong'}
-        color={onPress ? 'primary' : 'text'}
-        align="right"
-        style={styles.value}>
-        {value}
-      </AppText>
-      {onPress && <Icon name="chevron-right" size={20} color="primary" />}
+      <View style={styles.valueColumn}>
+        <AppText
+          variant={isTotal ? 'title' : 'strong'}
+          color={onPress ? 'primary' : 'text'}
+          align="right"
+          style={styles.value}>
+          {value}
+        </AppText>
+        {onPress && <Icon name="chevron-right" size={20} color="primary" />}
+      </View>
     </Touchable>
   );
 }
@@ -48,6 +50,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
   },
   link: {minHeight: sizes.touchTarget},
-  label: {maxWidth: '55%'},
-  value: {flex: 1},
+  label: {flex: 1},
+  valueColumn: {maxWidth: '62%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  value: {flexShrink: 1},
 });

@@ -31,6 +31,8 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
+        // A tab's label has one line and a quarter of the width, so a scaled one is truncated.
+        tabBarAllowFontScaling: false,
         tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelStyle: typography.label,

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {type FieldValues, useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {colors, radii, sizes, spacing} from '../../constants/theme';
 import {useMembership} from '../../hooks/useSession';
@@ -62,21 +62,23 @@ export function SegmentedField<Values extends FieldValues>(
   const {value, errorCode, selectOption} = useChoice(props);
   return (
     <FieldFrame {...props} errorCode={errorCode}>
-      {props.options.map(option => (
-        <Touchable
-          key={option.value}
-          role="radio"
-          aria-checked={option.value === value}
-          onPress={() => selectOption(option)}
-          style={[styles.segment, option.value === value && styles.selectedSegment]}>
-          <AppText
-            variant="strong"
-            color={option.value === value ? 'textInverse' : 'text'}
-            align="center">
-            {option.label}
-          </AppText>
-        </Touchable>
-      ))}
+      <View style={styles.segments}>
+        {props.options.map(option => (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={option.value === value}
+            onPress={() => selectOption(option)}
+            style={[styles.segment, option.value === value && styles.selectedSegment]}>
+            <AppText
+              variant="strong"
+              color={option.value === value ? 'textInverse' : 'text'}
+              align="center">
+              {option.label}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
     </FieldFrame>
   );
 }
@@ -109,6 +111,7 @@ export function CompanyField<Values extends FieldValues>(
 }
 
 const styles = StyleSheet.create({
+  segments: {flex: 1, flexDirection: 'row', flexWrap: 'wrap'},
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -42,6 +42,12 @@ function CheckMark({isChecked}: {isChecked: boolean}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   texts: {flex: 1},
 });

@@ -39,11 +39,11 @@ export function LedgerLines({
   return (
     <View style={styles.lines}>
       <View style={styles.line}>
-        <AppText variant="strong" numberOfLines={2} style={styles.title}>
+        <AppText variant="strong" numberOfLines={4} style={styles.title}>
           {title}
         </AppText>
         {amount !== undefined && (
-          <AppText variant="amount" color={amountColor}>
+          <AppText variant="amount" color={amountColor} align="right">
             {amount}
           </AppText>
         )}
@@ -83,10 +83,11 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
   },
   lines: {gap: spacing.xs},
-  line: {flexDirection: 'row', gap: spacing.sm},
-  title: {flex: 1},
+  // An amount that needs more than half of the width moves under the text.
+  line: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.sm},
+  title: {flex: 1, minWidth: '50%'},
   // Each detail has a rule on its left. The negative margin clips the one that starts a line.
-  detailClip: {flex: 1, overflow: 'hidden'},
+  detailClip: {flex: 1, minWidth: '50%', overflow: 'hidden'},
   details: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 2, marginLeft: -spacing.sm - 1},
   detail: {
     maxWidth: '100%',

@@ -11,7 +11,7 @@ interface StepperRowProps {
   onChange(qty: string): void;
 }
 
-/** A product beside its quantity. Its children are shown under the presentation's name. */
+/** A product's name, over its presentation and quantity. Its children are shown under the presentation's name. */
 export function StepperRow({
   line,
   children,
@@ -19,30 +19,30 @@ export function StepperRow({
 }: PropsWithChildren<StepperRowProps>): ReactElement {
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
-        <AppText variant="strong">{line.product_name}</AppText>
-        <AppText variant="caption" color="textMuted">
-          {line.presentation_name}
-        </AppText>
-        {children}
+      <AppText variant="strong">{line.product_name}</AppText>
+      <View style={styles.presentation}>
+        <View style={styles.texts}>
+          <AppText variant="caption" color="textMuted">
+            {line.presentation_name}
+          </AppText>
+          {children}
+        </View>
+        <QuantityStepper
+          {...stepper}
+          name={`${line.product_name}, ${line.presentation_name}`}
+          value={line.qty}
+        />
       </View>
-      <QuantityStepper
-        {...stepper}
-        name={`${line.product_name}, ${line.presentation_name}`}
-        value={line.qty}
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
     paddingVertical: spacing.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  presentation: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   texts: {flex: 1},
 });

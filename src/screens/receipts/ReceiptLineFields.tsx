@@ -3,14 +3,7 @@ import {type Control, useFieldArray, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import type {Currency} from '../../api/types';
-import {
-  Card,
-  FieldRow,
-  LedgerLines,
-  MoneyField,
-  RemovableLine,
-  SectionTitle,
-} from '../../components';
+import {Card, LedgerLines, MoneyField, RemovableLine, SectionTitle} from '../../components';
 import {formatQuantity, toDecimal} from '../../utils/decimals';
 import {AddLineButton} from '../catalog/AddLineButton';
 import {QuantityField} from '../catalog/QuantityField';
@@ -57,19 +50,17 @@ export function ReceiptLineFields({
               ]}
             />
           </RemovableLine>
-          <FieldRow>
-            <QuantityField
-              control={control}
-              name={`lines.${index}.qty`}
-              label={t('common.quantity')}
-            />
-            <MoneyField
-              control={control}
-              name={`lines.${index}.unit_cost`}
-              label={t('receipts.unitCost')}
-              currency={currency}
-            />
-          </FieldRow>
+          <QuantityField
+            control={control}
+            name={`lines.${index}.qty`}
+            label={t('common.quantity')}
+          />
+          <MoneyField
+            control={control}
+            name={`lines.${index}.unit_cost`}
+            label={t('receipts.unitCost')}
+            currency={currency}
+          />
         </Card>
       ))}
       <AddLineButton
