@@ -14,7 +14,7 @@ import type {Schemas} from '../../api/types';
 import {type AppForm, type FieldProps, PickerField} from '../../components';
 import type {Picker} from '../../components/dialogs/PickerSheet';
 import {useReferenceList} from '../../hooks/useReferenceData';
-import {useCompanyName, useMembership} from '../../hooks/useSession';
+import {useCompanyName, useHasPermission, useMembership} from '../../hooks/useSession';
 import {formatMoney} from '../../utils/decimals';
 
 /** The value of a RegisterField. A form that edits a record can start from just these members. */
@@ -45,13 +45,14 @@ export function useRegisterPicker(
   filter: RegisterOptionFilter,
 ): Omit<Picker<RegisterChoice>, 'title'> {
   const {t} = useTranslation();
+  const canManage = useHasPermission('cash.manage');
   const getCompanyName = useCompanyName();
   const mixesCompanies = useMembership().companies.length > 1 && !filter.companyId;
   const useItems = (search: string) => useRegisterOptions(search, filter);
 
   return {
     useItems,
-    emptyHint: t('treasury.noRegisterToPick'),
+    emptyHint: t(canManage ? 'treasury.createRegisterFirst' : 'treasury.noRegisterToPick'),
     describeItem: ({name, balance, currency, user_name, company_id}) => ({
       title: name,
       amount: balance && formatMoney(balance, currency),
