@@ -170,7 +170,7 @@ const en: typeof es = {
   title: 'Orders',
   order: 'Order',
   number: 'No. {{number}}',
-  orderNumber: 'Order no. {{number}}',
+  orderNumber: 'Order No. {{number}}',
   summary: 'Order: {{name}}',
   create: 'New order',
   view: 'View order',
@@ -330,7 +330,7 @@ const en: typeof es = {
     price_override_forbidden: 'Your role cannot change the price of {{product}}.',
     not_a_driver: 'That person’s role does not make deliveries.',
     order_had_deposit: 'This order had a deposit. Cancel it instead of deleting it.',
-    order_has_payment: 'Void collection no. {{number}} first.',
+    order_has_payment: 'Void collection No. {{number}} first.',
   },
 };
 

@@ -45,7 +45,7 @@ const es = {
 const en: typeof es = {
   title: 'Collections',
   payment: 'Collection',
-  paymentNumber: 'Collection no. {{number}}',
+  paymentNumber: 'Collection No. {{number}}',
   create: 'New collection',
   collect: 'Collect',
   collectAmount: 'Collect {{amount}}',

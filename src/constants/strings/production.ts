@@ -15,7 +15,7 @@ const es = {
   emptyTitle: 'No hay órdenes abiertas',
   emptyHint: 'Creá una orden a partir de una receta y cargale lo producido cada día.',
   order: 'Orden de producción',
-  orderNumber: 'Orden #{{number}}',
+  orderNumber: 'Orden N.º {{number}}',
   orderTabs: {
     ingredients: 'Avance e insumos',
     reports: 'Partes diarios',
@@ -89,7 +89,7 @@ const en: typeof es = {
   emptyTitle: 'No open orders',
   emptyHint: 'Create an order from a recipe and report what is made each day.',
   order: 'Production order',
-  orderNumber: 'Order #{{number}}',
+  orderNumber: 'Order No. {{number}}',
   orderTabs: {
     ingredients: 'Progress and ingredients',
     reports: 'Daily reports',

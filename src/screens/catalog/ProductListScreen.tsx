@@ -50,7 +50,6 @@ export function ProductListScreen(): ReactElement {
       <FilterBand>
         <CompanyFilter />
       </FilterBand>
-      <SearchBox placeholder={t('catalog.searchPlaceholder')} onSearch={setSearch} />
       <StatusTabs<ProductFilter>
         tabs={[
           {value: 'active', label: t('common.active')},
@@ -60,6 +59,7 @@ export function ProductListScreen(): ReactElement {
         value={filter}
         onChange={setFilter}
       />
+      <SearchBox placeholder={t('catalog.searchPlaceholder')} onSearch={setSearch} />
       <PagedList
         query={products}
         isFiltered={search !== '' || filter !== 'active'}

@@ -47,12 +47,12 @@ export function ProductionOrderListScreen(): ReactElement {
       <FilterBand>
         <CompanyFilter />
       </FilterBand>
-      <SearchBox placeholder={t('production.searchPlaceholder')} onSearch={setSearch} />
       <StatusTabs
         tabs={tabs.map(value => ({value, label: t(`production.tabs.${value}`)}))}
         value={tab}
         onChange={setTab}
       />
+      <SearchBox placeholder={t('production.searchPlaceholder')} onSearch={setSearch} />
       <PagedList
         layout="cards"
         query={isOpenTab ? openOrders : finishedOrders}

@@ -88,7 +88,7 @@ function ReportDetails({report}: {report: ProductionReport}) {
         <DetailRow label={t('common.note')} value={report.note} />
         <DetailRow
           label={t('production.order')}
-          value={`#${report.order_number}`}
+          value={t('orders.number', {number: report.order_number})}
           onPress={getRecordLink('production_order', report.order_id)}
         />
       </Card>

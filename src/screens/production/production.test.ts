@@ -70,7 +70,7 @@ test('moves a rejected report to another order', async () => {
 
   await pressButton('Rechazado');
   await pressButton('Editar');
-  await chooseOption('Orden de producción', 'Pan · Orden #2');
+  await chooseOption('Orden de producción', 'Pan · Orden N.º 2');
   await pressButton('Guardar');
   await screen.findByText('Todo está sincronizado');
   await pressButton('Volver');
