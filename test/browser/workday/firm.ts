@@ -7,6 +7,7 @@ export const names = {
   product: 'Pan dulce artesanal con frutos secos y chocolate semiamargo',
   ingredient: 'Harina de trigo candeal enriquecida tipo 0000',
   priceList: 'Mayoristas y distribuidores del interior',
+  supplier: 'Maquinarias y Hornos Industriales del Río de la Plata S.R.L.',
   customer: 'Cooperativa Obrera de Consumo y Vivienda de Bahía Blanca Ltda.',
   bankRegister: 'Banco de la Provincia de Buenos Aires, cuenta corriente',
   driverRegister: 'Caja de reparto de la zona norte del conurbano',

@@ -116,6 +116,30 @@ test('the accountant approves a scanned invoice and pays it', async ({phone}) =>
   await saveScreenshot(phone, 'payment-order-paid');
 });
 
+test('the accountant enters an invoice and finds it on the statement', async ({phone}) => {
+  await signIn(phone, 'accountant');
+  await phone.openModule(t('invoices.inboxTitle'));
+  await phone.pressButton(t('invoices.enterManually'));
+  await phone.fillField(t('invoices.fields.supplier_name'), names.supplier);
+  await phone.fillField(t('invoices.fields.supplier_tax_id'), '30708765437');
+  await phone.fillField(t('invoices.fields.point_of_sale'), '3');
+  await phone.fillField(t('invoices.fields.number'), '481');
+  await phone.fillField(t('invoices.fields.net'), '0');
+  await phone.fillField(t('invoices.fields.exempt'), LARGE_AMOUNT);
+  await phone.fillField(t('invoices.fields.total'), LARGE_AMOUNT);
+  await saveScreenshot(phone, 'invoice-form');
+  await confirmAction(phone, t('invoices.approve'));
+  await expect(phone.getField(t('invoices.fields.total'))).toHaveCount(0);
+  await saveScreenshot(phone, 'invoice');
+
+  await switchModule(phone, t('suppliers.title'));
+  await phone.pressButton(names.supplier);
+  await phone.pressButton(t('parties.statement'));
+
+  await phone.expectText('00003-00000481');
+  await saveScreenshot(phone, 'supplier-statement');
+});
+
 test('the operator receives an ingredient and reports production', async ({phone}) => {
   await acceptInvitation(phone, 'operator');
   await phone.openModule(t('receipts.title'));
