@@ -13,11 +13,13 @@ import (
 	"hornero/api/documentsapi"
 	"hornero/api/expensesapi"
 	"hornero/api/filesapi"
+	"hornero/api/hrapi"
 	"hornero/api/invoicesapi"
 	"hornero/api/notificationsapi"
 	"hornero/api/organizationsapi"
 	"hornero/api/partiesapi"
 	"hornero/api/payablesapi"
+	"hornero/api/paystubsapi"
 	"hornero/api/productionapi"
 	"hornero/api/receiptsapi"
 	"hornero/api/reportsapi"
@@ -84,6 +86,8 @@ func registerRoutes(router gin.IRouter, app *App) {
 	productionapi.RegisterHandlers(router, productionapi.NewStrictHandlerWithOptions(m.Production, nil, strictOptions))
 	receiptsapi.RegisterHandlers(router, receiptsapi.NewStrictHandlerWithOptions(m.Receipts, nil, strictOptions))
 	salesapi.RegisterHandlers(router, salesapi.NewStrictHandlerWithOptions(m.Sales, nil, strictOptions))
+	hrapi.RegisterHandlers(router, hrapi.NewStrictHandlerWithOptions(m.HR, nil, strictOptions))
+	paystubsapi.RegisterHandlers(router, paystubsapi.NewStrictHandlerWithOptions(m.PayStubs, nil, strictOptions))
 	spreadsheetsapi.RegisterHandlers(router, spreadsheetsapi.NewStrictHandlerWithOptions(m.Spreadsheets, nil, strictOptions))
 	taxesapi.RegisterHandlers(router, taxesapi.NewStrictHandlerWithOptions(m.Taxes, nil, strictOptions))
 	reportsapi.RegisterHandlers(router, reportsapi.NewStrictHandlerWithOptions(m.Reports, nil, strictOptions))
