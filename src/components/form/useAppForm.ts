@@ -12,7 +12,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import type {AnyObjectSchema, InferType} from 'yup';
 
-import {ApiError} from '../../api/errors';
+import {ApiError, hasErrorCode} from '../../api/errors';
 import {useAppNavigation} from '../../navigation/types';
 import {describeError, translateErrorCode} from '../../utils/i18n';
 import {useDialogs} from '../dialogs/useDialogs';
@@ -38,7 +38,12 @@ export function useSubmit<Values extends FieldValues>(
       for (const {field, code} of error instanceof ApiError ? error.fields : []) {
         form.setError(field as Path<Values>, {message: code}, {shouldFocus: true});
       }
-      form.setError('root', {message: describeError(error)});
+      // The text of "required" makes sense only under its field.
+      if (hasErrorCode(error, 'required')) {
+        reportInvalidFields();
+      } else {
+        form.setError('root', {message: describeError(error)});
+      }
     }
   }
 
