@@ -83,11 +83,11 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
   },
   lines: {gap: spacing.xs},
-  // An amount that needs more than half of the width moves under the text.
+  // An amount that leaves the text less than its minWidth moves under it.
   line: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.sm},
-  title: {flex: 1, minWidth: '50%'},
+  title: {flex: 1, minWidth: '55%'},
   // Each detail has a rule on its left. The negative margin clips the one that starts a line.
-  detailClip: {flex: 1, minWidth: '50%', overflow: 'hidden'},
+  detailClip: {flex: 1, minWidth: '55%', overflow: 'hidden'},
   details: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 2, marginLeft: -spacing.sm - 1},
   detail: {
     maxWidth: '100%',

@@ -59,8 +59,8 @@ export function HrPanelScreen(): ReactElement {
         <CompanyFilter />
         <PeriodFilter value={period} onChange={setPeriod} />
       </FilterBand>
-      <SearchBox placeholder={t('employees.searchPlaceholder')} onSearch={setSearch} />
       <StatusTabs tabs={tabs} value={kind} onChange={setKind} />
+      <SearchBox placeholder={t('employees.searchPlaceholder')} onSearch={setSearch} />
       <HrNoticeList filters={{company_id: companyId, kind, search, ...period}} />
       <ActionBar>
         {canManage && (

@@ -73,7 +73,6 @@ function PeriodBoard({
           onChange={onChangePeriod}
         />
       </FilterBand>
-      <SearchBox placeholder={t('employees.searchPlaceholder')} onSearch={setSearch} />
       <StatusTabs<PayStubFilter | undefined>
         tabs={[
           {value: undefined, label: t('payStubs.filters.all')},
@@ -87,6 +86,7 @@ function PeriodBoard({
         value={filter}
         onChange={setFilter}
       />
+      <SearchBox placeholder={t('employees.searchPlaceholder')} onSearch={setSearch} />
       <PayStubList filters={{...batch, filter, search}} header={<BoardSummary totals={totals} />} />
       <BoardActions batch={batch} totals={totals} />
     </>
