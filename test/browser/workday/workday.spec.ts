@@ -128,6 +128,7 @@ test('the accountant enters an invoice and finds it on the statement', async ({p
   await phone.fillField(t('invoices.fields.exempt'), LARGE_AMOUNT);
   await phone.fillField(t('invoices.fields.total'), LARGE_AMOUNT);
   await saveScreenshot(phone, 'invoice-form');
+  await phone.fillField(t('invoices.fields.cae'), '74123456789012');
   await confirmAction(phone, t('invoices.approve'));
   await expect(phone.getField(t('invoices.fields.total'))).toHaveCount(0);
   await saveScreenshot(phone, 'invoice');
@@ -254,6 +255,63 @@ test('the cashier takes in the collected cash and reimburses the expense', async
   await pressExactButton(phone, t('expenses.reimburse'));
 
   await phone.expectText(t('expenses.reimbursedOn'));
+});
+
+test('the HR officer opens a file, records an advance and sends a pay stub', async ({phone}) => {
+  await acceptInvitation(phone, 'hr_officer');
+  await phone.openModule(t('employees.title'));
+  await phone.pressButton(t('employees.create'));
+  await phone.fillField(t('employees.fullName'), fullNames.employee);
+  // The DNI on the sample pay stub.
+  await phone.fillField(t('employees.docNumber'), '30123456');
+  await pressExactButton(phone, t('common.save'));
+  await pickItem(phone, t('employees.access.linkUser'), fullNames.employee);
+  await pressExactButton(phone, t('employees.access.link'));
+  await phone.expectText(t('employees.access.unlink'));
+  await saveScreenshot(phone, 'employee');
+
+  await phone.page.getByRole('tab', {name: t('employees.sections.notices')}).click();
+  await phone.pressButton(t('hrNotices.create'));
+  await pickItem(phone, t('hrNotices.kind'), t('hrNotices.kinds.advance'));
+  await phone.fillField(t('common.amount'), LARGE_AMOUNT);
+  await saveScreenshot(phone, 'hr-notice-form');
+  await pressExactButton(phone, t('common.save'));
+  await phone.expectText(LARGE_AMOUNT_PATTERN);
+  await saveScreenshot(phone, 'hr-notice');
+
+  await switchModule(phone, t('payStubs.title'));
+  await phone.pressButton(t('payStubUploads.title'));
+  await pickItem(phone, t('payStubUploads.pickFiles'), 'recibo-villalba.pdf');
+  await phone.getField(t('common.clearField', {label: 'recibo-villalba.pdf'})).waitFor();
+  await phone.pressButton(t('payStubUploads.submit'));
+  await phone.pressButton(t('payStubUploads.confirm', {count: 1}));
+  await confirmAction(
+    phone,
+    t('payStubs.batches.send.label', {count: 1}),
+    t('payStubs.actions.send'),
+  );
+
+  await phone.expectText(t('payStubs.batches.send.result', {count: 1}));
+  await saveScreenshot(phone, 'pay-stub-board');
+});
+
+test('the employee signs the pay stub', async ({phone, page}) => {
+  await acceptInvitation(phone, 'employee');
+  await phone.openModule(t('payStubs.mine'));
+  await saveScreenshot(phone, 'my-pay-stubs');
+  await phone.pressButton(t('payStubs.states.unsigned'));
+  await pressExactButton(phone, t('payStubs.signature.sign'));
+  const signaturePad = page.getByTestId('signature-pad');
+  await signaturePad.hover({position: {x: 40, y: 60}});
+  await page.mouse.down();
+  for (const x of [80, 120, 160, 200, 240]) {
+    await signaturePad.hover({position: {x, y: 20 + (x % 80)}});
+  }
+  await page.mouse.up();
+  await saveScreenshot(phone, 'signature');
+  await phone.pressButton(t('payStubs.signature.submit.agree'));
+
+  await phone.expectText(t('payStubs.signature.viewSigned'));
 });
 
 test('the administrator finds the day in the audit log', async ({phone}) => {
