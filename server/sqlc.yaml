@@ -52,7 +52,7 @@ sql:
         rename: {ids: IDs, company_ids: CompanyIDs, owner_ids: OwnerIDs, candidate_company_ids: CandidateCompanyIDs,
           product_ids: ProductIDs, presentation_ids: PresentationIDs, reversed_ids: ReversedIDs, skus: SKUs,
           updated_product_ids: UpdatedProductIDs, ingredient_ids: IngredientIDs, party_ids: PartyIDs,
-          invoice_ids: InvoiceIDs, user_ids: UserIDs}
+          invoice_ids: InvoiceIDs, user_ids: UserIDs, register_ids: RegisterIDs}
   - {<<: *package, queries: internal/auth/queries.sql, gen: {go: {<<: *go, out: internal/auth/db}}}
   - {<<: *package, queries: internal/command/queries.sql, gen: {go: {<<: *go, out: internal/command/db}}}
   - {<<: *package, queries: internal/documents/queries.sql, gen: {go: {<<: *go, out: internal/documents/db}}}
@@ -77,3 +77,4 @@ sql:
   - {<<: *package, queries: internal/reports/queries.sql, gen: {go: {<<: *go, out: internal/reports/db}}}
   - {<<: *package, queries: internal/hr/queries.sql, gen: {go: {<<: *go, out: internal/hr/db}}}
   - {<<: *package, queries: internal/hr/paystubs/queries.sql, gen: {go: {<<: *go, out: internal/hr/paystubs/db}}}
+  - {<<: *package, queries: internal/dashboard/queries.sql, gen: {go: {<<: *go, out: internal/dashboard/db}}}

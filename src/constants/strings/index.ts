@@ -9,6 +9,7 @@ import {channelSteps} from './channelSteps';
 import {chatLinks} from './chatLinks';
 import {common} from './common';
 import {customers} from './customers';
+import {dashboard} from './dashboard';
 import {deliveries} from './deliveries';
 import {employees} from './employees';
 import {expenses} from './expenses';
@@ -49,6 +50,7 @@ const catalogs = {
   chatLinks,
   common,
   customers,
+  dashboard,
   deliveries,
   employees,
   expenses,
