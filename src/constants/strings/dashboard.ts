@@ -57,7 +57,7 @@ const en: typeof es = {
   salesByMonth: 'Sales by month',
   salesRanking: 'Sales ranking',
   viewRanking: 'View the full ranking',
-  dimensions: {customer: 'Customers', product: 'Products', salesperson: 'Sellers'},
+  dimensions: {customer: 'Customers', product: 'Products', salesperson: 'Salespeople'},
   salesBy: {
     customer: 'Sales by customer',
     product: 'Sales by product',
