@@ -18,7 +18,10 @@ i18n.init({
 });
 export const {t} = i18n;
 
-/** With FONT_SCALE=1.3, enlarges the text as the device's font size setting would. */
+/**
+ * Multiplies the text size by FONT_SCALE. react-native-web still reports a fontScale of 1, so layouts
+ * that depend on fontScale or allowFontScaling do not adapt as they do on a device.
+ */
 export async function applyFontScale(page: Page): Promise<void> {
   const scale = Number(process.env.FONT_SCALE ?? 1);
   const textRules = Object.values(typography).map(

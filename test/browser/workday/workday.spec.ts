@@ -314,6 +314,27 @@ test('the employee signs the pay stub', async ({phone, page}) => {
   await phone.expectText(t('payStubs.signature.viewSigned'));
 });
 
+test('the administrator finds the sale on the dashboard', async ({phone, page}) => {
+  await signIn(phone, 'administrator');
+  await phone.openModule(t('dashboard.title'));
+
+  await phone.expectText(names.customer);
+  await saveScreenshot(phone, 'dashboard');
+  for (const key of [
+    'salesByMonth',
+    'salesRanking',
+    'cashFlow',
+    'payables.byAge',
+    'production',
+  ] as const) {
+    await page
+      .getByText(t(`dashboard.${key}`), {exact: true})
+      .last()
+      .evaluate(title => title.scrollIntoView());
+    await saveScreenshot(phone, `dashboard-${key}`);
+  }
+});
+
 test('the administrator finds the day in the audit log', async ({phone}) => {
   await signIn(phone, 'administrator');
   await phone.openModule(t('admin.title'));
