@@ -80,3 +80,17 @@ test('voiding a payment restores the debt', async () => {
 
   expect(await getCustomerBalance(fixture)).toBe('1000.00');
 });
+
+test('the customer filter hides the payments of other customers', async () => {
+  const {fixture} = await startPayment();
+  await fixture.api.post('/customers', {
+    body: {company_id: fixture.organization.companyId, name: 'Kiosco Norte'},
+  });
+  await pressButton('Confirmar cobro');
+  await pressButton('Listo');
+  await screen.findByRole('button', {name: /Almacén Centro/});
+
+  await chooseOption(/^Filtro Cliente/, 'Kiosco Norte');
+
+  expect(await screen.findByText('No hay resultados')).toBeVisible();
+});
