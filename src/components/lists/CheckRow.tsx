@@ -33,7 +33,7 @@ export function CheckRow({title, subtitle, isChecked, onChange}: CheckRowProps):
   );
 }
 
-export function CheckMark({isChecked}: {isChecked: boolean}): ReactElement {
+function CheckMark({isChecked}: {isChecked: boolean}): ReactElement {
   return isChecked ? (
     <Icon name="checkbox-marked" color="primary" />
   ) : (
@@ -42,6 +42,12 @@ export function CheckMark({isChecked}: {isChecked: boolean}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   texts: {flex: 1},
 });
