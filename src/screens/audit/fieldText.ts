@@ -18,8 +18,10 @@ const TEXT_FIELD =
 const FILE_FIELD = /(file|photo|signature)_key$/;
 const ENUM_FIELD =
   /(^|_)(status|kind|type|methods?|direction|channel|currency|outcome|code|entity)$/;
-const DECIMAL_FIELD =
-  /(^|_)(amount|total|subtotal|net|price|cost|balance|base|qty|stock|factor|yield|rate|percent|limit|credit|vat|discount|untaxed|exempt|rounding|on_account|minimum|bound|ARS|USD)(_|$)/;
+const DECIMAL_FIELD = new RegExp(
+  '(^|_)(amount|total|subtotal|net|price|cost|balance|base|qty|stock|factor|yield|rate|percent|limit|' +
+    'credit|vat|discount|untaxed|exempt|rounding|on_account|minimum|bound|ARS|USD)(_|$)',
+);
 
 const UUID_VALUE = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const DATE_VALUE = /^\d{4}-\d\d-\d\d$/;

@@ -88,8 +88,8 @@ func (c Client) getResource(ctx context.Context, path string) (channels.Response
 	if response.DecodeJSON(&body) == nil && body.Code == "PA_UNAUTHORIZED_RESULT_FROM_POLICIES" {
 		code = api.ChannelFailureServicePermissionDenied
 	}
-	refusal := channels.NewError(code, "%s returned status %d: %s", path, response.Status, body.Message)
-	return response, refusal.RedactSecret(c.AccessToken)
+	statusError := channels.NewError(code, "%s returned status %d: %s", path, response.Status, body.Message)
+	return response, statusError.RedactSecret(c.AccessToken)
 }
 
 // reserveBillingRequest returns the delay after which the caller may send its request.
