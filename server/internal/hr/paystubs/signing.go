@@ -16,6 +16,7 @@ import (
 	"hornero/internal/command"
 	"hornero/internal/files"
 	"hornero/internal/hr/paystubs/db"
+	"hornero/internal/notifications"
 	"hornero/internal/platform/apperror"
 	"hornero/internal/platform/optional"
 )
@@ -96,6 +97,9 @@ func signStub(ctx context.Context, tx *command.Tx, signature db.SignPayStubParam
 		return before, fmt.Errorf("sign pay stub %s: %w", id, err)
 	}
 
+	if err := notifications.Resolve(ctx, tx, id); err != nil {
+		return before, err
+	}
 	stub, err := getStub(ctx, tx, id, nil)
 	if err != nil {
 		return stub, err

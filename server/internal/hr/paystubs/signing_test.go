@@ -105,3 +105,11 @@ func TestSignedStub_CannotBeReplacedInTheDatabase(t *testing.T) {
 
 	require.ErrorContains(t, err, "append-only")
 }
+
+func TestSignPayStub_ClearsItsNotification(t *testing.T) {
+	f := createFixture(t)
+
+	postSignature(t, f.user, f.createSentStub(t)).RequireOK(t)
+
+	require.Equal(t, []string{"true"}, f.user.Get(t, "/notifications").GetStrings("items.#.is_read"))
+}
