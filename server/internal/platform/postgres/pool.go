@@ -35,6 +35,8 @@ func OpenPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	}
 	// Every query is short; compiling one costs more than running it.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
+	// The default suits spinning disks, and makes a lookup in a table of a few hundred rows scan all of it.
+	config.ConnConfig.RuntimeParams["random_page_cost"] = "1.1"
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
