@@ -9251,6 +9251,12 @@ components:
           format: uuid
         full_name:
           type: string
+        company_ids:
+          type: array
+          description: The member's companies, among those that the request covers.
+          items:
+            type: string
+            format: uuid
     MemberPage:
       type: object
       required:

@@ -1,4 +1,5 @@
 import type {ReferenceSource} from '../cache/ReferenceStore';
+import {useReferenceList} from '../hooks/useReferenceData';
 import {useActiveCompanyId} from '../hooks/useSession';
 import {type ListQuery, type RecordQuery, useApiList, useApiQuery} from './queries';
 import type {QueryOf, Schemas} from './types';
@@ -17,6 +18,25 @@ export const lastOrderSource: ReferenceSource<Schemas['LastOrder']> = {
   fetchPage: (api, query) => api.get('/last-orders', {query}),
   describeItem: order => ({id: order.customer_id, companyId: order.company_id, searchText: ''}),
 };
+
+/** The colleagues to whom an order can be assigned. One can belong to several companies. */
+export const salespersonSource: ReferenceSource<Schemas['Member']> = {
+  kind: 'salesperson',
+  permissions: ['orders.view_all'],
+  entities: ['user'],
+  isIncremental: false,
+  fetchPage: (api, {cursor, limit}) => api.get('/members', {query: {cursor, limit}}),
+  describeItem: member => ({id: member.id, companyId: '', searchText: member.full_name}),
+};
+
+export function useSalespersonOptions(
+  search: string,
+  companyId: string,
+): ListQuery<Schemas['Member']> {
+  const query = useReferenceList(salespersonSource, {search});
+  const data = query.data?.filter(member => member.company_ids?.includes(companyId));
+  return {...query, data} as ListQuery<Schemas['Member']>;
+}
 
 /** The orders out for delivery, by date and customer. */
 export const deliverySource: ReferenceSource<Order> = {

@@ -301,6 +301,10 @@ components:
       properties:
         id: {type: string, format: uuid}
         full_name: {type: string}
+        company_ids:
+          type: array
+          description: The member's companies, among those that the request covers.
+          items: {type: string, format: uuid}
     MemberPage:
       type: object
       required: [items, next_cursor]

@@ -103,7 +103,8 @@ ORDER BY m.search_text, m.user_id
 LIMIT @row_limit::integer;
 
 -- name: ListMembers :many
-SELECT m.user_id, m.full_name, m.search_text
+SELECT m.user_id, m.full_name, m.search_text,
+    ARRAY(SELECT unnest(m.company_ids) INTERSECT SELECT unnest(@company_ids::uuid[]))::uuid[] AS company_ids
 FROM memberships m JOIN roles r ON r.id = m.role_id
 WHERE m.org_id = @org_id AND (m.active OR @includes_inactive::boolean) AND m.company_ids && @company_ids::uuid[]
     AND (m.search_text, m.user_id) > (@after_name::text, @after_id::uuid)

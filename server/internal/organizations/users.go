@@ -172,5 +172,5 @@ func mapUser(row db.ListUsersRow) api.User {
 }
 
 func mapMember(row db.ListMembersRow) api.Member {
-	return api.Member{ID: row.UserID, FullName: row.FullName}
+	return api.Member{ID: row.UserID, FullName: row.FullName, CompanyIDs: &row.CompanyIDs}
 }

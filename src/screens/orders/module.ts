@@ -1,4 +1,10 @@
-import {lastOrderSource, type Order, type OrderFilters, type OrderSummary} from '../../api/orders';
+import {
+  lastOrderSource,
+  type Order,
+  type OrderFilters,
+  type OrderSummary,
+  salespersonSource,
+} from '../../api/orders';
 import type {Permission} from '../../api/types';
 import {hasPermission} from '../../hooks/useSession';
 import type {AppModule} from '../../navigation/types';
@@ -49,5 +55,5 @@ export const ordersModule: AppModule = {
     },
   },
   rejectedWriteScreens: {order: 'OrderEntry'},
-  referenceSources: [lastOrderSource],
+  referenceSources: [lastOrderSource, salespersonSource],
 };

@@ -2,11 +2,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
+import {useSalespersonOptions} from '../../../api/orders';
 import {DetailRow, ScrollBody, useDialogs} from '../../../components';
 import {FieldFrame} from '../../../components/form/FieldFrame';
 import {Input} from '../../../components/form/Input';
 import {useHasPermission} from '../../../hooks/useSession';
-import {buildMemberPicker} from '../../treasury/pickers';
 import type {EntryStore} from './orderEntry';
 
 export function EntryDetails({store}: {store: EntryStore}): ReactElement {
@@ -18,7 +18,10 @@ export function EntryDetails({store}: {store: EntryStore}): ReactElement {
   async function changeSalesperson() {
     const member = await dialogs.pickItem({
       title: t('orders.salesperson'),
-      ...buildMemberPicker(customer.company_id),
+      useItems: function useSalespeople(search: string) {
+        return useSalespersonOptions(search, customer.company_id);
+      },
+      describeItem: item => ({title: item.full_name}),
     });
     if (member) {
       store.setState({salesperson: member});

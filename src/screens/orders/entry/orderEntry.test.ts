@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {
   chooseOption,
@@ -141,4 +141,25 @@ test('a rejected order is corrected and sent again', async () => {
   await screen.findByText('Pedido guardado');
 
   expect(await listOrders(fixture)).toMatchObject([{total: '500.00'}]);
+});
+
+test('another salesperson can be chosen offline', async () => {
+  const fixture = await createSalesFixture();
+  await createTestMember(fixture.organization, 'seller');
+  const device = await renderApp(fixture.organization.admin);
+  await waitForReferenceData(device, 'salesperson');
+  await disconnectSeller(device);
+  await startOrder();
+  await pressButton('Sumar Harina, Bolsa');
+  await selectTab('Detalles');
+
+  await pressButton(/^Vendedor/);
+  await pressButton('Julián Sosa');
+  await pressButton('Confirmar pedido');
+  await pressButton('Listo');
+  device.connectivity.setOnline(true);
+
+  await waitFor(async () =>
+    expect(await listOrders(fixture)).toMatchObject([{salesperson_name: 'Julián Sosa'}]),
+  );
 });
