@@ -10,7 +10,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"hornero/internal/access"
@@ -18,6 +17,7 @@ import (
 	"hornero/internal/platform/calendar"
 	"hornero/internal/platform/jobs"
 	"hornero/internal/platform/live"
+	"hornero/internal/platform/postgres"
 )
 
 // announceTimeout bounds how long an unreachable Redis delays a response.
@@ -41,8 +41,8 @@ func Run[Result any](ctx context.Context, runner *Runner, operation func(tx *Tx)
 	var result Result
 	tx := &Tx{Scope: access.GetScope(ctx), Now: runner.Now().Truncate(time.Microsecond)}
 
-	err := pgx.BeginFunc(ctx, runner.Pool, func(transaction pgx.Tx) (err error) {
-		tx.Querier = transaction
+	err := postgres.RunTransaction(ctx, runner.Pool, func(transaction *postgres.Transaction) (err error) {
+		tx.Transaction = transaction
 		if result, err = operation(tx); err != nil {
 			return err
 		}

@@ -55,7 +55,7 @@ func (tx *Tx) storeOutcome(ctx context.Context, result any) (err error) {
 		}
 	}
 
-	if err := db.New(tx).InsertOutcome(ctx, params); err != nil {
+	if err := db.New(tx.Deferred()).InsertOutcome(ctx, params); err != nil {
 		return fmt.Errorf("store audit events and response: %w", err)
 	}
 	return nil

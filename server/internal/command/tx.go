@@ -22,9 +22,9 @@ import (
 // earliestPostingDate rejects a mistyped year, such as 0026 for 2026.
 var earliestPostingDate = calendar.NewDate(2000, time.January, 1)
 
-// Tx is an open transaction. Pass it to a module's db.New.
+// Tx is an open transaction. Pass it, or its Deferred view, to a module's db.New.
 type Tx struct {
-	postgres.Querier
+	*postgres.Transaction
 	Scope access.Scope
 	// Now is the one timestamp of everything that the transaction writes.
 	Now time.Time

@@ -31,7 +31,7 @@ VALUES (
 )
 RETURNING *;
 
--- name: InsertLines :copyfrom
+-- name: InsertLine :exec
 INSERT INTO receipt_lines (
     company_id, receipt_id, position, date, product_id, presentation_id, presentation_name, factor, qty, unit_cost
 ) VALUES (

@@ -141,7 +141,7 @@ func releaseAllocations(ctx context.Context, tx *command.Tx, order api.Order, am
 }
 
 func insertAllocation(ctx context.Context, tx *command.Tx, order api.Order, part allocation) error {
-	err := db.New(tx).InsertAllocation(ctx, db.InsertAllocationParams{
+	err := db.New(tx.Deferred()).InsertAllocation(ctx, db.InsertAllocationParams{
 		CompanyID: order.CompanyID, OrderID: order.ID, PaymentID: part.paymentID, Amount: part.amount,
 	})
 	if err != nil {

@@ -172,7 +172,7 @@ func saveDelivery(ctx context.Context, tx *command.Tx, order api.Order) error {
 		params.Quantities = append(params.Quantities, *line.DeliveredQty)
 		params.Amounts = append(params.Amounts, line.Amount.Decimal)
 	}
-	if err := db.New(tx).UpdateDeliveredLines(ctx, params); err != nil {
+	if err := db.New(tx.Deferred()).UpdateDeliveredLines(ctx, params); err != nil {
 		return fmt.Errorf("update delivered lines of order %s: %w", order.ID, err)
 	}
 

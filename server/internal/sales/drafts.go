@@ -85,7 +85,7 @@ func createOrder(ctx context.Context, tx *command.Tx, body api.OrderCreation) (a
 }
 
 func insertOrder(ctx context.Context, tx *command.Tx, order api.Order) error {
-	err := db.New(tx).InsertOrder(ctx, db.InsertOrderParams{
+	err := db.New(tx.Deferred()).InsertOrder(ctx, db.InsertOrderParams{
 		ID: order.ID, CompanyID: order.CompanyID, Number: order.Number, Status: string(order.Status),
 		CustomerID: order.CustomerID, CustomerName: order.CustomerName, DiscountPercent: order.DiscountPercent,
 		SalespersonID: order.SalespersonID, SalespersonName: order.SalespersonName,
@@ -123,7 +123,7 @@ func updateOrder(ctx context.Context, tx *command.Tx, id uuid.UUID, body api.Ord
 		return api.Order{}, err
 	}
 
-	err = db.New(tx).UpdateDraft(ctx, db.UpdateDraftParams{
+	err = db.New(tx.Deferred()).UpdateDraft(ctx, db.UpdateDraftParams{
 		ID: id, SalespersonID: order.SalespersonID, SalespersonName: order.SalespersonName, Note: order.Note,
 		PriceListID: order.PriceListID, Currency: string(order.Currency), IncludesVAT: order.IncludesVAT,
 		DeliveryDate: order.DeliveryDate, Total: order.Total.Decimal, HasSupersededPrice: order.HasSupersededPrice,

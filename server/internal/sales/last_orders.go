@@ -35,7 +35,7 @@ func (s *Service) ListLastOrders(
 }
 
 func saveLastOrder(ctx context.Context, tx *command.Tx, order api.Order) error {
-	err := db.New(tx).UpsertLastOrder(ctx, db.UpsertLastOrderParams{
+	err := db.New(tx.Deferred()).UpsertLastOrder(ctx, db.UpsertLastOrderParams{
 		SalespersonID: order.SalespersonID, CustomerID: order.CustomerID, CompanyID: order.CompanyID,
 		Lines: listQuantities(order),
 	})

@@ -77,7 +77,7 @@ func listOrderOwners(order api.Order) []uuid.UUID {
 }
 
 func lockOrderAccounts(ctx context.Context, tx *command.Tx, orderIDs ...uuid.UUID) error {
-	err := db.New(tx).LockOrderAccounts(ctx, db.LockOrderAccountsParams{IDs: orderIDs, CompanyIDs: tx.Scope.CompanyIDs})
+	err := db.New(tx.Deferred()).LockOrderAccounts(ctx, db.LockOrderAccountsParams{IDs: orderIDs, CompanyIDs: tx.Scope.CompanyIDs})
 	if err != nil {
 		return fmt.Errorf("lock customer accounts of %d orders: %w", len(orderIDs), err)
 	}
@@ -111,7 +111,7 @@ func checkOrderState(order api.Order, version *int, statuses ...api.OrderStatus)
 
 // saveStatus stores the status, driver and delivery fields of order, and adds the status to its timeline.
 func saveStatus(ctx context.Context, tx *command.Tx, order api.Order, reason *string) error {
-	err := db.New(tx).UpdateOrderStatus(ctx, db.UpdateOrderStatusParams{
+	err := db.New(tx.Deferred()).UpdateOrderStatus(ctx, db.UpdateOrderStatusParams{
 		ID: order.ID, Status: string(order.Status), DriverID: order.DriverID, DriverName: order.DriverName,
 		DeliveredOn: order.DeliveredOn, DueDate: order.DueDate, Total: order.Total.Decimal,
 		DeliveryPhotoKey: order.DeliveryPhotoKey,
@@ -130,7 +130,7 @@ func insertEvent(ctx context.Context, tx *command.Tx, order api.Order, reason *s
 	if order.Status == api.OrderStatusOutForDelivery {
 		event.DriverName = order.DriverName
 	}
-	if err := db.New(tx).InsertOrderEvent(ctx, event); err != nil {
+	if err := db.New(tx.Deferred()).InsertOrderEvent(ctx, event); err != nil {
 		return fmt.Errorf("insert %s event of order %s: %w", order.Status, order.ID, err)
 	}
 	return nil

@@ -63,7 +63,7 @@ func createPayment(ctx context.Context, tx *command.Tx, body api.PaymentCreation
 	if payment.Number, err = tx.AllocateNumber(ctx, payment.CompanyID, commonapi.EntityPayment); err != nil {
 		return api.Payment{}, err
 	}
-	if err := db.New(tx).InsertPayment(ctx, payment); err != nil {
+	if err := db.New(tx.Deferred()).InsertPayment(ctx, payment); err != nil {
 		return api.Payment{}, fmt.Errorf("insert payment of customer %s: %w", customer.ID, err)
 	}
 	if orderAmount.IsPositive() {
@@ -211,7 +211,7 @@ func voidPayment(ctx context.Context, tx *command.Tx, id uuid.UUID, body commona
 		return api.Payment{}, err
 	}
 
-	if err := db.New(tx).VoidPayment(ctx, db.VoidPaymentParams{ID: id, Reason: body.Reason}); err != nil {
+	if err := db.New(tx.Deferred()).VoidPayment(ctx, db.VoidPaymentParams{ID: id, Reason: body.Reason}); err != nil {
 		return api.Payment{}, fmt.Errorf("void payment %s: %w", id, err)
 	}
 	for _, stored := range before.Allocations {

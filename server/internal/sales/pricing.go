@@ -183,7 +183,7 @@ func insertLines(ctx context.Context, tx *command.Tx, order api.Order) error {
 		params.VATRates = append(params.VATRates, line.VATRate)
 		params.Amounts = append(params.Amounts, line.Amount.Decimal)
 	}
-	if err := db.New(tx).InsertOrderLines(ctx, params); err != nil {
+	if err := db.New(tx.Deferred()).InsertOrderLines(ctx, params); err != nil {
 		return fmt.Errorf("insert %d lines of order %s: %w", len(order.Lines), order.ID, err)
 	}
 	return nil

@@ -47,7 +47,7 @@ type Entry struct {
 
 // OpenAccount creates the empty account of a new party.
 func OpenAccount(ctx context.Context, tx *command.Tx, partyID uuid.UUID) error {
-	if err := db.New(tx).InsertAccount(ctx, partyID); err != nil {
+	if err := db.New(tx.Deferred()).InsertAccount(ctx, partyID); err != nil {
 		return fmt.Errorf("open account of party %s: %w", partyID, err)
 	}
 	return nil
@@ -71,7 +71,7 @@ func PostEntries(ctx context.Context, tx *command.Tx, holder Holder, entries ...
 		if entry.Amount.IsZero() {
 			continue
 		}
-		err := db.New(tx).InsertEntry(ctx, db.InsertEntryParams{
+		err := db.New(tx.Deferred()).InsertEntry(ctx, db.InsertEntryParams{
 			ID:              postgres.NewID(),
 			CompanyID:       holder.CompanyID,
 			PartyID:         holder.PartyID,
