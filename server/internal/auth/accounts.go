@@ -62,9 +62,13 @@ func (s *Service) setPassword(ctx context.Context, tx *command.Tx, userID uuid.U
 
 func verifyPassword(user db.User, password string) error {
 	if bcrypt.CompareHashAndPassword(user.PasswordHash, []byte(password)) != nil {
-		return apperror.Unauthorized("wrong_password", "password does not match the account")
+		return newWrongPasswordError()
 	}
 	return nil
+}
+
+func newWrongPasswordError() error {
+	return apperror.Unauthorized("wrong_password", "password does not match the account")
 }
 
 // loadAccount returns the user and their active memberships, oldest first. The name is the first one's.

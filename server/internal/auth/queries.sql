@@ -46,7 +46,7 @@ WHERE s.id = @session_id;
 -- name: InsertSession :exec
 INSERT INTO sessions (id, user_id, device_name, created_at, last_used_at) VALUES (@id, @user_id, @device_name, @now, @now);
 
--- name: TouchSession :execrows
+-- name: TouchSession :exec
 UPDATE sessions SET last_used_at = @now WHERE id = @id;
 
 -- name: DeleteSession :one

@@ -1,6 +1,7 @@
 package auth
 
 import (
+	"bytes"
 	"context"
 	"fmt"
 	"net/http"
@@ -20,14 +21,8 @@ import (
 // LogIn handles POST /auth/login.
 func (s *Service) LogIn(ctx context.Context, request api.LogInRequestObject) (api.LogInResponseObject, error) {
 	var login api.Login
-	err := s.LimitAttempts(ctx, request.Body.Email, func() error {
-		userID, err := s.verifyCredentials(ctx, request.Body.Email, request.Body.Password)
-		if err != nil {
-			return err
-		}
-		login, err = command.Run(ctx, s.runner, func(tx *command.Tx) (api.Login, error) {
-			return s.StartSession(ctx, tx, userID, optional.GetOr(request.Body.DeviceName, ""))
-		})
+	err := s.LimitAttempts(ctx, request.Body.Email, func() (err error) {
+		login, err = s.logIn(ctx, *request.Body)
 		return err
 	})
 	return api.LogIn200JSONResponse(login), err
@@ -89,12 +84,27 @@ func (s *Service) StartSession(
 	}, nil
 }
 
-func (s *Service) verifyCredentials(ctx context.Context, email, password string) (uuid.UUID, error) {
-	user, err := requireActivatedAccount(db.New(s.runner.Pool).GetUserByEmail(ctx, email))
+// logIn verifies the password before the transaction, so that bcrypt holds no connection or lock.
+func (s *Service) logIn(ctx context.Context, body api.LoginRequest) (api.Login, error) {
+	user, err := requireActivatedAccount(db.New(s.runner.Pool).GetUserByEmail(ctx, body.Email))
 	if err != nil {
-		return uuid.Nil, err
+		return api.Login{}, err
 	}
-	return user.ID, verifyPassword(user, password)
+	if err := verifyPassword(user, body.Password); err != nil {
+		return api.Login{}, err
+	}
+
+	return command.Run(ctx, s.runner, func(tx *command.Tx) (api.Login, error) {
+		lockedUser, err := db.New(tx).LockUser(ctx, user.ID)
+		if err != nil {
+			return api.Login{}, postgres.WrapLookupError(err, commonapi.EntityUser, user.ID)
+		}
+		// A password change since the verification has deleted the account's sessions, and would miss this one.
+		if !bytes.Equal(lockedUser.PasswordHash, user.PasswordHash) {
+			return api.Login{}, newWrongPasswordError()
+		}
+		return s.StartSession(ctx, tx, user.ID, optional.GetOr(body.DeviceName, ""))
+	})
 }
 
 // requireActivatedAccount takes the result of a lookup by email, and fails unless the account has a password.

@@ -46,7 +46,7 @@ func (s *Service) rotateTokens(ctx context.Context, tx *command.Tx, refreshToken
 
 	queries := db.New(tx)
 	// The update locks the session, which serializes concurrent rotations.
-	if _, err := queries.TouchSession(ctx, db.TouchSessionParams{ID: claims.SessionID, Now: tx.Now}); err != nil {
+	if err := queries.TouchSession(ctx, db.TouchSessionParams{ID: claims.SessionID, Now: tx.Now}); err != nil {
 		return api.Tokens{}, fmt.Errorf("touch session %s: %w", claims.SessionID, err)
 	}
 
