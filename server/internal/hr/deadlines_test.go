@@ -91,6 +91,14 @@ func TestUpdateDocument_RenewalResolvesItsNotices(t *testing.T) {
 	require.Equal(t, []string{"resolved", "resolved"}, listDeadlines(t, org, "status"))
 }
 
+func TestUpdateDocument_RenewalClearsItsNotification(t *testing.T) {
+	org, path := createExpiringDocument(t, 10)
+
+	org.Admin.Patch(t, path, apitest.Object{"expires_on": getDateInDays(t, 365)}).RequireOK(t)
+
+	require.Equal(t, []string{"true"}, org.Admin.Get(t, "/notifications").GetStrings("items.#.is_read"))
+}
+
 func TestUpdateDocument_RestoringTheExpiryReopensItsNotice(t *testing.T) {
 	org, path := createExpiringDocument(t, 10)
 	org.Admin.Patch(t, path, apitest.Object{"expires_on": getDateInDays(t, 365)}).RequireOK(t)

@@ -13,6 +13,7 @@ import (
 	"hornero/internal/command"
 	"hornero/internal/files"
 	"hornero/internal/hr/db"
+	"hornero/internal/notifications"
 	"hornero/internal/platform/apperror"
 	"hornero/internal/platform/optional"
 	"hornero/internal/platform/pagination"
@@ -133,6 +134,9 @@ func updateDocument(
 		return document, err
 	}
 	if err := updateDeadlineStatuses(ctx, tx, document); err != nil {
+		return document, err
+	}
+	if err := notifications.Resolve(ctx, tx, id); err != nil {
 		return document, err
 	}
 	return document, createDueNotices(ctx, tx, document)
