@@ -2,11 +2,14 @@ package paystubs
 
 import (
 	"fmt"
+	"regexp"
 	"strings"
 
 	api "hornero/api/paystubsapi"
 	"hornero/internal/platform/optional"
 )
+
+var lineBreakPattern = regexp.MustCompile(`\s*\n\s*`)
 
 var monthNames = map[string]string{
 	"01": "enero", "02": "febrero", "03": "marzo", "04": "abril", "05": "mayo", "06": "junio",
@@ -30,4 +33,9 @@ func formatFileName(period string) string {
 // normalizeTitle removes the line breaks and repeated spaces that a WhatsApp template parameter must not have.
 func normalizeTitle(title *string) string {
 	return strings.Join(strings.Fields(optional.GetOr(title, "")), " ")
+}
+
+// joinLines writes comment as one paragraph, so that its line breaks cannot push the signature to another page.
+func joinLines(comment string) string {
+	return lineBreakPattern.ReplaceAllString(comment, " / ")
 }
