@@ -21,7 +21,7 @@ paths:
     post:
       operationId: createEmployee
       tags: [hr]
-      description: Setting `user_id` also needs `hr.pay_stubs`.
+      description: Setting `user_id` also needs `hr.pay_stubs`. It can be the caller only when nobody else may set it.
       x-access: [hr.manage]
       requestBody:
         required: true

@@ -61,6 +61,9 @@ components:
         - pay_stub_reminder # period
         - pay_stub_no_chat # label: the employee; period
         - pay_stub_failed # label: the employee; period
+        - pay_stub_signed_by_other # label: the signer's email; period
+        - employee_unlinked # label: the user who unlinked the recipient
+        - employee_user_removed # label: the employee and the removed user's email
         - document_deadline # label: the document and its employee; date: its expiry
     Notification:
       type: object

@@ -91,15 +91,8 @@ func SaveEmployees(ctx context.Context, tx *command.Tx, companyID uuid.UUID, rev
 // CheckDate returns an error on field when date is set and its year is implausible.
 func CheckDate(field string, date *calendar.Date) error {
 	if date != nil && (date.Before(earliestDate) || date.After(latestDate)) {
-		return apperror.InvalidField(
-			field,
-			"date_out_of_range",
-			"%s %s is outside %s to %s",
-			field,
-			date,
-			earliestDate,
-			latestDate,
-		)
+		return apperror.InvalidField(field, "date_out_of_range",
+			"%s %s is outside %s to %s", field, date, earliestDate, latestDate)
 	}
 	return nil
 }

@@ -9,11 +9,12 @@ import (
 	"hornero/api/authapi"
 	"hornero/api/commonapi"
 	api "hornero/api/hrapi"
-	"hornero/api/organizationsapi"
+	"hornero/api/notificationsapi"
 	"hornero/internal/access"
 	"hornero/internal/command"
 	"hornero/internal/hr/db"
 	"hornero/internal/hr/payroll"
+	"hornero/internal/notifications"
 	"hornero/internal/platform/apperror"
 	"hornero/internal/platform/live"
 	"hornero/internal/platform/optional"
@@ -23,34 +24,6 @@ import (
 // linkPermission is needed, besides hr.manage, for any change that decides who receives a person's pay stubs.
 // Otherwise a role that may not read stubs could route a colleague's to an account of its own.
 const linkPermission = commonapi.PermissionHrPayStubs
-
-// invitation is the result of issuing a code. code is unexported, so a stored idempotent response omits it.
-type invitation struct {
-	Employee api.Employee
-	code     *string
-}
-
-// InviteEmployee handles POST /employees/{id}/invite.
-func (s *Service) InviteEmployee(
-	ctx context.Context, request api.InviteEmployeeRequestObject,
-) (api.InviteEmployeeResponseObject, error) {
-	result, err := command.Run(ctx, s.runner, func(tx *command.Tx) (invitation, error) {
-		return s.inviteEmployee(ctx, tx, request.ID, *request.Body)
-	})
-	result.Employee.InvitationCode = result.code
-	return api.InviteEmployee200JSONResponse(result.Employee), err
-}
-
-// ReinviteEmployee handles POST /employees/{id}/reinvite.
-func (s *Service) ReinviteEmployee(
-	ctx context.Context, request api.ReinviteEmployeeRequestObject,
-) (api.ReinviteEmployeeResponseObject, error) {
-	result, err := command.Run(ctx, s.runner, func(tx *command.Tx) (invitation, error) {
-		return s.reinviteEmployee(ctx, tx, request.ID, request.Body.Version)
-	})
-	result.Employee.InvitationCode = result.code
-	return api.ReinviteEmployee200JSONResponse(result.Employee), err
-}
 
 // CheckDocNumberChange returns a 403 error when revision gives a linked employee another DNI, which would match
 // another person's pages to that user, and scope may not read pay stubs.
@@ -62,99 +35,100 @@ func CheckDocNumberChange(scope access.Scope, revision Revision) error {
 	return scope.RequirePermission(linkPermission)
 }
 
-func (s *Service) inviteEmployee(
-	ctx context.Context, tx *command.Tx, id uuid.UUID, body api.EmployeeInvitation,
-) (invitation, error) {
-	before, err := lockEmployeeToInvite(ctx, tx, id, body.Version)
-	if err != nil {
-		return invitation{}, err
-	}
-	if before.UserID != nil {
-		return invitation{}, apperror.WrongStatus(commonapi.EntityEmployee, "linked")
-	}
-	roleID, err := db.New(tx).GetEmployeeRoleID(ctx, tx.Scope.OrgID)
-	if postgres.IsNoRows(err) {
-		return invitation{}, newAdministratorRequiredError("the organization has deleted its Employee role")
-	}
-	if err != nil {
-		return invitation{}, fmt.Errorf("find the Employee role: %w", err)
-	}
-
-	userID, code, err := s.organizations.InviteUser(ctx, tx, organizationsapi.UserCreation{
-		Email: body.Email, FullName: before.FullName, RoleID: roleID, CompanyIDs: []uuid.UUID{before.CompanyID},
-	})
-	if apperror.GetCode(err) == "duplicate" {
-		return invitation{}, apperror.Conflict("email_has_user", "the organization already has a user with this email")
-	}
-	if err != nil {
-		return invitation{}, err
-	}
-	after := before
-	after.UserID = &userID
-	employee, err := saveEmployee(ctx, tx, Revision{Before: &before, After: after})
-	return invitation{Employee: employee, code: &code}, err
-}
-
-func (s *Service) reinviteEmployee(ctx context.Context, tx *command.Tx, id uuid.UUID, version *int) (invitation, error) {
-	employee, err := lockEmployeeToInvite(ctx, tx, id, version)
-	if err != nil {
-		return invitation{}, err
-	}
-	if employee.UserID == nil {
-		return invitation{}, apperror.WrongStatus(commonapi.EntityEmployee, "unlinked")
-	}
-	roleKey, err := getLinkedRoleKey(ctx, tx, employee)
-	if err != nil {
-		return invitation{}, err
-	}
-	if roleKey != authapi.RoleKeyEmployee {
-		return invitation{}, newAdministratorRequiredError("the linked user does not have the Employee role")
-	}
-
-	code, err := s.organizations.ReplaceInvitation(ctx, tx, *employee.UserID)
-	return invitation{Employee: employee, code: &code}, err
-}
-
-func lockEmployeeToInvite(ctx context.Context, tx *command.Tx, id uuid.UUID, version *int) (api.Employee, error) {
-	if err := tx.Scope.RequirePermission(linkPermission); err != nil {
-		return api.Employee{}, err
-	}
-	return lockEmployee(ctx, tx, id, version)
-}
-
-// prepareUserChange authorizes a change of the linked user, and makes both users' apps reload their membership.
+// prepareUserChange authorizes a change of the linked user, and notifies the users whom it affects.
 func prepareUserChange(ctx context.Context, tx *command.Tx, revision Revision) error {
-	previousID, employee := optional.GetOr(revision.Before, api.Employee{}).UserID, revision.After
-	if optional.IsEqual(previousID, employee.UserID) {
+	before, after := optional.GetOr(revision.Before, api.Employee{}), revision.After
+	if optional.IsEqual(before.UserID, after.UserID) {
 		return nil
 	}
 	if err := tx.Scope.RequirePermission(linkPermission); err != nil {
 		return err
 	}
+
+	// Both users' apps reload their membership, whose is_employee may have changed.
 	tx.PublishEvent(live.Event{
-		Entity: commonapi.EntityUser, OwnerIDs: append(optional.ToSlice(previousID), optional.ToSlice(employee.UserID)...),
+		Entity: commonapi.EntityUser, OwnerIDs: append(optional.ToSlice(before.UserID), optional.ToSlice(after.UserID)...),
 	})
-	if employee.UserID == nil {
+	if before.UserID != nil {
+		if err := notifyUserRemoval(ctx, tx, before); err != nil {
+			return err
+		}
+	}
+	if after.UserID == nil {
 		return nil
 	}
-	if _, err := getLinkedRoleKey(ctx, tx, employee); err != nil {
+
+	if _, err := getLinkedRoleKey(ctx, tx, after); err != nil {
 		return err
 	}
-	return checkSelfLink(ctx, tx, employee)
+	if err := checkSelfLink(ctx, tx, after); err != nil {
+		return err
+	}
+	return notifyOtherSignatures(ctx, tx, after)
 }
 
-// checkSelfLink stops the caller from taking over a file in order to sign its stubs. users.manage is exempt,
-// because it already controls the accounts, and a firm's only administrator has nobody else to ask.
+// checkSelfLink keeps the caller from linking their own user, which could then sign the employee's stubs, unless
+// no other member may do it for them.
 func checkSelfLink(ctx context.Context, tx *command.Tx, employee api.Employee) error {
-	if *employee.UserID != tx.Scope.UserID || tx.Scope.HasPermission(commonapi.PermissionUsersManage) {
+	if *employee.UserID != tx.Scope.UserID {
 		return nil
 	}
-	hasStub, err := db.New(tx).HasReleasedPayStub(ctx, employee.ID)
+	hasOtherMember, err := db.New(tx).HasOtherLinkingMember(ctx, db.HasOtherLinkingMemberParams{
+		OrgID: tx.Scope.OrgID, UserID: tx.Scope.UserID, CompanyID: employee.CompanyID,
+	})
 	if err != nil {
-		return fmt.Errorf("find pay stubs of employee %s: %w", employee.ID, err)
+		return fmt.Errorf("find members who may link users in company %s: %w", employee.CompanyID, err)
 	}
-	if hasStub {
-		return apperror.InvalidField("user_id", "self_link", "user_id is the caller, and the employee has sent pay stubs")
+	if hasOtherMember {
+		return apperror.InvalidField("user_id", "self_link", "user_id is the caller, and another member may set it")
+	}
+	return nil
+}
+
+// notifyUserRemoval tells employee.UserID and the administrators that the employee is losing that user.
+func notifyUserRemoval(ctx context.Context, tx *command.Tx, employee api.Employee) error {
+	// Without CompanyID it still reaches a user whose membership has lost the employee's company.
+	err := notifications.Send(ctx, tx, notifications.Notification{
+		Kind:     notificationsapi.NotificationKindEmployeeUnlinked,
+		Entity:   commonapi.EntityEmployee,
+		EntityID: employee.ID,
+		UserIDs:  []uuid.UUID{*employee.UserID},
+		Label:    tx.Scope.UserName,
+	})
+	if err != nil {
+		return err
+	}
+	return notifications.Send(ctx, tx, notifications.Notification{
+		Kind:       notificationsapi.NotificationKindEmployeeUserRemoved,
+		Entity:     commonapi.EntityEmployee,
+		EntityID:   employee.ID,
+		CompanyID:  employee.CompanyID,
+		Permission: commonapi.PermissionUsersManage,
+		Label:      fmt.Sprintf("%s (%s)", employee.FullName, optional.GetOr(employee.UserEmail, "")),
+	})
+}
+
+// notifyOtherSignatures tells employee.UserID of each other user who has signed a stub of the employee.
+func notifyOtherSignatures(ctx context.Context, tx *command.Tx, employee api.Employee) error {
+	signers, err := db.New(tx).ListOtherSigners(ctx, db.ListOtherSignersParams{
+		EmployeeID: employee.ID, UserID: *employee.UserID,
+	})
+	if err != nil {
+		return fmt.Errorf("list signers of employee %s: %w", employee.ID, err)
+	}
+	for _, signer := range signers {
+		err := notifications.Send(ctx, tx, notifications.Notification{
+			Kind:      notificationsapi.NotificationKindPayStubSignedByOther,
+			Entity:    commonapi.EntityPayStub,
+			EntityID:  signer.PayStubID,
+			CompanyID: employee.CompanyID,
+			UserIDs:   []uuid.UUID{*employee.UserID},
+			Label:     signer.Email,
+			Period:    signer.Period,
+		})
+		if err != nil {
+			return err
+		}
 	}
 	return nil
 }
@@ -165,8 +139,4 @@ func getLinkedRoleKey(ctx context.Context, tx *command.Tx, employee api.Employee
 		OrgID: tx.Scope.OrgID, UserID: *employee.UserID, CompanyID: employee.CompanyID,
 	})
 	return authapi.RoleKey(optional.GetOr(roleKey, "")), postgres.WrapLookupError(err, commonapi.EntityUser, *employee.UserID)
-}
-
-func newAdministratorRequiredError(cause string) error {
-	return apperror.Conflict("invitation_needs_administrator", "%s", cause)
 }

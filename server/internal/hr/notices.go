@@ -29,13 +29,19 @@ func (s *Service) ListHrNotices(
 	if err != nil {
 		return nil, err
 	}
+	companyIDs := scope.FilterCompanies(params.CompanyID)
+	matchingEmployeeIDs, err := searchEmployeeIDs(ctx, s.runner.Pool, companyIDs, params.Search)
+	if err != nil {
+		return nil, err
+	}
+
 	dateFrom := optional.GetOr(params.DateFrom, earliestDate)
 	rows, err := db.New(s.runner.Pool).ListNotices(ctx, db.ListNoticesParams{
-		CompanyIDs:    scope.FilterCompanies(params.CompanyID),
+		CompanyIDs:    companyIDs,
 		OwnerID:       GetOwnerFilter(scope, commonapi.EntityHrNotice, params.Mine),
 		EmployeeID:    params.EmployeeID,
 		Kind:          optional.Convert[string](params.Kind),
-		Search:        postgres.BuildSearchPattern(params.Search),
+		SearchMatches: matchingEmployeeIDs,
 		DateFrom:      dateFrom,
 		EarliestStart: dateFrom.AddDays(-maxAbsenceDayCount),
 		AfterDate:     page.After.Date,
@@ -66,6 +72,22 @@ func GetOwnerFilter(scope access.Scope, entity commonapi.Entity, mine *bool) *uu
 		return &scope.UserID
 	}
 	return scope.GetOwnerFilter(entity)
+}
+
+// searchEmployeeIDs returns nil without search, and an empty slice when no employee matches. As a query of its own
+// it gives the planner the number of matches, so that a search for one employee does not scan every notice.
+func searchEmployeeIDs(
+	ctx context.Context, querier postgres.Querier, companyIDs []uuid.UUID, search *string,
+) ([]uuid.UUID, error) {
+	pattern := postgres.BuildSearchPattern(search)
+	if pattern == nil {
+		return nil, nil
+	}
+	ids, err := db.New(querier).SearchEmployeeIDs(ctx, db.SearchEmployeeIDsParams{CompanyIDs: companyIDs, Search: *pattern})
+	if err != nil {
+		return nil, fmt.Errorf("search employees: %w", err)
+	}
+	return ids, nil
 }
 
 // getNotice returns a notice of the caller's companies. With ownerID, its employee must be linked to that user.

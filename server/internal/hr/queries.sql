@@ -28,6 +28,11 @@ WHERE employees.id = @id AND employees.company_id = ANY(@company_ids::uuid[]);
 -- name: ListCompanyEmployees :many
 SELECT * FROM employees WHERE company_id = @company_id ORDER BY search_text, id;
 
+-- name: SearchEmployeeIDs :one
+SELECT ARRAY(
+    SELECT id FROM employees WHERE company_id = ANY(@company_ids::uuid[]) AND search_text LIKE normalize_search(@search::text)
+)::uuid[] AS ids;
+
 -- name: LockEmployee :exec
 SELECT FROM employees WHERE id = @id AND company_id = ANY(@company_ids::uuid[]) FOR NO KEY UPDATE;
 
@@ -57,8 +62,20 @@ WHERE m.org_id = @org_id AND m.user_id = @user_id AND m.active AND @company_id::
 -- name: GetEmployeeRoleID :one
 SELECT id FROM roles WHERE org_id = @org_id AND key = 'employee';
 
--- name: HasReleasedPayStub :one
-SELECT EXISTS (SELECT FROM pay_stubs WHERE employee_id = @employee_id AND released_at IS NOT NULL);
+-- name: HasOtherLinkingMember :one
+-- Reports whether anyone but user_id may link users to the employees of company_id.
+SELECT EXISTS (
+    SELECT FROM memberships m JOIN roles r ON r.id = m.role_id
+    WHERE m.org_id = @org_id AND m.user_id <> @user_id AND m.active AND m.accepted_at IS NOT NULL
+        AND @company_id::uuid = ANY(m.company_ids) AND r.permissions @> ARRAY['hr.manage', 'hr.pay_stubs']
+);
+
+-- name: ListOtherSigners :many
+-- Returns the latest stub of employee_id that each user other than user_id has signed.
+SELECT DISTINCT ON (s.signed_by) s.id AS pay_stub_id, s.period, u.email
+FROM pay_stubs s JOIN users u ON u.id = s.signed_by
+WHERE s.employee_id = @employee_id AND s.signed_by <> @user_id::uuid
+ORDER BY s.signed_by, s.signed_at DESC;
 
 -- name: ListDocuments :many
 SELECT sqlc.embed(employee_documents), e.full_name AS employee_name
@@ -118,10 +135,7 @@ CROSS JOIN LATERAL (
         ))
         AND (sqlc.narg(employee_id)::uuid IS NULL OR n.employee_id = sqlc.narg(employee_id))
         AND (sqlc.narg(kind)::text IS NULL OR n.kind = sqlc.narg(kind))
-        AND (sqlc.narg(search)::text IS NULL OR n.employee_id IN (
-            SELECT named.id FROM employees named
-            WHERE named.company_id = scope.company_id AND named.search_text LIKE normalize_search(sqlc.narg(search))
-        ))
+        AND (sqlc.narg(search_matches)::uuid[] IS NULL OR n.employee_id = ANY(sqlc.narg(search_matches)::uuid[]))
     ORDER BY n.date DESC, n.sequence DESC
     LIMIT @row_limit::integer
 ) hr_notices

@@ -25,6 +25,15 @@ const es = {
       title: 'Falló el envío de un recibo de sueldo',
       body: '{{period}}: {{label}}',
     },
+    pay_stub_signed_by_other: {
+      title: 'Un recibo tuyo tiene la firma de otro usuario',
+      body: '{{period}}: lo firmó {{label}}. Si no fuiste vos, avisale a un administrador.',
+    },
+    employee_unlinked: {
+      title: 'Te desvincularon de tu legajo',
+      body: 'Lo hizo {{label}}. Ya no podés ver ni firmar tus recibos de sueldo.',
+    },
+    employee_user_removed: {title: 'Se desvinculó el usuario de un legajo', body: '{{label}}'},
     document_deadline: {
       title: 'Vence un documento de un legajo',
       body: '{{label}}. Vencimiento: {{date}}',
@@ -54,6 +63,15 @@ const en: typeof es = {
       body: '{{period}}: {{label}} has no linked chat',
     },
     pay_stub_failed: {title: 'A pay stub failed to send', body: '{{period}}: {{label}}'},
+    pay_stub_signed_by_other: {
+      title: 'Another user has signed a pay stub of yours',
+      body: '{{period}}: signed by {{label}}. If that was not you, tell an administrator.',
+    },
+    employee_unlinked: {
+      title: 'You were unlinked from your employee file',
+      body: '{{label}} made the change. You can no longer see or sign your pay stubs.',
+    },
+    employee_user_removed: {title: 'An employee file’s user was unlinked', body: '{{label}}'},
     document_deadline: {
       title: 'An employee’s document is due',
       body: '{{label}}. Expiry: {{date}}',

@@ -76,10 +76,9 @@ func (m Matcher) findPeople(text string) []string {
 	})
 	people = append(people, m.findDNIs(remainder)...)
 
-	people = slices.DeleteFunc(
-		people,
-		func(dni string) bool { return isCUIL(m.EmployerTaxID) && dni == GetDNI(m.EmployerTaxID) },
-	)
+	if isCUIL(m.EmployerTaxID) {
+		people = slices.DeleteFunc(people, func(dni string) bool { return dni == GetDNI(m.EmployerTaxID) })
+	}
 	slices.Sort(people)
 	return slices.Compact(people)
 }
@@ -87,12 +86,13 @@ func (m Matcher) findPeople(text string) []string {
 // findDNIs returns each number that follows a DNI label. In a table the label is a header, away from its value,
 // so a page with a label also yields any plain number that is an employee's DNI.
 func (m Matcher) findDNIs(text string) []string {
+	if !dniLabelPattern.MatchString(text) {
+		return nil
+	}
+
 	var dnis []string
 	for _, match := range labelledDNIPattern.FindAllStringSubmatch(text, -1) {
 		dnis = append(dnis, GetDNI(fiscal.KeepDigits(match[1])))
-	}
-	if !dniLabelPattern.MatchString(text) {
-		return nil
 	}
 	for _, number := range numberPattern.FindAllString(text, -1) {
 		if dni := strings.TrimLeft(strings.ReplaceAll(number, ".", ""), "0"); m.EmployeeIDsByDNI[dni] != uuid.Nil {

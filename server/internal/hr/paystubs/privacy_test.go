@@ -77,7 +77,7 @@ func TestCreatePayStub_RejectsAFileWithAColleaguesPage(t *testing.T) {
 	f.officer.Post(t, "/pay-stubs", body).RequireFieldError(t, "file_key", "names_another_employee")
 }
 
-func TestPayStubs_AreOutOfReachOfOutsiders(t *testing.T) {
+func TestPayStubs_AreNotFoundOutsideTheirCompany(t *testing.T) {
 	f := createFixture(t)
 	data := renderPayroll(t, ownPage)
 	stubPath, uploadPath := f.createStub(t), f.uploadPayroll(t, data)

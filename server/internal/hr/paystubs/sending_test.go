@@ -136,22 +136,32 @@ func TestRemindBatch_CoversOnlySentAndUnsignedStubs(t *testing.T) {
 
 	f.officer.Post(t, "/pay-stub-batches/remind", periodBatch).RequireOK(t)
 
-	require.Equal(
-		t,
-		[]string{"pay_stub_reminder", "pay_stub_available", "pay_stub_available"},
-		listNotificationKinds(t, f.user),
-	)
+	expected := []string{"pay_stub_reminder", "pay_stub_available", "pay_stub_available"}
+	require.Equal(t, expected, listNotificationKinds(t, f.user))
 }
 
-func TestDeletePayStub_RemovesOnlyTheCallersUnsentStubs(t *testing.T) {
+func TestDeletePayStub_RejectsAnotherUsersStub(t *testing.T) {
 	f := createFixture(t)
-	unsentPath, sentPath := f.createStub(t), f.createSentStub(t)
 
-	f.Admin.Delete(t, unsentPath).RequireStatus(t, http.StatusForbidden)
-	f.officer.Delete(t, sentPath).RequireStatus(t, http.StatusConflict)
-	require.Equal(t, "0", f.Admin.Post(t, "/pay-stub-batches/delete", periodBatch).GetString("stub_count"))
-	require.Equal(t, "1", f.officer.Post(t, "/pay-stub-batches/delete", periodBatch).GetString("stub_count"))
-	f.officer.Get(t, unsentPath).RequireNotFound(t)
+	f.Admin.Delete(t, f.createStub(t)).RequireStatus(t, http.StatusForbidden)
+}
+
+func TestDeletePayStub_RejectsASentStub(t *testing.T) {
+	f := createFixture(t)
+
+	f.officer.Delete(t, f.createSentStub(t)).RequireStatus(t, http.StatusConflict)
+}
+
+func TestDeleteBatch_RemovesOnlyTheCallersUnsentStubs(t *testing.T) {
+	f := createFixture(t)
+	ownPath := f.createStub(t)
+	f.createSentStub(t)
+	f.Admin.CreateRecord(t, "/pay-stubs", buildStub(t, f.Admin, f.employeeID, renderPayroll(t, ownPage)))
+
+	result := f.officer.Post(t, "/pay-stub-batches/delete", periodBatch)
+
+	require.Equal(t, "1", result.GetString("stub_count"))
+	f.officer.Get(t, ownPath).RequireNotFound(t)
 }
 
 func TestGetPayStubTotals_AgreesWithEachFilter(t *testing.T) {

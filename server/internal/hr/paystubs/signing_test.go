@@ -38,6 +38,16 @@ func TestSignPayStub_AppendsTheRecordToTheSignedCopy(t *testing.T) {
 	}
 }
 
+func TestSignPayStub_KeepsACommentOfManyLinesOnTheSignaturePage(t *testing.T) {
+	f := createFixture(t)
+	body := buildSignature(t, f.user, 400).With(apitest.Object{"comment": strings.Repeat("Día trabajado y no pagado\n", 70)})
+
+	stub := f.user.Post(t, f.createSentStub(t)+"/sign", body).RequireOK(t)
+
+	pages := strings.Split(apitest.ReadPDFText(t, f.user.DownloadFile(t, stub.GetString("signed_file_key"))), "\n")
+	require.Len(t, pages, 2)
+}
+
 func TestSignPayStub_RequiresACommentInDisagreement(t *testing.T) {
 	f := createFixture(t)
 	body := buildSignature(t, f.user, 400).With(apitest.Object{"in_agreement": false, "comment": " "})
@@ -112,4 +122,23 @@ func TestSignPayStub_ClearsItsNotification(t *testing.T) {
 	postSignature(t, f.user, f.createSentStub(t)).RequireOK(t)
 
 	require.Equal(t, []string{"true"}, f.user.Get(t, "/notifications").GetStrings("items.#.is_read"))
+}
+
+func TestVoidPayStub_ClearsItsNotification(t *testing.T) {
+	f := createFixture(t)
+
+	f.officer.Post(t, f.createSentStub(t)+"/void", voidReason).RequireOK(t)
+
+	require.Equal(t, []string{"true"}, f.user.Get(t, "/notifications").GetStrings("items.#.is_read"))
+}
+
+func TestLinkUser_NotifiesThemOfAnotherUsersSignature(t *testing.T) {
+	f := createFixture(t)
+	stubID := postSignature(t, f.user, f.createSentStub(t)).RequireOK(t).GetString("id")
+	newUser := f.CreateMember(t, "employee")
+
+	f.officer.Patch(t, "/employees/"+f.employeeID, apitest.Object{"user_id": newUser.UserID}).RequireOK(t)
+
+	expected := []string{"pay_stub_signed_by_other", stubID, f.user.Email}
+	require.Equal(t, expected, newUser.Get(t, "/notifications").GetStrings("items.0.[kind,entity_id,label]"))
 }

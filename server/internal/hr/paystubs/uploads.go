@@ -102,9 +102,7 @@ func (s *Service) AuthorizeUploadRead(ctx context.Context, id uuid.UUID) error {
 }
 
 func createUpload(
-	ctx context.Context,
-	tx *command.Tx,
-	body api.PayStubUploadCreation,
+	ctx context.Context, tx *command.Tx, body api.PayStubUploadCreation,
 ) (upload api.PayStubUpload, err error) {
 	if err := tx.Scope.RequireCompany(body.CompanyID); err != nil {
 		return upload, err

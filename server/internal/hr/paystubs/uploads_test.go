@@ -36,11 +36,8 @@ func TestUpload_MatchesOnlyAPageThatNamesOneEmployee(t *testing.T) {
 	path := f.uploadPayroll(t, renderPayroll(t, ownPage, bothPage, strangerPage, summaryPage))
 
 	pages := f.officer.Get(t, path+"/pages")
-	require.Equal(
-		t,
-		[]string{"matched", "several_people", "unknown_person", "no_person"},
-		pages.GetStrings("items.#.match_status"),
-	)
+	expected := []string{"matched", "several_people", "unknown_person", "no_person"}
+	require.Equal(t, expected, pages.GetStrings("items.#.match_status"))
 	require.Equal(t, []string{f.employeeID}, pages.GetStrings("items.#.employee_id"))
 }
 
@@ -49,11 +46,8 @@ func TestUpload_FailsWithTheNameOfACorruptFile(t *testing.T) {
 
 	upload := f.officer.Get(t, f.uploadPayroll(t, renderPayroll(t, ownPage), corruptPDF))
 
-	require.Equal(
-		t,
-		[]string{"failed", "file_corrupt", "sueldos-2.pdf"},
-		upload.GetStrings("[status,failure_code,failed_file_name]"),
-	)
+	expected := []string{"failed", "file_corrupt", "sueldos-2.pdf"}
+	require.Equal(t, expected, upload.GetStrings("[status,failure_code,failed_file_name]"))
 }
 
 func TestUpload_FailsPastThePageLimit(t *testing.T) {

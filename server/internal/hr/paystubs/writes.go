@@ -14,6 +14,7 @@ import (
 	"hornero/internal/files"
 	"hornero/internal/hr"
 	"hornero/internal/hr/paystubs/db"
+	"hornero/internal/notifications"
 	"hornero/internal/platform/apperror"
 	"hornero/internal/platform/live"
 	"hornero/internal/platform/optional"
@@ -59,17 +60,7 @@ func (s *Service) VoidPayStub(
 ) (api.VoidPayStubResponseObject, error) {
 	stub, err := s.changeStub(ctx, request.ID, request.Body.Version,
 		func(tx *command.Tx, before api.PayStub) (api.PayStub, error) {
-			if before.SignedAt != nil {
-				return before, newAlreadySignedError(before)
-			}
-			row, err := db.New(tx).VoidPayStub(ctx, db.VoidPayStubParams{ID: before.ID, Reason: request.Body.Reason})
-			if err != nil {
-				return before, fmt.Errorf("void pay stub %s: %w", before.ID, err)
-			}
-			tx.PublishEvent(live.Event{
-				Entity: commonapi.EntityPayStub, CompanyID: before.CompanyID, OwnerIDs: listOwnerIDs(before),
-			})
-			return recordUpdate(tx, commonapi.VerbVoid, before, row), nil
+			return voidStub(ctx, tx, before, request.Body.Reason)
 		})
 	return api.VoidPayStub200JSONResponse(stub), err
 }
@@ -154,6 +145,20 @@ func insertStub(ctx context.Context, tx *command.Tx, params db.InsertPayStubPara
 	}
 	recordChange(tx, commonapi.VerbCreate, nil, &stub)
 	return stub, nil
+}
+
+func voidStub(ctx context.Context, tx *command.Tx, before api.PayStub, reason string) (api.PayStub, error) {
+	if before.SignedAt != nil {
+		return before, newAlreadySignedError(before)
+	}
+	row, err := db.New(tx).VoidPayStub(ctx, db.VoidPayStubParams{ID: before.ID, Reason: reason})
+	if err != nil {
+		return before, fmt.Errorf("void pay stub %s: %w", before.ID, err)
+	}
+
+	// The audit event of a voided stub has no owner, so it does not refresh the employee's lists.
+	tx.PublishEvent(live.Event{Entity: commonapi.EntityPayStub, CompanyID: before.CompanyID, OwnerIDs: listOwnerIDs(before)})
+	return recordUpdate(tx, commonapi.VerbVoid, before, row), notifications.Resolve(ctx, tx, before.ID)
 }
 
 func deleteStub(ctx context.Context, tx *command.Tx, stub api.PayStub) error {
