@@ -16,7 +16,7 @@ export function usePayStubList(query: QueryOf<'/pay-stubs'>): ListQuery<PayStub>
   return useApiList(
     '/pay-stubs',
     {query},
-    {entities: ['pay_stub'], shouldPoll: stubs => stubs.some(isBeingDelivered)},
+    {entities: ['pay_stub', 'employee'], shouldPoll: stubs => stubs.some(isBeingDelivered)},
   );
 }
 
@@ -24,7 +24,7 @@ export function usePayStubQuery(id: string): RecordQuery<PayStub> {
   return useApiQuery(
     '/pay-stubs/{id}',
     {path: {id}},
-    {entities: ['pay_stub'], shouldPoll: isBeingDelivered},
+    {entities: ['pay_stub', 'employee'], shouldPoll: isBeingDelivered},
   );
 }
 

@@ -9,7 +9,9 @@ const es = {
   uploading: 'Subiendo los archivos…',
   reading: 'Leyendo los archivos…',
   progress: 'Página {{processedCount}} de {{pageCount}}',
-  processing: 'Separamos las páginas y buscamos el CUIL o DNI de cada una.',
+  processing: 'Separando los recibos',
+  processingHint:
+    'Buscamos el CUIL o DNI de cada página. Podés salir y retomar la carga desde Recibos de sueldo.',
   failed: 'No pudimos separar los recibos',
   unconfirmed: 'Te falta confirmar una carga: {{period}}.',
   review: 'Revisar',
@@ -71,7 +73,9 @@ const en: typeof es = {
   uploading: 'Uploading the files…',
   reading: 'Reading the files…',
   progress: 'Page {{processedCount}} of {{pageCount}}',
-  processing: 'We are splitting the pages and finding the CUIL or DNI on each.',
+  processing: 'Splitting the pay stubs',
+  processingHint:
+    'We are finding the CUIL or DNI on each page. You can leave, and resume the upload from Pay stubs.',
   failed: 'We could not split the pay stubs',
   unconfirmed: 'You have an upload to confirm: {{period}}.',
   review: 'Review',

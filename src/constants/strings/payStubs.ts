@@ -26,6 +26,7 @@ const es = {
     unsigned: 'Sin firmar',
     signed: 'Firmado',
     disputed: 'Firmado en disconformidad',
+    otherSigner: 'Lo firmó otro usuario',
     void: 'Anulado',
   },
   deliveries: {
@@ -141,6 +142,7 @@ const en: typeof es = {
     unsigned: 'Not signed',
     signed: 'Signed',
     disputed: 'Signed in disagreement',
+    otherSigner: 'Signed by another user',
     void: 'Voided',
   },
   deliveries: {

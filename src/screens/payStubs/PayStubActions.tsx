@@ -50,26 +50,20 @@ function OfficerActions({stub}: {stub: PayStub}) {
   const sendLabel = t(isUnsent ? 'payStubs.actions.send' : 'payStubs.actions.resend');
 
   async function confirmSend() {
-    if (
-      await dialogs.confirm({
-        title,
-        message: t('payStubs.sendEffect', {name}),
-        confirmLabel: sendLabel,
-      })
-    ) {
+    const message = t('payStubs.sendEffect', {name});
+    if (await dialogs.confirm({title, message, confirmLabel: sendLabel})) {
       await sendStub({path: {id}, body: {version}});
     }
   }
 
   async function confirmDeletion() {
-    if (
-      await dialogs.confirm({
-        title,
-        message: t('payStubs.deleteEffect', {name}),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      })
-    ) {
+    const isConfirmed = await dialogs.confirm({
+      title,
+      message: t('payStubs.deleteEffect', {name}),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
       await deleteStub({path: {id}});
       navigation.goBack();
     }

@@ -36,6 +36,12 @@ export function PayStubBadges({stub}: {stub: PayStub}): ReactElement {
       {!stub.signed_at && <Badge tone="warning" label={t('payStubs.states.unsigned')} />}
       {stub.in_agreement === true && <Badge tone="success" label={t('payStubs.states.signed')} />}
       {stub.in_agreement === false && <Badge tone="danger" label={t('payStubs.states.disputed')} />}
+      {hasOtherSigner(stub) && <Badge tone="warning" label={t('payStubs.states.otherSigner')} />}
     </>
   );
+}
+
+/** Reports whether the employee is now linked to a user other than the one who signed stub. */
+function hasOtherSigner({signed_by, employee_user_id}: PayStub): boolean {
+  return Boolean(signed_by && employee_user_id) && signed_by !== employee_user_id;
 }

@@ -100,7 +100,10 @@ export function SignatureScreen({
   );
 }
 
-/** It sits outside the form's scroll view, which would take the strokes for scrolling, and collapses while the keyboard is open. */
+/**
+ * Render it outside the form's scroll view, which would handle strokes as scroll gestures.
+ * It collapses while the keyboard is open.
+ */
 function SignatureField({control}: {control: Control<SignatureValues>}) {
   const {t} = useTranslation();
   const {SignaturePad} = useServices();

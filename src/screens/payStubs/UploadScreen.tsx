@@ -8,7 +8,6 @@ import {
   Button,
   EmptyState,
   LedgerRow,
-  LoadingState,
   QueryView,
   Screen,
   useDialogs,
@@ -17,8 +16,8 @@ import {useCompanyName, useUser} from '../../hooks/useSession';
 import {type ScreenProps, useAppNavigation} from '../../navigation/types';
 import {useActiveSession, useRuntime} from '../../store/contexts';
 import {translateErrorCode} from '../../utils/i18n';
-import {LabelledProgress} from './LabelledProgress';
 import {PayrollPageList} from './PayrollPageList';
+import {SplitProgress} from './SplitProgress';
 import {usePeriodTitle} from './usePeriodTitle';
 
 export function UploadScreen({route}: ScreenProps<'PayStubUpload'>): ReactElement {
@@ -48,19 +47,9 @@ export function UploadScreen({route}: ScreenProps<'PayStubUpload'>): ReactElemen
 
 function UploadBody({upload}: {upload: PayStubUpload}) {
   const {t} = useTranslation();
-  const {page_count: pageCount, processed_page_count: processedCount} = upload;
 
   if (upload.status === 'processing') {
-    const label =
-      pageCount > 0
-        ? t('payStubUploads.progress', {processedCount, pageCount})
-        : t('payStubUploads.reading');
-    return (
-      <>
-        <LabelledProgress label={label} fraction={processedCount / Math.max(pageCount, 1)} />
-        <LoadingState message={t('payStubUploads.processing')} />
-      </>
-    );
+    return <SplitProgress upload={upload} />;
   }
   if (upload.failure_code) {
     const hint = [upload.failed_file_name, translateErrorCode(upload.failure_code)]

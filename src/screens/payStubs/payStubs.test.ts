@@ -1,5 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {signLatestStub} from '../../../dev/demo/hr';
 import type {Organization} from '../../../dev/server/accounts';
 import {
   chooseOption,
@@ -15,7 +16,7 @@ import {
   openAsOfficer,
   readPdfText,
 } from '../../../test/support/hr';
-import {createTestOrganization} from '../../../test/support/organization';
+import {createTestMember, createTestOrganization} from '../../../test/support/organization';
 
 async function openSignatureForm() {
   const device = await renderApp((await createSentStub()).member);
@@ -57,6 +58,20 @@ test('the copy signed in disagreement carries the comment', async () => {
 
   await waitFor(() => expect(device.shareSheet.files).toHaveLength(1));
   expect(readPdfText(Buffer.from(device.shareSheet.files[0].data))).toContain('Faltan horas extra');
+});
+
+test('a stub is marked when its signer is no longer the employee’s user', async () => {
+  const {organization, member} = await createSentStub();
+  await signLatestStub(member);
+  const {api} = organization.admin;
+  const newMember = await createTestMember(organization, 'employee');
+  const [{id}] = (await api.get('/employees', {})).items;
+  await api.patch('/employees/{id}', {path: {id}, body: {user_id: newMember.id}});
+
+  await renderApp(newMember);
+  await openModule('Mis recibos');
+
+  expect(await screen.findByText('Lo firmó otro usuario')).toBeVisible();
 });
 
 test('an upload cannot be confirmed until its unmatched page is assigned', async () => {
