@@ -24,6 +24,10 @@ test('an officer opens a file and invites another employee', async ({phone}) => 
   await phone.signIn('hr_officer');
   await phone.openModule('Legajos');
   await phone.saveScreenshot('employees');
+  await phone.pressButton('Documentos del personal');
+  await phone.expectText('Licencia de conducir');
+  await phone.saveScreenshot('all-employee-documents');
+  await phone.pressButton('Volver');
   await phone.pressButton('Ramón Villalba');
   await phone.saveScreenshot('employee');
   await phone.pressButton('Editar');

@@ -43,7 +43,7 @@ const es = {
       '{{user}} va a ver todas las novedades y los recibos de {{name}}, y va a poder firmarlos.',
     unlink: 'Desvincular usuario',
     unlinkEffect:
-      '{{user}} deja de ver y de recibir los recibos de este legajo. Su usuario sigue activo.',
+      '{{user}} deja de ver y de recibir los recibos de este legajo. Su usuario sigue activo. Les avisamos a esa persona y a los administradores.',
   },
   documents: {
     document: 'Documento',
@@ -60,8 +60,10 @@ const es = {
     expired: 'Venció el {{date}}',
     archived: 'Archivado',
     archiveHint: 'Se conserva, pero deja de avisar su vencimiento.',
-    emptyTitle: 'No tiene documentos',
-    emptyHint: 'Guardá acá el contrato, la libreta sanitaria o la licencia de conducir.',
+    all: 'Documentos del personal',
+    searchPlaceholder: 'Buscar por título',
+    emptyTitle: 'No hay documentos',
+    emptyHint: 'Guardá en el legajo el contrato, la libreta sanitaria o la licencia de conducir.',
   },
   auditFields: {
     job_title: 'Puesto',
@@ -73,7 +75,8 @@ const es = {
     date_out_of_range: 'Revisá el año.',
     email_has_user: 'Ese correo ya tiene usuario. Volvé y tocá «Elegir un usuario existente».',
     user_already_linked: 'Ese usuario ya está vinculado a otro legajo de esta empresa.',
-    self_link: 'Este legajo ya tiene recibos enviados. Pedile a otra persona que te vincule.',
+    self_link:
+      'No podés vincular tu propio usuario. Pedíselo a otra persona de Recursos humanos o a un administrador.',
     invitation_needs_administrator:
       'Desde acá solo se invita con el rol Empleado. Pedile esta invitación a un administrador.',
   },
@@ -124,7 +127,7 @@ const en: typeof es = {
       '{{user}} will see all the notices and pay stubs of {{name}}, and will be able to sign them.',
     unlink: 'Unlink user',
     unlinkEffect:
-      '{{user}} stops seeing and receiving this file’s pay stubs. Their user stays active.',
+      '{{user}} stops seeing and receiving this file’s pay stubs. Their user stays active. They and the administrators are notified.',
   },
   documents: {
     document: 'Document',
@@ -141,8 +144,10 @@ const en: typeof es = {
     expired: 'Expired on {{date}}',
     archived: 'Archived',
     archiveHint: 'It is kept, but its expiry is no longer announced.',
+    all: 'Staff documents',
+    searchPlaceholder: 'Search by title',
     emptyTitle: 'No documents',
-    emptyHint: 'Keep the contract, health card or driving licence here.',
+    emptyHint: 'Keep the contract, health card or driving licence in the employee’s file.',
   },
   auditFields: {
     job_title: 'Job title',
@@ -154,7 +159,7 @@ const en: typeof es = {
     date_out_of_range: 'Check the year.',
     email_has_user: 'That email already has a user. Go back and tap “Choose an existing user”.',
     user_already_linked: 'That user is already linked to another employee of this company.',
-    self_link: 'This file already has sent pay stubs. Ask someone else to link you.',
+    self_link: 'You cannot link your own user. Ask someone else in HR, or an administrator.',
     invitation_needs_administrator:
       'Only the Employee role can be invited from here. Ask an administrator for this invitation.',
   },

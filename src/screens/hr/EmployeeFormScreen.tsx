@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {useApiMutation} from '../../api/mutations';
@@ -30,6 +31,8 @@ const employeeSchema = yup.object({
   archived: yup.boolean().required(),
 });
 
+type EmployeeValues = yup.InferType<typeof employeeSchema>;
+
 export function EmployeeFormScreen({navigation, route}: ScreenProps<'EmployeeForm'>): ReactElement {
   const {t} = useTranslation();
   const employee = route.params?.employee;
@@ -48,11 +51,7 @@ export function EmployeeFormScreen({navigation, route}: ScreenProps<'EmployeeFor
   });
   const {control} = form;
 
-  async function saveEmployee({
-    company_id,
-    archived,
-    ...fields
-  }: yup.InferType<typeof employeeSchema>) {
+  async function saveEmployee({company_id, archived, ...fields}: EmployeeValues) {
     if (employee) {
       await updateEmployee({
         path: {id: employee.id},
@@ -72,6 +71,23 @@ export function EmployeeFormScreen({navigation, route}: ScreenProps<'EmployeeFor
       onSubmit={saveEmployee}>
       <SectionTitle icon="badge-account-outline" title={t('employees.sections.data')} />
       {!employee && <CompanyField control={control} name="company_id" />}
+      <PersonalFields control={control} />
+      {employee && (
+        <CheckboxField
+          control={control}
+          name="archived"
+          label={t('common.archive')}
+          hint={t('common.archiveHint')}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+function PersonalFields({control}: {control: Control<EmployeeValues>}) {
+  const {t} = useTranslation();
+  return (
+    <>
       <TextField
         control={control}
         name="full_name"
@@ -94,14 +110,6 @@ export function EmployeeFormScreen({navigation, route}: ScreenProps<'EmployeeFor
         keyboardType="phone-pad"
       />
       <TextField control={control} name="address" label={t('employees.address')} />
-      {employee && (
-        <CheckboxField
-          control={control}
-          name="archived"
-          label={t('common.archive')}
-          hint={t('common.archiveHint')}
-        />
-      )}
-    </FormScreen>
+    </>
   );
 }

@@ -32,11 +32,18 @@ export function EmployeeListScreen(): ReactElement {
     <Screen
       title={t('employees.title')}
       actions={
-        <IconButton
-          icon="file-table-outline"
-          label={t('spreadsheets.title')}
-          onPress={() => navigation.navigate('Spreadsheets', {kind: 'employees'})}
-        />
+        <>
+          <IconButton
+            icon="file-certificate-outline"
+            label={t('employees.documents.all')}
+            onPress={() => navigation.navigate('EmployeeDocumentList')}
+          />
+          <IconButton
+            icon="file-table-outline"
+            label={t('spreadsheets.title')}
+            onPress={() => navigation.navigate('Spreadsheets', {kind: 'employees'})}
+          />
+        </>
       }>
       <FilterBand>
         <CompanyFilter />

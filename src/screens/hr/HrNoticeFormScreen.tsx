@@ -2,8 +2,10 @@ import type {ReactElement} from 'react';
 import {type Control, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import type {HrNotice} from '../../api/hr';
 import {useApiMutation} from '../../api/mutations';
 import {
+  type AppForm,
   DateField,
   FormScreen,
   MoneyField,
@@ -17,7 +19,13 @@ import {useActiveCompanyId, useMembership, useToday} from '../../hooks/useSessio
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney} from '../../utils/decimals';
 import {RegisterField} from '../treasury/pickers';
-import {buildNoticeCreation, noticeKinds, noticeSchema, type NoticeValues} from './noticeSchema';
+import {
+  buildNoticeCreation,
+  buildNoticeValues,
+  noticeKinds,
+  noticeSchema,
+  type NoticeValues,
+} from './noticeSchema';
 import {useAdvanceConfirmation} from './useAdvanceConfirmation';
 import {useEmployeePicker} from './useEmployeePicker';
 
@@ -26,29 +34,24 @@ export function HrNoticeFormScreen({navigation, route}: ScreenProps<'HrNoticeFor
   const {notice, employee, kind = 'absence'} = route.params;
   const today = useToday();
   const confirmPayment = useAdvanceConfirmation();
-  const employeePicker = useEmployeePicker(useActiveCompanyId());
   const createNotice = useApiMutation('post', '/hr-notices');
   const updateNotice = useApiMutation('patch', '/hr-notices/{id}');
-  const form = useAppForm(noticeSchema, {
-    employee: notice
-      ? {id: notice.employee_id, company_id: notice.company_id, full_name: notice.employee_name}
-      : employee,
-    kind: notice?.kind ?? kind,
-    date: notice?.date ?? today,
-    end_date: notice?.end_date ?? '',
-    amount: notice?.amount ?? '',
-    register: null,
-    text: notice?.text ?? '',
-  });
+  const form = useAppForm(
+    noticeSchema,
+    notice
+      ? buildNoticeValues(notice)
+      : {employee, kind, date: today, end_date: '', amount: '', register: null, text: ''},
+  );
 
   async function saveNotice(values: NoticeValues) {
     const body = buildNoticeCreation(values);
-    const register = body.register_id && values.register;
-    if (register) {
-      const amount = formatMoney(values.amount, register.currency);
-      if (
-        !(await confirmPayment({amount, name: values.employee.full_name, register: register.name}))
-      ) {
+    if (body.register_id && values.register) {
+      const isConfirmed = await confirmPayment({
+        amount: formatMoney(values.amount, values.register.currency),
+        name: values.employee.full_name,
+        register: values.register.name,
+      });
+      if (!isConfirmed) {
         return;
       }
     }
@@ -73,29 +76,37 @@ export function HrNoticeFormScreen({navigation, route}: ScreenProps<'HrNoticeFor
         icon="calendar-account-outline"
         title={notice?.employee_name ?? t('hrNotices.notice')}
       />
-      {!notice && (
-        <>
-          <PickerField
-            control={form.control}
-            name="employee"
-            label={t('employees.employee')}
-            {...employeePicker}
-            onChange={() => form.setValue('register', null)}
-          />
-          <SelectField
-            control={form.control}
-            name="kind"
-            label={t('hrNotices.kind')}
-            options={noticeKinds.map(value => ({value, label: t(`hrNotices.kinds.${value}`)}))}
-          />
-        </>
-      )}
-      <KindFields control={form.control} isNew={!notice} />
+      {!notice && <NewNoticeFields form={form} />}
+      <KindFields control={form.control} notice={notice} />
     </FormScreen>
   );
 }
 
-function KindFields({control, isNew}: {control: Control<NoticeValues>; isNew: boolean}) {
+/** The fields that cannot change once the notice exists. */
+function NewNoticeFields({form}: {form: AppForm<NoticeValues>}) {
+  const {t} = useTranslation();
+  const employeePicker = useEmployeePicker(useActiveCompanyId());
+
+  return (
+    <>
+      <PickerField
+        control={form.control}
+        name="employee"
+        label={t('employees.employee')}
+        {...employeePicker}
+        onChange={() => form.setValue('register', null)}
+      />
+      <SelectField
+        control={form.control}
+        name="kind"
+        label={t('hrNotices.kind')}
+        options={noticeKinds.map(value => ({value, label: t(`hrNotices.kinds.${value}`)}))}
+      />
+    </>
+  );
+}
+
+function KindFields({control, notice}: {control: Control<NoticeValues>; notice?: HrNotice}) {
   const {t} = useTranslation();
   const [kind, employee] = useWatch({control, name: ['kind', 'employee']});
   const company = useMembership().companies.find(({id}) => id === employee?.company_id);
@@ -122,10 +133,10 @@ function KindFields({control, isNew}: {control: Control<NoticeValues>; isNew: bo
           control={control}
           name="amount"
           label={t('common.amount')}
-          currency={register?.currency ?? company?.base_currency ?? 'ARS'}
+          currency={notice?.currency ?? register?.currency ?? company?.base_currency ?? 'ARS'}
         />
       )}
-      {kind === 'advance' && isNew && company && (
+      {kind === 'advance' && !notice && company && (
         <RegisterField
           control={control}
           name="register"

@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {getPastDate} from '../../../dev/demo/organizations';
+import {uploadSample} from '../../../dev/server/accounts';
 import {chooseOption, fillField, pickDate, pressButton} from '../../../test/support/app';
 import {createTestEmployee, openAsOfficer, selectTab} from '../../../test/support/hr';
 import {createTestOrganization} from '../../../test/support/organization';
@@ -15,18 +16,48 @@ async function openEmployeeFile() {
   return {organization, register, device};
 }
 
-test('the employee form refuses a CUIL with a wrong check digit', async () => {
+async function submitEmployeeForm(docNumber: string) {
   await openAsOfficer(await createTestOrganization(), 'Legajos');
   await pressButton('Nuevo legajo');
   await fillField('Nombre y apellido', 'Ana Ruiz');
+  await fillField('CUIL o DNI', docNumber);
+  await pressButton('Guardar');
+}
 
-  await fillField('CUIL o DNI', '20123456785');
-  await pressButton('Guardar');
-  await screen.findByText(/un CUIL válido/);
-  await fillField('CUIL o DNI', '20123456786');
-  await pressButton('Guardar');
+test('the employee form refuses a CUIL with a wrong check digit', async () => {
+  await submitEmployeeForm('20123456785');
+
+  expect(await screen.findByText(/un CUIL válido/)).toBeVisible();
+});
+
+test('a new employee file opens with its formatted CUIL', async () => {
+  await submitEmployeeForm('20123456786');
 
   expect(await screen.findByText('CUIL 20-12345678-6')).toBeVisible();
+});
+
+test('an officer cannot link their own user', async () => {
+  await openEmployeeFile();
+
+  await chooseOption('Elegir un usuario existente', 'Julián Sosa');
+  await pressButton('Vincular');
+
+  expect(await screen.findByText(/No podés vincular tu propio usuario/)).toBeVisible();
+});
+
+test('the list of all documents names each one’s employee', async () => {
+  const organization = await createTestOrganization();
+  const {api} = organization.admin;
+  const {id} = await createTestEmployee(organization);
+  const fileKey = await uploadSample(api, 'certificado.pdf');
+  await api.post('/employee-documents', {
+    body: {employee_id: id, title: 'Contrato', file_key: fileKey},
+  });
+  await openAsOfficer(organization, 'Legajos');
+
+  await pressButton('Documentos del personal');
+
+  expect(await screen.findByRole('button', {name: /Contrato/})).toHaveTextContent(/Ramón Villalba/);
 });
 
 test('an officer invites an employee from their file', async () => {

@@ -3,6 +3,7 @@ import type {Permission} from '../../api/types';
 import {hasPermission} from '../../hooks/useSession';
 import type {AppModule, MenuEntry} from '../../navigation/types';
 import {EmployeeDocumentFormScreen} from './EmployeeDocumentFormScreen';
+import {EmployeeDocumentListScreen} from './EmployeeDocumentListScreen';
 import {EmployeeDocumentScreen} from './EmployeeDocumentScreen';
 import {EmployeeFormScreen} from './EmployeeFormScreen';
 import {EmployeeInvitationScreen} from './EmployeeInvitationScreen';
@@ -23,6 +24,7 @@ declare module '../../navigation/types' {
     Employee: {id: string};
     EmployeeForm: {employee: Employee} | undefined;
     EmployeeInvitation: {employee: Employee};
+    EmployeeDocumentList: undefined;
     EmployeeDocument: {id: string};
     EmployeeDocumentForm: {employeeId: string; document?: EmployeeDocument};
   }
@@ -40,6 +42,7 @@ export const hrModule: AppModule = {
     Employee: EmployeeScreen,
     EmployeeForm: EmployeeFormScreen,
     EmployeeInvitation: EmployeeInvitationScreen,
+    EmployeeDocumentList: EmployeeDocumentListScreen,
     EmployeeDocument: EmployeeDocumentScreen,
     EmployeeDocumentForm: EmployeeDocumentFormScreen,
   },

@@ -1,4 +1,4 @@
-import type {HrNoticeKind} from '../../api/hr';
+import type {HrNotice, HrNoticeKind} from '../../api/hr';
 import type {Schemas} from '../../api/types';
 import {buildChoiceSchema, buildMoneySchema, buildTextSchema, yup} from '../../utils/validation';
 import type {RegisterChoice} from '../treasury/pickers';
@@ -24,6 +24,22 @@ export const noticeSchema = yup.object({
 });
 
 export type NoticeValues = yup.InferType<typeof noticeSchema>;
+
+export function buildNoticeValues(notice: HrNotice): NoticeValues {
+  return {
+    employee: {
+      id: notice.employee_id,
+      company_id: notice.company_id,
+      full_name: notice.employee_name,
+    },
+    kind: notice.kind,
+    date: notice.date,
+    end_date: notice.end_date ?? '',
+    amount: notice.amount ?? '',
+    register: null,
+    text: notice.text,
+  };
+}
 
 /** Leaves out what was typed for another kind before the user changed it. */
 export function buildNoticeCreation({
