@@ -20,8 +20,12 @@ export function useRoleQuery(id: string): RecordQuery<Schemas['Role']> {
   return useApiQuery('/roles/{id}', {path: {id}}, {entities: ['role', 'user']});
 }
 
-export function useCompanyList(): ListQuery<Schemas['Company']> {
-  return useApiList('/companies', {query: {limit: MAX_COMPANY_COUNT}}, {entities: ['company']});
+export function useCompanyList(search?: string): ListQuery<Schemas['Company']> {
+  return useApiList(
+    '/companies',
+    {query: {search, limit: MAX_COMPANY_COUNT}},
+    {entities: ['company']},
+  );
 }
 
 export function useCompanyQuery(id: string): RecordQuery<Schemas['Company']> {

@@ -1,8 +1,8 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useCompanyList} from '../../api/administration';
-import {ActionBar, Badge, Button, LedgerRow, PagedList, Screen} from '../../components';
+import {ActionBar, Badge, Button, LedgerRow, PagedList, Screen, SearchBox} from '../../components';
 import {useHasPermission} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/types';
 import {formatTaxId} from '../../utils/fiscal';
@@ -10,13 +10,15 @@ import {formatTaxId} from '../../utils/fiscal';
 export function CompanyListScreen({navigation}: ScreenProps<'CompanyList'>): ReactElement {
   const {t} = useTranslation();
   const canManage = useHasPermission('companies.manage');
-  const companies = useCompanyList();
+  const [search, setSearch] = useState('');
+  const companies = useCompanyList(search);
 
   return (
     <Screen title={t('admin.companies.title')}>
+      <SearchBox onSearch={setSearch} />
       <PagedList
         query={companies}
-        empty={{icon: 'domain', title: t('common.noResults')}}
+        empty={{icon: 'magnify', title: t('common.noResults'), hint: t('common.noResultsHint')}}
         renderItem={company => (
           <LedgerRow
             title={company.legal_name}

@@ -108,6 +108,20 @@ test('a new company appears in the switcher', async () => {
   expect(await screen.findByRole('button', {name: 'Espiga Sur S.R.L.'})).toBeOnTheScreen();
 });
 
+test('the company list searches by name', async () => {
+  const organization = await createTestOrganization();
+  await createSecondCompany(organization);
+  await openSection(organization.admin, 'Empresas');
+  await screen.findByText('Distribuidora Espiga Sur S.R.L.');
+
+  await fillField('Buscar', 'panificados');
+
+  await waitFor(() => {
+    expect(screen.getByText('30-71654321-4')).toBeVisible();
+    expect(screen.queryByText('Distribuidora Espiga Sur S.R.L.')).toBeNull();
+  });
+});
+
 test('a 403 refreshes the permissions and hides the action', async () => {
   const organization = await createTestOrganization();
   const {api} = organization.admin;

@@ -68,7 +68,8 @@ export function formatFieldValue(
   }
   if (name === 'permissions') {
     const [moduleName, action] = text.split('.');
-    return `${translateFirst([`permissions.modules.${moduleName}`], moduleName)}: ${translateFirst([`permissions.labels.${text}`], action)}`;
+    const moduleLabel = translateFirst([`permissions.modules.${moduleName}`], moduleName);
+    return `${moduleLabel}: ${translateFirst([`permissions.labels.${text}`], action)}`;
   }
   return ENUM_FIELD.test(name) ? translateEnumValue(name, text) : formatNumberOrDate(name, text);
 }
