@@ -1709,7 +1709,7 @@ paths:
       operationId: createEmployee
       tags:
         - hr
-      description: Setting `user_id` also needs `hr.pay_stubs`.
+      description: Setting `user_id` also needs `hr.pay_stubs`. It can be the caller only when nobody else may set it.
       x-access:
         - hr.manage
       requestBody:
@@ -9037,6 +9037,9 @@ components:
         - pay_stub_reminder
         - pay_stub_no_chat
         - pay_stub_failed
+        - pay_stub_signed_by_other
+        - employee_unlinked
+        - employee_user_removed
         - document_deadline
     Notification:
       type: object
