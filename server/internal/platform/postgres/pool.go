@@ -10,7 +10,6 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
-	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 )
 
 // Querier is a pool or a transaction. It satisfies the DBTX interface of every generated db package.
@@ -27,8 +26,7 @@ func OpenPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
-		registerDecimal(connection.TypeMap())
-		pgxuuid.Register(connection.TypeMap())
+		registerCodecs(connection.TypeMap())
 		return nil
 	}
 	// Every query is short; compiling one costs more than running it.
