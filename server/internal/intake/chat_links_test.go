@@ -44,16 +44,9 @@ func (f fixture) hasLinkedChat(t *testing.T, user apitest.Client) bool {
 func TestSendDocument_ReachesOnlyTheUsersLatestChat(t *testing.T) {
 	runForKinds(t, messengerKinds, func(t *testing.T, f fixture) {
 		employee := f.CreateMember(t, "employee")
-		adminChat, oldChat, chat := f.channel.LinkChat(
-			t,
-			f.Admin,
-		), f.channel.LinkChat(
-			t,
-			employee,
-		), f.channel.LinkChat(
-			t,
-			employee,
-		)
+		adminChat := f.channel.LinkChat(t, f.Admin)
+		oldChat := f.channel.LinkChat(t, employee)
+		chat := f.channel.LinkChat(t, employee)
 
 		messageID, err := f.sendPayStub(t, employee)
 

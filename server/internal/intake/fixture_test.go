@@ -1,6 +1,7 @@
 package intake_test
 
 import (
+	"context"
 	"slices"
 	"testing"
 
@@ -89,11 +90,15 @@ func (f fixture) waitForStatus(t testing.TB, expectedStatus string) (channel api
 
 // countRows counts the rows of source, in which $1 is the channel's id.
 func (f fixture) countRows(t testing.TB, source string) (rowCount int) {
-	require.NoError(
-		t,
-		apitest.GetServer().Pool.QueryRow(t.Context(), "SELECT count(*) FROM "+source, f.channel.ID).Scan(&rowCount),
-	)
+	row := apitest.GetServer().Pool.QueryRow(t.Context(), "SELECT count(*) FROM "+source, f.channel.ID)
+	require.NoError(t, row.Scan(&rowCount))
 	return rowCount
+}
+
+// executeSQL does not use the test's context, which has ended when a cleanup runs.
+func executeSQL(t testing.TB, statement string, arguments ...any) {
+	_, err := apitest.GetServer().Pool.Exec(context.Background(), statement, arguments...)
+	require.NoError(t, err)
 }
 
 func listNotificationKinds(t testing.TB, user apitest.Client) []string {

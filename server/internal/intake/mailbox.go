@@ -70,13 +70,16 @@ func (s *Service) receiveMail(ctx context.Context, c connection, cursor email.Cu
 		SenderName: channels.FormatSender(mail.SenderName, mail.SenderAddress),
 	}}
 
-	admission, err := getAdmission(ctx, s.runner.Pool, c.Channel, content.Message, s.runner.Now())
+	decision, err := decideAdmission(ctx, s.runner.Pool, c.Channel, content.Message, s.runner.Now())
 	if err != nil {
 		return err
 	}
-	if isRateLimited(admission) {
+	switch decision {
+	case admissionIgnored:
+		return storePollCursor(ctx, s.runner.Pool, c.Channel, cursor)
+	case admissionRejected:
 		content.Failure = documentsapi.DocumentFailureSenderRateLimited
-	} else if !admission.IsKnown {
+	case admissionImmediate, admissionDeferred:
 		if content.StoredFiles, err = s.storeFiles(ctx, mail.Files); err != nil {
 			return err
 		}

@@ -4,7 +4,6 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -15,11 +14,6 @@ import (
 	"hornero/internal/files"
 	"hornero/internal/intake/db"
 	"hornero/internal/platform/postgres"
-)
-
-const (
-	maxMessagesPerSender = 100
-	senderLimitWindow    = time.Hour
 )
 
 // pendingContent is what the message job needs. It is stored as JSON, so its keys must not change.
@@ -69,15 +63,10 @@ func interpretMessage(message channels.Message) pendingContent {
 	return pendingContent{Message: message, LinkCodeHash: codeHash}
 }
 
-// storeMessage records a message and queues its job, unless it is a redelivery. The caller holds the channel's lock.
-// Of the messages over a sender's limit, the first becomes a failed document and the others nothing.
+// storeMessage records a message as decideAdmission says. The caller holds the channel's lock.
 func storeMessage(ctx context.Context, tx *command.Tx, channel db.Channel, content pendingContent) error {
-	admission, err := getAdmission(ctx, tx, channel, content.Message, tx.Now)
-	if err != nil || admission.IsKnown {
-		return err
-	}
-	if isRateLimited(admission) && admission.IsLimitReported {
-		_, err := insertSourceKey(ctx, tx, channel, content.ID)
+	decision, err := decideAdmission(ctx, tx, channel, content.Message, tx.Now)
+	if err != nil || decision == admissionIgnored {
 		return err
 	}
 
@@ -85,11 +74,12 @@ func storeMessage(ctx context.Context, tx *command.Tx, channel db.Channel, conte
 	if content.File != nil {
 		content.File.Name = files.SanitizeText(content.File.Name)
 	}
-	if isRateLimited(admission) {
+	if decision == admissionRejected {
 		content.Failure, content.LinkCodeHash = documentsapi.DocumentFailureSenderRateLimited, nil
 	}
 	params := buildInsertion(tx, channel, content.ID)
-	params.SenderKey, params.IsRateLimited = files.SanitizeText(content.SenderID), isRateLimited(admission)
+	params.SenderKey = files.SanitizeText(content.SenderID)
+	params.IsRateLimited, params.IsDeferred = decision == admissionRejected, decision == admissionDeferred
 	if params.PendingContent, err = json.Marshal(content); err != nil {
 		return fmt.Errorf("encode message %s: %w", params.ID, err)
 	}
@@ -102,6 +92,9 @@ func storeMessage(ctx context.Context, tx *command.Tx, channel db.Channel, conte
 		return fmt.Errorf("update last message of channel %s: %w", channel.ID, err)
 	}
 	publishChannelEvent(tx, channel)
+	if params.IsDeferred {
+		return nil
+	}
 	return tx.EnqueueRecordJob(ctx, messageJob, params.ID)
 }
 
@@ -119,23 +112,6 @@ func buildInsertion(tx *command.Tx, channel db.Channel, messageID string) db.Ins
 		ID: postgres.NewID(), OrgID: channel.OrgID, ChannelID: channel.ID,
 		SourceKey: buildSourceKey(channel, messageID), ReceivedAt: tx.Now,
 	}
-}
-
-func getAdmission(
-	ctx context.Context, querier postgres.Querier, channel db.Channel, message channels.Message, now time.Time,
-) (db.GetAdmissionRow, error) {
-	admission, err := db.New(querier).GetAdmission(ctx, db.GetAdmissionParams{
-		OrgID: channel.OrgID, ChannelID: channel.ID, SourceKey: buildSourceKey(channel, message.ID),
-		SenderKey: files.SanitizeText(message.SenderID), Since: now.Add(-senderLimitWindow),
-	})
-	if err != nil {
-		return admission, fmt.Errorf("look up message of channel %s: %w", channel.ID, err)
-	}
-	return admission, nil
-}
-
-func isRateLimited(admission db.GetAdmissionRow) bool {
-	return admission.SenderMessageCount >= maxMessagesPerSender
 }
 
 func buildSourceKey(channel db.Channel, messageID string) string {

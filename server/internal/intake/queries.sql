@@ -47,8 +47,9 @@ RETURNING *;
 UPDATE channels SET encrypted_token = @encrypted_token WHERE id = @id;
 
 -- name: DeleteChannel :exec
+-- Unprocessed messages are deleted too, so that connecting the account again imports them.
 WITH discarded AS (
-    UPDATE channel_messages SET pending_content = NULL WHERE channel_id = @id AND pending_content IS NOT NULL
+    DELETE FROM channel_messages WHERE channel_id = @id AND pending_content IS NOT NULL
 )
 DELETE FROM channels WHERE channels.id = @id;
 
@@ -88,30 +89,41 @@ UPDATE channels SET poll_cursor = @poll_cursor WHERE id = @id AND account_id = @
 -- name: UpdateLastMessage :exec
 UPDATE channels SET last_message_at = @at::timestamptz, last_sender = @sender::text WHERE id = @id;
 
--- name: GetAdmission :one
+-- name: GetMessageHistory :one
+-- Messages that no person sent have an empty sender_key, and are not counted.
 SELECT
-    EXISTS (SELECT FROM channel_messages m WHERE m.org_id = @org_id AND m.source_key = @source_key) AS is_known,
-    (
-        SELECT count(*) FROM channel_messages m
-        WHERE m.channel_id = @channel_id AND m.sender_key = @sender_key AND NOT m.is_rate_limited
-            AND m.received_at > @since AND m.sender_key <> ''
-    )::integer AS sender_message_count,
-    EXISTS (
-        SELECT FROM channel_messages m
-        WHERE m.channel_id = @channel_id AND m.sender_key = @sender_key AND m.is_rate_limited AND m.received_at > @since
-    ) AS is_limit_reported;
+    EXISTS (SELECT FROM channel_messages known WHERE known.org_id = @org_id AND known.source_key = @source_key) AS is_known,
+    (count(*) FILTER (WHERE NOT m.is_rate_limited))::integer AS daily_count,
+    (count(*) FILTER (WHERE NOT m.is_rate_limited AND m.received_at > @hour_start))::integer AS hourly_count,
+    count(*) FILTER (WHERE m.is_rate_limited AND m.received_at > @hour_start) > 0 AS is_rejection_reported
+FROM channel_messages m
+WHERE m.channel_id = @channel_id AND m.sender_key = @sender_key AND m.sender_key <> '' AND m.received_at > @day_start;
 
 -- name: InsertMessage :execrows
 INSERT INTO channel_messages (
-    id, org_id, channel_id, source_key, sender_key, received_at, is_rate_limited, pending_content
-) VALUES (@id, @org_id, @channel_id, @source_key, @sender_key, @received_at, @is_rate_limited, @pending_content)
+    id, org_id, channel_id, source_key, sender_key, received_at, is_rate_limited, is_deferred, pending_content
+) VALUES (
+    @id, @org_id, @channel_id, @source_key, @sender_key, @received_at, @is_rate_limited, @is_deferred, @pending_content
+)
 ON CONFLICT (org_id, source_key) DO NOTHING;
+
+-- name: ListDeferredMessages :many
+SELECT m.id, m.org_id FROM channel_messages m JOIN channels c ON c.id = m.channel_id
+WHERE m.is_deferred AND NOT c.is_paused
+ORDER BY row_number() OVER (PARTITION BY m.channel_id, m.sender_key ORDER BY m.id), m.id
+LIMIT @row_limit::integer;
+
+-- name: CountUnfinishedJobs :one
+SELECT count(*)::integer FROM jobs WHERE queue = @queue AND finished_at IS NULL;
+
+-- name: ReleaseMessage :execrows
+UPDATE channel_messages SET is_deferred = false WHERE id = @id AND is_deferred;
 
 -- name: GetPendingMessage :one
 SELECT channel_id, pending_content FROM channel_messages WHERE id = @id AND pending_content IS NOT NULL;
 
 -- name: ListPendingMessageIDs :many
-SELECT id FROM channel_messages WHERE channel_id = @channel_id AND pending_content IS NOT NULL ORDER BY id;
+SELECT id FROM channel_messages WHERE channel_id = @channel_id AND pending_content IS NOT NULL AND NOT is_deferred ORDER BY id;
 
 -- name: FinishMessage :execrows
 UPDATE channel_messages SET pending_content = NULL WHERE id = @id AND pending_content IS NOT NULL;

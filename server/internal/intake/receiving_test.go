@@ -2,14 +2,11 @@ package intake_test
 
 import (
 	"bytes"
-	"fmt"
-	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
 	"hornero/internal/apitest"
-	"hornero/internal/channels/sim/whatsappsim"
 	"hornero/internal/channels/sim/wire"
 	"hornero/internal/extraction/sample"
 )
@@ -129,22 +126,6 @@ func TestLockedPDF_IsAFailedDocument(t *testing.T) {
 	f.deliverFile(t, "factura.pdf", data)
 
 	require.Equal(t, "file_encrypted", f.waitForInbox(t, 1).GetString("items.0.failure_code"))
-}
-
-func TestSenderOverTheLimit_LeavesOneFailedDocumentAndBlocksNoOtherSender(t *testing.T) {
-	t.Parallel()
-	f := createFixture(t, "whatsapp")
-	greetings := slices.Repeat([]wire.Inbound{f.buildMessage("", nil)}, 100)
-	require.NoError(t, f.channel.Simulator.(*whatsappsim.Number).DeliverBatch(greetings...))
-
-	for index := range 3 {
-		f.deliverInvoice(t, fmt.Sprintf("%d.pdf", index))
-	}
-	f.channel.NewChat().SendMessage(t, f.buildMessage("otro.pdf", renderInvoice(t, apitest.CompanyTaxID)))
-
-	inbox := f.waitForInbox(t, 2)
-	require.Equal(t, "sender_rate_limited", inbox.GetString(`items.#(file_name=="0.pdf").failure_code`))
-	require.Equal(t, "to_review", inbox.GetString(`items.#(file_name=="otro.pdf").status`))
 }
 
 func TestPausedChannel_ImportsItsMessagesWhenResumed(t *testing.T) {

@@ -21,7 +21,7 @@ var failureReplies = map[documentsapi.DocumentFailure]string{
 	documentsapi.DocumentFailureFileTooLarge:      "El archivo supera los 20 MB. Mandá uno más liviano.",
 	documentsapi.DocumentFailureLinkOnly:          "No abrimos enlaces. Descargá la factura y mandala en PDF.",
 	documentsapi.DocumentFailureDownloadFailed:    "No pudimos descargar tu archivo. Mandalo de nuevo.",
-	documentsapi.DocumentFailureSenderRateLimited: "Mandaste demasiados mensajes. Reenviá los que falten en una hora.",
+	documentsapi.DocumentFailureSenderRateLimited: "Mandaste demasiados mensajes. Reenviá mañana este y los siguientes.",
 }
 
 // chooseReply returns the acknowledgement of a message that gave storedFiles, or "" when it gets none.

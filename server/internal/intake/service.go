@@ -25,7 +25,7 @@ type Options struct {
 
 // Timing holds the polling intervals.
 type Timing struct {
-	// SchedulePeriod is how often the channels that are due get a poll job.
+	// SchedulePeriod is how often the channels that are due get a poll job, and deferred messages are released.
 	SchedulePeriod       time.Duration
 	MailboxInterval      time.Duration
 	MarketplaceInterval  time.Duration
@@ -65,6 +65,7 @@ var (
 	scheduleJob        = jobs.Kind{Name: "schedule_channel_polls", Queue: jobs.QueueDefault}
 	pollJob            = jobs.Kind{Name: "poll_channel", Queue: jobs.QueuePolling}
 	messageJob         = jobs.Kind{Name: "process_channel_message", Queue: jobs.QueueDefault}
+	releaseJob         = jobs.Kind{Name: "release_deferred_messages", Queue: jobs.QueueDefault}
 	deliveryFailureJob = jobs.Kind{Name: "report_delivery_failure", Queue: jobs.QueueDefault}
 )
 
@@ -77,6 +78,7 @@ func (s *Service) DefineJobs() []jobs.Definition {
 			Kind: messageJob, MaxAttempts: 12,
 			Run: s.runner.HandleRecordJob(s.processMessage), Fail: s.runner.HandleRecordJob(s.failMessage),
 		},
+		{Kind: releaseJob, MaxAttempts: 1, Period: s.options.Timing.SchedulePeriod, Run: s.releaseDeferredMessages},
 		{Kind: deliveryFailureJob, MaxAttempts: 8, Run: s.reportDeliveryFailure},
 	}
 }

@@ -110,7 +110,7 @@ const es = {
     message_too_large: 'El correo supera los 50 MB.',
     download_failed: 'No pudimos descargar el archivo. Pedí que lo reenvíen.',
     sender_rate_limited:
-      'El remitente superó los 100 mensajes por hora. Este y los siguientes de esa hora no entraron: pedí que los reenvíe.',
+      'El remitente superó el límite de mensajes. Este y los siguientes no entraron: pedí que los reenvíe al otro día.',
   },
 };
 
@@ -224,7 +224,7 @@ const en: typeof es = {
     message_too_large: 'The email is larger than 50 MB.',
     download_failed: 'We could not download the file. Ask for it again.',
     sender_rate_limited:
-      "The sender passed 100 messages in an hour. This one and the rest of that hour's did not come in: ask for them again.",
+      'The sender passed the message limit. This one and the following did not come in: ask for them again the next day.',
   },
 };
 
