@@ -1,17 +1,20 @@
-// Package attachments finds the PDFs and photos in a mail message or a ZIP archive. It goes by content, never by
-// a declared type or a file name.
+// Package attachments finds the PDFs and photos in a mail message or a ZIP archive. It goes by content, and by a
+// file's name only when the content is not recognized.
 package attachments
 
 import (
 	"archive/zip"
 	"bytes"
+	"cmp"
 	"crypto/sha256"
 	"io"
 	"path"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/gabriel-vasile/mimetype"
+	"golang.org/x/text/encoding/charmap"
 
 	api "hornero/api/documentsapi"
 	"hornero/internal/channels"
@@ -24,7 +27,11 @@ const (
 	maxDepth        = 3
 )
 
-const zipEncryptedFlag = 0x1
+const (
+	zipEncryptedFlag = 0x1
+	// appleDoublePrefix starts the name of the metadata entry that macOS adds for each file.
+	appleDoublePrefix = "._"
+)
 
 var tnefSignature = []byte{0x78, 0x9f, 0x3e, 0x22}
 
@@ -78,11 +85,19 @@ func (c *collector) addContent(name string, data []byte, depth int) {
 		// These may well hold an invoice, so they are reported even beside a usable file.
 		c.addFailure(name, api.DocumentFailureFileTypeUnsupported)
 	default:
-		if strings.EqualFold(path.Ext(name), ".pdf") {
-			c.addFailure(name, api.DocumentFailureFileCorrupt)
-		} else if c.unsupportedName == "" {
-			c.unsupportedName = name
-		}
+		c.addUnrecognizedContent(name, data, depth)
+	}
+}
+
+func (c *collector) addUnrecognizedContent(name string, data []byte, depth int) {
+	switch strings.ToLower(path.Ext(name)) {
+	case ".pdf":
+		c.addFailure(name, api.DocumentFailureFileCorrupt)
+	case ".eml":
+		// mimetype recognizes a message by its first header, and misses those that start with MIME-Version or an X- header.
+		c.addForwardedMessage(name, data, depth+1)
+	default:
+		c.unsupportedName = cmp.Or(c.unsupportedName, name)
 	}
 }
 
@@ -115,14 +130,15 @@ func (c *collector) addArchive(name string, data []byte, depth int) {
 	}
 
 	for _, entry := range archive.File {
-		if !entry.FileInfo().IsDir() && !strings.HasPrefix(entry.Name, "__MACOSX/") {
-			c.addEntry(entry, depth)
-		}
+		c.addEntry(entry, depth)
 	}
 }
 
 func (c *collector) addEntry(entry *zip.File, depth int) {
-	name := path.Base(strings.ReplaceAll(entry.Name, `\`, "/"))
+	name := getEntryName(entry)
+	if entry.FileInfo().IsDir() || strings.HasPrefix(name, appleDoublePrefix) {
+		return
+	}
 	if entry.Flags&zipEncryptedFlag != 0 {
 		c.addFailure(name, api.DocumentFailureArchiveEncrypted)
 		return
@@ -133,6 +149,15 @@ func (c *collector) addEntry(entry *zip.File, depth int) {
 		return
 	}
 	c.addContent(name, data, depth)
+}
+
+// getEntryName returns the name without its directories. Windows in Spanish writes names in code page 850.
+func getEntryName(entry *zip.File) string {
+	name := entry.Name
+	if !utf8.ValidString(name) {
+		name, _ = charmap.CodePage850.NewDecoder().String(name) // Every byte is a character of the code page.
+	}
+	return path.Base(strings.ReplaceAll(name, `\`, "/"))
 }
 
 func readEntry(entry *zip.File) ([]byte, error) {

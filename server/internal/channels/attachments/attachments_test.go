@@ -154,6 +154,28 @@ func TestFindInFile_EnforcesTheArchiveLimits(t *testing.T) {
 	}
 }
 
+func TestFindInFile_ReadsASavedMessageWhateverItsFirstHeader(t *testing.T) {
+	message := buildMail(buildPart("Content-Type: application/pdf; name=f.pdf", pdf))
+
+	for _, firstLine := range []string{"MIME-Version: 1.0", "X-Mozilla-Status: 0001", "From - Mon Mar 02 10:00:00 2026"} {
+		files := attachments.FindInFile("Factura.EML", append([]byte(firstLine+"\r\n"), message...))
+
+		require.Equal(t, []attachments.File{{Name: "f.pdf", Data: pdf}}, files, firstLine)
+	}
+}
+
+func TestFindInFile_DecodesTheEntryNamesOfWindows(t *testing.T) {
+	archive := buildArchive(t, map[string][]byte{"marzo\\liquidaci\xa2n.pdf": pdf})
+
+	require.Equal(t, "liquidación.pdf", attachments.FindInFile("f.zip", archive)[0].Name)
+}
+
+func TestFindInFile_SkipsTheMetadataEntriesOfMacOS(t *testing.T) {
+	archive := buildArchive(t, map[string][]byte{"f.pdf": pdf, "._f.pdf": {0, 5}, "marzo/__MACOSX/._f.pdf": {0, 5}})
+
+	require.Equal(t, []attachments.File{{Name: "f.pdf", Data: pdf}}, attachments.FindInFile("f.zip", archive))
+}
+
 func TestFindInFile_ReportsAnEncryptedEntry(t *testing.T) {
 	var buffer bytes.Buffer
 	archive := zip.NewWriter(&buffer)

@@ -14,6 +14,8 @@ var (
 	// exponentPattern is how Excel saves a long number to CSV, without its last digits: "7,79123E+12".
 	exponentPattern = regexp.MustCompile(`^\d([.,]\d+)?[eE]\+\d+$`)
 	taxIDPattern    = regexp.MustCompile(`^'?([\d\s\p{Zs}\p{Pd}.,/]+?)(?:[.,]00?)?$`)
+
+	lineBreakReplacer = strings.NewReplacer("\r\n", " ", "\n", " ", "\r", " ", "\t", " ")
 )
 
 // Problem is a cell that cannot be used. Code is translated by the client.
@@ -55,9 +57,9 @@ func (r *Row) RequireValue(column *Column) {
 	}
 }
 
-// ReadText returns a text of at most maxLength characters.
+// ReadText returns a text of at most maxLength characters, on one line.
 func (r *Row) ReadText(column *Column, maxLength int) string {
-	text := r.getCell(column).text
+	text := lineBreakReplacer.Replace(r.getCell(column).text)
 	switch {
 	case utf8.RuneCountInString(text) > maxLength:
 		r.ReportProblem(column, "too_long")
