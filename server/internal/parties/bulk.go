@@ -5,12 +5,14 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
 
 	"hornero/api/commonapi"
 	api "hornero/api/partiesapi"
 	"hornero/internal/access"
 	"hornero/internal/command"
 	"hornero/internal/ledger/account"
+	"hornero/internal/money"
 	"hornero/internal/parties/db"
 	"hornero/internal/platform/apperror"
 	"hornero/internal/platform/calendar"
@@ -97,5 +99,8 @@ func appendParty(params *db.UpsertPartiesParams, party api.Party) {
 	params.Phones = append(params.Phones, party.Phone)
 	params.Emails = append(params.Emails, party.Email)
 	params.PaymentTermDays = append(params.PaymentTermDays, party.PaymentTermDays)
+	params.PriceListIDValues = append(params.PriceListIDValues, optional.GetOr(party.PriceListID, uuid.Nil))
+	params.DiscountPercents = append(params.DiscountPercents, optional.GetOr(party.DiscountPercent, decimal.Zero))
+	params.CreditLimits = append(params.CreditLimits, money.GetOrZero(party.CreditLimit))
 	params.Versions = append(params.Versions, party.Version)
 }

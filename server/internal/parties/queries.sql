@@ -52,17 +52,24 @@ ORDER BY parties.search_text, parties.id;
 
 -- name: UpsertParties :execrows
 -- A party is skipped when someone else has changed it since it was read.
-INSERT INTO parties (company_id, kind, id, name, tax_id, address, phone, email, payment_term_days, version)
+INSERT INTO parties (
+    company_id, kind, id, name, tax_id, address, phone, email, payment_term_days, price_list_id, discount_percent,
+    credit_limit, version
+)
 SELECT @company_id::uuid, @kind::text, r.id, r.name, nullif(r.tax_id, ''), r.address, r.phone, r.email,
-    r.payment_term_days, r.version
+    r.payment_term_days, nullif(r.price_list_id, '00000000-0000-0000-0000-000000000000'), r.discount_percent,
+    r.credit_limit, r.version
 FROM (
     SELECT unnest(@ids::uuid[]) AS id, unnest(@names::text[]) AS name, unnest(@tax_id_values::text[]) AS tax_id,
         unnest(@addresses::text[]) AS address, unnest(@phones::text[]) AS phone, unnest(@emails::text[]) AS email,
-        unnest(@payment_term_days::integer[]) AS payment_term_days, unnest(@versions::integer[]) AS version
+        unnest(@payment_term_days::integer[]) AS payment_term_days, unnest(@price_list_id_values::uuid[]) AS price_list_id,
+        unnest(@discount_percents::numeric[]) AS discount_percent, unnest(@credit_limits::numeric[]) AS credit_limit,
+        unnest(@versions::integer[]) AS version
 ) r
 ON CONFLICT (id) DO UPDATE
 SET name = excluded.name, tax_id = excluded.tax_id, address = excluded.address, phone = excluded.phone,
-    email = excluded.email, payment_term_days = excluded.payment_term_days, version = excluded.version
+    email = excluded.email, payment_term_days = excluded.payment_term_days, price_list_id = excluded.price_list_id,
+    discount_percent = excluded.discount_percent, credit_limit = excluded.credit_limit, version = excluded.version
 WHERE parties.version = excluded.version - 1;
 
 -- name: UpdateCustomerTerms :exec

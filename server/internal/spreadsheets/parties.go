@@ -44,38 +44,56 @@ var (
 		"Saldo en dólares", "Saldo US$", "Saldo inicial USD", "Opening balance USD")
 	balanceDateColumn = spreadsheet.NewColumn(spreadsheet.TypeDate, "Fecha del saldo", "Balance date", "Fecha saldo")
 
-	partyColumns = []*spreadsheet.Column{
-		partyNameColumn, taxIDColumn, addressColumn, phoneColumn, emailColumn, termColumn,
-		arsBalanceColumn, usdBalanceColumn, balanceDateColumn, idColumn,
-	}
+	// A customer's terms go between leadingPartyColumns and trailingPartyColumns.
+	leadingPartyColumns  = []*spreadsheet.Column{partyNameColumn, taxIDColumn, addressColumn, phoneColumn, emailColumn, termColumn}
+	trailingPartyColumns = []*spreadsheet.Column{arsBalanceColumn, usdBalanceColumn, balanceDateColumn, idColumn}
+	partyColumns         = slices.Concat(leadingPartyColumns, trailingPartyColumns)
 )
 
 var customerKind = listKind{
 	layout: spreadsheet.Layout{
 		Title:    spreadsheet.Label{Spanish: "Clientes", English: "Customers"},
-		Columns:  append(slices.Clip(partyColumns), currencyColumn),
+		Columns:  append(slices.Clip(partyColumns), currencyColumn, priceListColumn, discountColumn, creditLimitColumn),
 		Required: []*spreadsheet.Column{partyNameColumn},
 	},
 	viewPermission:   commonapi.PermissionCustomersView,
 	managePermission: commonapi.PermissionCustomersManage,
-	planImport:       partyList{commonapi.EntityCustomer}.planImport,
-	buildSheet:       partyList{commonapi.EntityCustomer}.buildSheet,
+	planImport:       planCustomerImport,
+	buildSheet:       buildCustomerSheet,
 }
 
 var supplierKind = listKind{
 	layout: spreadsheet.Layout{
 		Title:    spreadsheet.Label{Spanish: "Proveedores", English: "Suppliers"},
-		Columns:  customerKind.layout.Columns,
+		Columns:  append(slices.Clip(partyColumns), currencyColumn),
 		Required: []*spreadsheet.Column{partyNameColumn, taxIDColumn},
 	},
 	viewPermission:   commonapi.PermissionSuppliersView,
 	managePermission: commonapi.PermissionSuppliersManage,
-	planImport:       partyList{commonapi.EntitySupplier}.planImport,
-	buildSheet:       partyList{commonapi.EntitySupplier}.buildSheet,
+	planImport:       partyList{kind: commonapi.EntitySupplier}.planImport,
+	buildSheet:       partyList{kind: commonapi.EntitySupplier}.buildSheet,
 }
 
 type partyList struct {
 	kind commonapi.Entity
+	// terms is nil for suppliers.
+	terms *customerTerms
+}
+
+func planCustomerImport(ctx context.Context, tx *command.Tx, companyID uuid.UUID, table *spreadsheet.Table) (importPlan, error) {
+	terms, err := loadCustomerTerms(ctx, tx, companyID)
+	if err != nil {
+		return importPlan{}, err
+	}
+	return partyList{kind: commonapi.EntityCustomer, terms: &terms}.planImport(ctx, tx, companyID, table)
+}
+
+func buildCustomerSheet(ctx context.Context, querier postgres.Querier, companyID uuid.UUID) (spreadsheet.Sheet, error) {
+	terms, err := loadCustomerTerms(ctx, querier, companyID)
+	if err != nil {
+		return spreadsheet.Sheet{}, err
+	}
+	return partyList{kind: commonapi.EntityCustomer, terms: &terms}.buildSheet(ctx, querier, companyID)
 }
 
 func (l partyList) planImport(
@@ -141,6 +159,9 @@ func (l partyList) readRevision(
 			row.ReportProblem(termColumn, "too_large")
 		}
 	}
+	if l.terms != nil {
+		l.terms.applyRow(row, &party)
+	}
 
 	if revision.Before == nil {
 		party.Balances = &commonapi.Balances{
@@ -176,13 +197,25 @@ func (l partyList) buildSheet(
 			return err
 		}
 		for _, party := range slices.DeleteFunc(stored, func(party partiesapi.Party) bool { return party.Archived }) {
-			err := writeRow(party.Name, fiscal.FormatTaxID(optional.GetOr(party.TaxID, "")), party.Address, party.Phone,
-				party.Email, party.PaymentTermDays, party.Balances.ARS, party.Balances.USD, nil, party.ID.String())
-			if err != nil {
+			if err := writeRow(l.buildCells(party)...); err != nil {
 				return err
 			}
 		}
 		return nil
 	}
-	return spreadsheet.Sheet{Columns: partyColumns, WriteRows: writeRows}, nil
+
+	columns := partyColumns
+	if l.terms != nil {
+		columns = slices.Concat(leadingPartyColumns, l.terms.listExportedColumns(), trailingPartyColumns)
+	}
+	return spreadsheet.Sheet{Columns: columns, WriteRows: writeRows}, nil
+}
+
+func (l partyList) buildCells(party partiesapi.Party) []any {
+	taxID := fiscal.FormatTaxID(optional.GetOr(party.TaxID, ""))
+	cells := []any{party.Name, taxID, party.Address, party.Phone, party.Email, party.PaymentTermDays}
+	if l.terms != nil {
+		cells = append(cells, l.terms.buildCells(party)...)
+	}
+	return append(cells, party.Balances.ARS, party.Balances.USD, nil, party.ID.String())
 }

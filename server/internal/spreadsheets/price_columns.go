@@ -57,7 +57,7 @@ func listExportedPriceColumns(ctx context.Context, querier postgres.Querier, com
 	if err != nil {
 		return nil, err
 	}
-	lists = slices.DeleteFunc(lists, func(list catalogapi.PriceList) bool { return list.Archived })
+	lists = filterActiveLists(lists)
 	if len(lists) == 0 {
 		lists = []catalogapi.PriceList{{Name: defaultPriceListName}}
 	}
@@ -69,6 +69,10 @@ func listExportedPriceColumns(ctx context.Context, querier postgres.Querier, com
 		}
 	}
 	return columns, nil
+}
+
+func filterActiveLists(lists []catalogapi.PriceList) []catalogapi.PriceList {
+	return slices.DeleteFunc(slices.Clone(lists), func(list catalogapi.PriceList) bool { return list.Archived })
 }
 
 // bindPriceColumns binds each header of table of the form "Precio <list>" to that list.

@@ -7,7 +7,7 @@ const es = {
     },
     customers: {
       name: 'Clientes',
-      hint: 'Un Excel o CSV con una fila por cliente; alcanza con el nombre. El saldo es lo que te debe, y se carga solo en los clientes nuevos.',
+      hint: 'Un Excel o CSV con una fila por cliente; alcanza con el nombre. Puede traer plazo, lista de precios, descuento y límite de crédito. El saldo es lo que te debe, y se carga solo en los clientes nuevos.',
     },
     suppliers: {
       name: 'Proveedores',
@@ -72,6 +72,9 @@ const es = {
     invalid_date: 'No es una fecha válida. Escribila como 31/03/2026.',
     ambiguous_date: 'No queda claro cuál es el día y cuál el mes. Escribila como 2026-03-31.',
     unknown_vat_rate: 'El IVA tiene que ser 21 %, 10,5 %, 27 %, 5 %, 2,5 % o 0 %.',
+    unknown_price_list:
+      'No hay una lista de precios activa con este nombre. Corregilo o creá la lista primero.',
+    discount_too_large: 'El descuento va de 0 a 100 %.',
     duplicate_row: 'Repite una fila anterior.',
     conflicting_value: 'Una fila anterior del mismo producto dice otra cosa.',
     ambiguous_record: 'Hay varios con este nombre. Agregá su código, CUIT o ID.',
@@ -89,7 +92,7 @@ const en: typeof es = {
     },
     customers: {
       name: 'Customers',
-      hint: 'An Excel or CSV file with one row per customer; the name is enough. The balance is what they owe you, and is entered only for new customers.',
+      hint: 'An Excel or CSV file with one row per customer; the name is enough. It can have a payment term, a price list, a discount and a credit limit. The balance is what they owe you, and is entered only for new customers.',
     },
     suppliers: {
       name: 'Suppliers',
@@ -152,6 +155,8 @@ const en: typeof es = {
     invalid_date: 'It is not a valid date. Write it as 2026-03-31.',
     ambiguous_date: 'It is unclear which is the day and which the month. Write it as 2026-03-31.',
     unknown_vat_rate: 'VAT must be 21, 10.5, 27, 5, 2.5 or 0.',
+    unknown_price_list: 'No active price list has this name. Correct it or create the list first.',
+    discount_too_large: 'A discount is between 0 and 100%.',
     duplicate_row: 'It repeats an earlier row.',
     conflicting_value: 'An earlier row of the same product says otherwise.',
     ambiguous_record: 'Several have this name. Add its code, tax ID or ID.',

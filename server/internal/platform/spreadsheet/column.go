@@ -18,11 +18,12 @@ const (
 	TypeInteger
 	TypeQuantity
 	TypeMoney
+	TypePercent
 	TypeDate
 )
 
 // placeCounts holds the decimals of each numeric type.
-var placeCounts = map[ColumnType]int32{TypeInteger: 0, TypeQuantity: 6, TypeMoney: 2}
+var placeCounts = map[ColumnType]int32{TypeInteger: 0, TypeQuantity: 6, TypeMoney: 2, TypePercent: 4}
 
 // Label is a name in both languages. English may be empty in a file that is always Spanish.
 type Label struct {

@@ -109,7 +109,7 @@ func (t *Table) parseNumber(value cell) (number decimal.Decimal, problemCode str
 func (t *Table) findDecimalSeparators() map[string]bool {
 	if t.decimalSeparators == nil {
 		t.decimalSeparators = map[string]bool{}
-		for _, text := range t.listTexts(TypeInteger, TypeQuantity, TypeMoney) {
+		for _, text := range t.listTexts(TypeInteger, TypeQuantity, TypeMoney, TypePercent) {
 			if separators := splitNumber(text).listDecimalSeparators(); len(separators) == 1 {
 				t.decimalSeparators[separators[0]] = true
 			}

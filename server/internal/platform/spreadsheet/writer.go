@@ -22,6 +22,7 @@ var columnFormats = map[ColumnType]struct{ numberFormat, width int }{
 	TypeInteger:  {1, 12},
 	TypeQuantity: {0, 14},
 	TypeMoney:    {4, 18},
+	TypePercent:  {0, 14},
 	TypeDate:     {14, 14},
 }
 

@@ -101,6 +101,9 @@ func readWorkbookTable(workbook *excelize.File, layout Layout) (*Table, error) {
 	if err != nil {
 		return nil, err
 	}
+	if err := scalePercentCells(workbook, sheet, table); err != nil {
+		return nil, newUnreadableError(err)
+	}
 	table.uses1904Dates = optional.GetOr(properties.Date1904, false)
 	return table, nil
 }
