@@ -315,12 +315,14 @@ components:
         next_cursor: {type: string, nullable: true}
     TaxTotal:
       type: object
-      required: [source, kind, jurisdiction, amount, unconverted_count]
+      description: '`amount` is in pesos. `unconverted_amount` is the sum, in dollars, of the lines that have no rate.'
+      required: [source, kind, jurisdiction, amount, unconverted_amount, unconverted_count]
       properties:
         source: {$ref: '#/components/schemas/TaxLineSource'}
         kind: {$ref: './common.yaml#/components/schemas/WithholdingKind'}
         jurisdiction: {$ref: '#/components/schemas/TaxJurisdiction'}
         amount: {$ref: './common.yaml#/components/schemas/MoneyTotal'}
+        unconverted_amount: {$ref: './common.yaml#/components/schemas/MoneyTotal'}
         unconverted_count: {type: integer, description: The lines in dollars that `amount` omits for lack of a rate.}
     MonthEnd:
       type: object

@@ -57,10 +57,8 @@ func learnFromApproval(ctx context.Context, tx *command.Tx, documentID uuid.UUID
 	}
 
 	profile := fields.UpdateProfile(optional.GetOr(row.Profile, fields.Profile{}), row.Trace, invoice)
-	if err := queries.UpsertProfile(
-		ctx,
-		db.UpsertProfileParams{SupplierID: invoice.SupplierID, Profile: &profile},
-	); err != nil {
+	params := db.UpsertProfileParams{SupplierID: invoice.SupplierID, Profile: &profile}
+	if err := queries.UpsertProfile(ctx, params); err != nil {
 		return fmt.Errorf("store profile of supplier %s: %w", invoice.SupplierID, err)
 	}
 	return nil

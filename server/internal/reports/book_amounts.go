@@ -37,7 +37,12 @@ func getBookFactor(invoice db.BookedInvoice) decimal.Decimal {
 	return rate
 }
 
+// convertAmount takes an amount of two decimals. Like addAmount, it skips the arithmetic that would change nothing,
+// because each decimal operation allocates and a month has tens of thousands.
 func convertAmount(amount, factor decimal.Decimal) money.Amount {
+	if amount.IsZero() || factor.Equal(one) {
+		return money.NewAmount(amount)
+	}
 	return money.NewAmount(money.Round(amount.Mul(factor)))
 }
 
@@ -128,5 +133,10 @@ func addBookAmounts(sum *api.VATBookAmounts, amounts api.VATBookAmounts) {
 }
 
 func addAmount(sum *money.Amount, amount money.Amount) {
-	*sum = money.NewAmount(sum.Add(amount.Decimal))
+	switch {
+	case sum.IsZero():
+		*sum = amount
+	case !amount.IsZero():
+		*sum = money.NewAmount(sum.Add(amount.Decimal))
+	}
 }

@@ -3,6 +3,7 @@ package reports
 import (
 	"context"
 
+	"hornero/api/commonapi"
 	"hornero/api/partiesapi"
 	api "hornero/api/reportsapi"
 	"hornero/internal/platform/optional"
@@ -21,6 +22,20 @@ var accountSourceLabels = map[partiesapi.AccountSource]spreadsheet.Label{
 	partiesapi.AccountSourcePayment:        newLabel("Cobro", "Collection"),
 }
 
+var englishWithholdingKindNames = map[commonapi.WithholdingKind]string{
+	commonapi.WithholdingKindVAT:            "VAT",
+	commonapi.WithholdingKindGrossIncome:    "Gross income tax",
+	commonapi.WithholdingKindIncomeTax:      "Income tax",
+	commonapi.WithholdingKindSocialSecurity: "Social security",
+	commonapi.WithholdingKindMunicipal:      "Municipal tax",
+	commonapi.WithholdingKindExcise:         "Excise",
+	commonapi.WithholdingKindOther:          "Other taxes",
+}
+
+func getWithholdingKindLabel(kind commonapi.WithholdingKind) spreadsheet.Label {
+	return newLabel(pdf.FormatWithholdingKind(kind), englishWithholdingKindNames[kind])
+}
+
 var statementExport = listExport[partiesapi.AccountEntry]{
 	title: newLabel("Cuenta corriente", "Account statement"),
 	columns: []*spreadsheet.Column{
@@ -36,7 +51,7 @@ var statementExport = listExport[partiesapi.AccountEntry]{
 		return []any{
 			entry.Date, accountSourceLabels[entry.SourceType].Translate(language), entry.Reference, getCellValue(entry.DueDate),
 			string(entry.Currency), entry.Amount, entry.RunningBalance,
-			pdf.FormatWithholdingKind(optional.GetOr(entry.WithholdingKind, "")), status.Translate(language), entry.Note,
+			getWithholdingKindLabel(optional.GetOr(entry.WithholdingKind, "")).Translate(language), status.Translate(language), entry.Note,
 		}
 	},
 }

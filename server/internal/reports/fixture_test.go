@@ -70,6 +70,8 @@ func readColumn(t *testing.T, response apitest.Response, header string) []string
 
 	values, index := []string{}, slices.Index(rows[0], header)
 	for _, row := range rows[1:] {
+		// GetRows omits the empty cells at the end of a row.
+		row = append(row, make([]string, len(rows[0]))...)
 		values = append(values, row[index])
 	}
 	return values

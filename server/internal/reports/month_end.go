@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 	"io"
+	"slices"
 	"strings"
 	"time"
 
@@ -137,17 +138,32 @@ func (m taxMonth) buildSummary(ctx context.Context) (summary api.MonthEnd, err e
 		return summary, err
 	}
 
-	summary.Purchases.Rates = []api.VATBookRate{}
-	err = m.visitInvoices(ctx, func(invoice db.BookedInvoice) error {
-		entry := mapBookEntry(invoice)
-		summary.InvoiceCount++
-		if entry.LacksExchangeRate {
+	err = m.sumPurchases(ctx, &summary)
+	return summary, err
+}
+
+// sumPurchases sets the invoice counts and Purchases of summary.
+func (m taxMonth) sumPurchases(ctx context.Context, summary *api.MonthEnd) error {
+	params := db.ListBookedAmountsParams{CompanyID: m.companyID, Period: m.period.FirstDay}
+	rows, err := db.New(m.querier).ListBookedAmounts(ctx, params)
+	if err != nil {
+		return fmt.Errorf("list amounts of VAT period %s: %w", m.period, err)
+	}
+
+	summary.InvoiceCount, summary.Purchases.Rates = len(rows), []api.VATBookRate{}
+	for _, row := range rows {
+		invoice := db.BookedInvoice{
+			Kind: row.Kind, Type: row.Type, Currency: row.Currency, ExchangeRate: row.ExchangeRate, Net: row.Net,
+			Untaxed: row.Untaxed, Exempt: row.Exempt, VATLines: row.VATLines, Withholdings: row.Withholdings, Total: row.Total,
+		}
+		factor := getBookFactor(invoice)
+		if factor.IsZero() {
 			summary.UnconvertedInvoiceCount++
 		}
-		addBookAmounts(&summary.Purchases, entry.Amounts)
-		return nil
-	})
-	return summary, err
+		addBookAmounts(&summary.Purchases, computeBookAmounts(invoice, factor))
+	}
+	slices.SortFunc(summary.Purchases.Rates, func(a, b api.VATBookRate) int { return b.Rate.Cmp(a.Rate) })
+	return nil
 }
 
 // writeNotes tells the accountant which import options the files need, and what they leave out.

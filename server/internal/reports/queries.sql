@@ -4,6 +4,11 @@ WHERE company_id = @company_id AND vat_period = @period::date AND (date, id) > (
 ORDER BY date, id
 LIMIT @row_limit::integer;
 
+-- name: ListBookedAmounts :many
+-- Only the columns that the period's totals need.
+SELECT kind, type, currency, exchange_rate, net, untaxed, exempt, vat_lines, withholdings, total
+FROM booked_invoices WHERE company_id = @company_id AND vat_period = @period::date;
+
 -- name: ListBookedInvoicesByID :many
 SELECT * FROM booked_invoices WHERE company_id = @company_id AND id = ANY(@ids::uuid[]);
 
@@ -21,6 +26,7 @@ LIMIT @row_limit::integer;
 
 -- name: SumTaxLines :many
 SELECT source, kind, jurisdiction, sum(round(amount * exchange_rate, 2))::numeric AS amount,
+    coalesce(sum(amount) FILTER (WHERE exchange_rate = 0), 0)::numeric AS unconverted_amount,
     (count(*) FILTER (WHERE exchange_rate = 0))::integer AS unconverted_count
 FROM tax_lines WHERE company_id = @company_id AND period_date BETWEEN @date_from::date AND @date_to::date
 GROUP BY source, kind, jurisdiction

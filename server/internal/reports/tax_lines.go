@@ -38,6 +38,7 @@ var taxTotalColumns = []*spreadsheet.Column{
 	spreadsheet.NewSpanishColumn(spreadsheet.TypeText, "Jurisdicción"),
 	spreadsheet.NewSpanishColumn(spreadsheet.TypeMoney, "Importe en pesos"),
 	spreadsheet.NewSpanishColumn(spreadsheet.TypeInteger, "Líneas en dólares sin convertir"),
+	spreadsheet.NewSpanishColumn(spreadsheet.TypeMoney, "Importe en dólares sin convertir"),
 }
 
 var taxLineColumns = []*spreadsheet.Column{
@@ -111,7 +112,8 @@ func (m taxMonth) sumTaxLines(ctx context.Context) ([]api.TaxTotal, error) {
 	for index, row := range rows {
 		totals[index] = api.TaxTotal{
 			Source: api.TaxLineSource(row.Source), Kind: commonapi.WithholdingKind(row.Kind), Jurisdiction: row.Jurisdiction,
-			Amount: money.NewAmount(row.Amount), UnconvertedCount: row.UnconvertedCount,
+			Amount: money.NewAmount(row.Amount), UnconvertedAmount: money.NewAmount(row.UnconvertedAmount),
+			UnconvertedCount: row.UnconvertedCount,
 		}
 	}
 	return totals, nil
@@ -158,7 +160,7 @@ func (m taxMonth) writeTaxLineWorkbook(ctx context.Context, output io.Writer) er
 func buildTaxTotalRow(total api.TaxTotal) []any {
 	return []any{
 		taxLineSourceNames[total.Source], pdf.FormatWithholdingKind(total.Kind), jurisdictionNames[total.Jurisdiction],
-		total.Amount, total.UnconvertedCount,
+		total.Amount, total.UnconvertedCount, total.UnconvertedAmount,
 	}
 }
 

@@ -126,13 +126,8 @@ func readAmounts(row *spreadsheet.Row, voucher *Voucher) {
 	}
 
 	voucher.Net, voucher.Untaxed, voucher.Exempt = readAmount(netColumn), readAmount(untaxedColumn), readAmount(exemptColumn)
-	voucher.OtherTaxes, voucher.VAT, voucher.Total = readAmount(
-		otherTaxesColumn,
-	), readAmount(
-		vatColumn,
-	), readAmount(
-		totalColumn,
-	)
+	voucher.OtherTaxes, voucher.VAT = readAmount(otherTaxesColumn), readAmount(vatColumn)
+	voucher.Total = readAmount(totalColumn)
 	for _, columns := range rateColumnPairs {
 		if base, amount := readAmount(columns.base), readAmount(columns.amount); !base.IsZero() || !amount.IsZero() {
 			voucher.VATLines = append(voucher.VATLines, invoicesapi.VATLine{
