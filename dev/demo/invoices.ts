@@ -91,6 +91,9 @@ export async function seedInvoices({
       body: {company_id: bakeryId, file_key: await uploadSample(api, fileName)},
     });
   }
+  // The winery receives an invoice that is addressed to the bakery.
+  const file_key = await uploadSample(winery.admin.api, 'bandeja-frio.pdf');
+  await winery.admin.api.post('/documents', {body: {company_id: winery.companyId, file_key}});
 }
 
 async function seedSupplier(

@@ -9,7 +9,7 @@ const RECEIVED_HEADER =
   'Denominación Emisor;Moneda;Imp. Neto Gravado;IVA;Imp. Total';
 
 /** Makes the bakery a withholding agent, closes an old period and reconciles last month. */
-export async function seedTaxes({members, bakeryId}: Demo): Promise<void> {
+export async function seedTaxes({members, bakeryId, winery}: Demo): Promise<void> {
   const {api} = members.accountant;
   const query = {company_id: bakeryId};
   await members.administrator.api.patch('/companies/{id}', {
@@ -22,12 +22,43 @@ export async function seedTaxes({members, bakeryId}: Demo): Promise<void> {
   }
   await api.post('/vat-periods/close', {body: {...query, period: getPastDate(95).slice(0, 7)}});
   await reconcileLastMonth(api, bakeryId);
+  await collectWithWithholdings(winery.admin.api, winery.companyId);
+}
+
+function getLastMonthEnd(): string {
+  const dayOfMonth = Number(getPastDate(0).slice(8));
+  return getPastDate(dayOfMonth);
+}
+
+/** Records last month's collections from a customer who withheld income tax in each currency. */
+async function collectWithWithholdings(api: ApiClient, company_id: string): Promise<void> {
+  const date = getLastMonthEnd();
+  for (const {currency, name, total} of [
+    {currency: 'ARS', name: 'Vinoteca del Parque', total: Big(1_850_000)},
+    {currency: 'USD', name: 'Hotel Cordón del Plata', total: Big(4200)},
+  ] as const) {
+    const register = await api.post('/registers', {
+      body: {company_id, currency, kind: 'bank', name: `Cobranzas ${currency}`},
+    });
+    const customer = await api.post('/customers', {
+      body: {company_id, name, opening_balance: {currency, date, amount: total.toFixed(2)}},
+    });
+    await api.post('/payments', {
+      body: {
+        customer_id: customer.id,
+        register_id: register.id,
+        date,
+        method: 'transfer',
+        amount: total.times('0.98').toFixed(2),
+        withholdings: [{kind: 'income_tax', amount: total.times('0.02').toFixed(2)}],
+      },
+    });
+  }
 }
 
 /** Imports a file that omits one invoice, has another total for a second, and adds two. */
 async function reconcileLastMonth(api: ApiClient, companyId: string): Promise<void> {
-  const dayOfMonth = Number(getPastDate(0).slice(8));
-  const period = getPastDate(dayOfMonth).slice(0, 7);
+  const period = getLastMonthEnd().slice(0, 7);
   const {items} = await api.get('/invoices', {query: {company_id: companyId}});
   const [, changed, ...matching] = items.filter(({date}) => date.startsWith(period));
   const lines = [

@@ -37,6 +37,9 @@ test('an accountant scans a photo, approves it and finds it on the statement', a
   await phone.pressButton('00018452');
   await phone.expectText('Importes');
   await phone.saveScreenshot('invoice');
+  await phone.pressButton('Origen');
+  await phone.expectText('Ver comprobante');
+  await phone.saveScreenshot('invoice-document');
 });
 
 test('a form marks what is missing', async ({phone}) => {
@@ -58,6 +61,10 @@ test('an accountant switches to her other organization', async ({phone}) => {
 
   await phone.pressButton('Tres Acequias S.A.');
   await expect(phone.page.getByLabel('Tres Acequias S.A.. Cambiar')).toBeVisible();
+  await phone.openModule('Facturas recibidas');
+  await phone.expectText('Otro destinatario');
+  await phone.saveScreenshot('inbox-other-recipient');
+  await phone.pressButton('Volver');
   await phone.openTab('Ajustes');
 
   await phone.expectText('Contador · Bodega Tres Acequias');

@@ -32,6 +32,19 @@ test('an accountant reviews the month and reconciles it', async ({phone}) => {
   await phone.saveScreenshot('reconciliation-review');
 });
 
+test('withholdings have a total per currency', async ({phone}) => {
+  await phone.signIn('accountant');
+  await phone.page.getByLabel('Cambiar de organización').click();
+  await phone.pressButton('Tres Acequias S.A.');
+  await phone.page.getByLabel('Tres Acequias S.A.. Cambiar').waitFor();
+  await phone.openModule('Impuestos');
+  await phone.expectText(/US\$\s84,00/);
+  await phone.saveScreenshot('month-end-currencies');
+  await phone.pressButton('Ganancias');
+  await phone.expectText('Hotel Cordón del Plata');
+  await phone.saveScreenshot('tax-lines-currencies');
+});
+
 test('the VAT book and the regimes fit a small phone', async ({phone}) => {
   await phone.page.setViewportSize({width: 360, height: 640});
   await openBakeryMonth(phone);

@@ -48,10 +48,11 @@ var statementExport = listExport[partiesapi.AccountEntry]{
 		if entry.IsReversal {
 			status = reversalLabel
 		}
+		taxName := getWithholdingKindLabel(optional.GetOr(entry.WithholdingKind, ""))
 		return []any{
 			entry.Date, accountSourceLabels[entry.SourceType].Translate(language), entry.Reference, getCellValue(entry.DueDate),
 			string(entry.Currency), entry.Amount, entry.RunningBalance,
-			getWithholdingKindLabel(optional.GetOr(entry.WithholdingKind, "")).Translate(language), status.Translate(language), entry.Note,
+			taxName.Translate(language), status.Translate(language), entry.Note,
 		}
 	},
 }

@@ -45,7 +45,9 @@ var (
 	balanceDateColumn = spreadsheet.NewColumn(spreadsheet.TypeDate, "Fecha del saldo", "Balance date", "Fecha saldo")
 
 	// A customer's terms go between leadingPartyColumns and trailingPartyColumns.
-	leadingPartyColumns  = []*spreadsheet.Column{partyNameColumn, taxIDColumn, addressColumn, phoneColumn, emailColumn, termColumn}
+	leadingPartyColumns = []*spreadsheet.Column{
+		partyNameColumn, taxIDColumn, addressColumn, phoneColumn, emailColumn, termColumn,
+	}
 	trailingPartyColumns = []*spreadsheet.Column{arsBalanceColumn, usdBalanceColumn, balanceDateColumn, idColumn}
 	partyColumns         = slices.Concat(leadingPartyColumns, trailingPartyColumns)
 )
@@ -80,7 +82,9 @@ type partyList struct {
 	terms *customerTerms
 }
 
-func planCustomerImport(ctx context.Context, tx *command.Tx, companyID uuid.UUID, table *spreadsheet.Table) (importPlan, error) {
+func planCustomerImport(
+	ctx context.Context, tx *command.Tx, companyID uuid.UUID, table *spreadsheet.Table,
+) (importPlan, error) {
 	terms, err := loadCustomerTerms(ctx, tx, companyID)
 	if err != nil {
 		return importPlan{}, err

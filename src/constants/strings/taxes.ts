@@ -35,7 +35,7 @@ const es = {
   },
   noLines: 'No hubo en este período.',
   noExchangeRate: 'Sin tipo de cambio',
-  unconvertedLines: 'Los totales no incluyen importes en dólares sin tipo de cambio.',
+  unconvertedLines: 'Los dólares sin tipo de cambio se suman aparte.',
   unconvertedInvoices:
     'Facturas en dólares sin tipo de cambio: {{count}}. Abrilas desde Comprobantes y completalo en Período de IVA.',
   sicoreOmissions:
@@ -110,7 +110,7 @@ const en: typeof es = {
   },
   noLines: 'None in this period.',
   noExchangeRate: 'No exchange rate',
-  unconvertedLines: 'The totals leave out dollar amounts that have no exchange rate.',
+  unconvertedLines: 'Dollars with no exchange rate are totalled separately.',
   unconvertedInvoices:
     'Dollar invoices with no exchange rate: {{count}}. Open them from Vouchers and enter it under VAT period.',
   sicoreOmissions:

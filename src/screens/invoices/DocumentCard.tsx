@@ -48,6 +48,9 @@ export function DocumentCard({
             <Badge tone={statusTones[status]} label={t(`invoices.statuses.${status}`)} />
             <Badge label={t(`invoices.channels.${document.channel}`)} />
             {document.is_duplicate && <Badge tone="danger" label={t('invoices.duplicate')} />}
+            {status === 'to_review' && document.is_recipient_unknown && (
+              <Badge tone="danger" label={t('invoices.otherRecipient')} />
+            )}
           </>
         }
       />

@@ -35,7 +35,7 @@ export function DocumentScreen({route}: ScreenProps<'Document'>): ReactElement {
 
   return (
     <Screen
-      title={t('invoices.reviewTitle')}
+      title={t(isUnderReview ? 'invoices.reviewTitle' : 'invoices.documentTitle')}
       isForm={isUnderReview}
       record={{entity: 'document', id}}
       actions={

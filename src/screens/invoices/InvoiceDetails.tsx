@@ -36,6 +36,11 @@ export function InvoiceDetails({invoice}: {invoice: Invoice}): ReactElement {
           value={invoice.status === 'approved' && formatMonth(invoice.vat_period, i18n.language)}
           onPress={canEdit ? () => navigation.navigate('InvoiceBookForm', {invoice}) : undefined}
         />
+        <DetailRow
+          label={t('invoices.origin')}
+          value={invoice.document_id && t('invoices.viewInInbox')}
+          onPress={getRecordLink('document', invoice.document_id)}
+        />
       </View>
       <InvoiceAmounts invoice={invoice} />
       <View>

@@ -106,3 +106,29 @@ test('several photos become the pages of one document', async () => {
 
   expect(await screen.findByText('1/2')).toBeVisible();
 });
+
+test('the review warns of an invoice addressed to another company', async () => {
+  await scanFile(await openEmptyInbox(), 'bandeja-fletes.pdf');
+
+  expect(await screen.findByText(/que no es el de la empresa elegida/)).toBeVisible();
+});
+
+test('the inbox marks an invoice addressed to another company', async () => {
+  await scanFile(await openEmptyInbox(), 'bandeja-fletes.pdf');
+  await screen.findByLabelText('Total');
+
+  await pressButton('Volver');
+
+  expect(await screen.findByText('Otro destinatario')).toBeVisible();
+});
+
+test('a recorded invoice opens the document that it came from', async () => {
+  await scanFile(await openEmptyInbox(), 'factura-envases.pdf');
+  await approveOpenInvoice();
+  await pressButton('Comprobantes registrados');
+  await pressButton(/Envases del Plata/);
+
+  await pressButton(/^Origen/);
+
+  expect(await screen.findByRole('button', {name: 'Ampliar'})).toBeVisible();
+});

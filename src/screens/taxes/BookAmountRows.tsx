@@ -14,10 +14,13 @@ export function BookAmountRows({amounts}: {amounts: Schemas['VATBookAmounts']}):
   return (
     <>
       <DetailRow label={t('taxes.amounts.net')} value={formatMoney(amounts.net, 'ARS')} />
-      {amounts.rates.map(({rate, amount}) => (
+      {amounts.rates.map(({rate, base, amount}) => (
         <DetailRow
           key={rate}
-          label={t('invoices.vatLine', {rate: formatDecimal(rate)})}
+          label={t('invoices.vatLineWithBase', {
+            rate: formatDecimal(rate),
+            base: formatMoney(base, 'ARS'),
+          })}
           value={formatMoney(amount, 'ARS')}
         />
       ))}

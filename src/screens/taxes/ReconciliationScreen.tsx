@@ -101,12 +101,14 @@ function ItemRow({item, companyId}: {item: ReconciliationItem; companyId: string
       <LedgerRow
         title={voucher.supplier_name || formatTaxId(voucher.supplier_tax_id)}
         amount={fieldFormatters.total(voucher)}
+        amountDetail={voucher.vat && t('taxes.vatAmount', {amount: fieldFormatters.vat(voucher)})}
         details={[
           formatDate(voucher.date),
           voucher.kind
             ? t(`invoices.kinds.${voucher.kind}`)
             : t('reconciliation.code', {code: voucher.voucher_code}),
           voucher.reference,
+          voucher.supplier_name && formatTaxId(voucher.supplier_tax_id),
         ]}
         badge={item.differences.length > 0 && <Differences item={item} />}
         onPress={item.invoice_id ? getRecordLink('invoice', item.invoice_id) : openReview}

@@ -8,8 +8,9 @@ import type {ScreenProps} from '../../navigation/types';
 import {useRecordLink} from '../../navigation/useRecordLink';
 import {formatDate} from '../../utils/dates';
 import {formatMoney} from '../../utils/decimals';
+import {formatTaxId} from '../../utils/fiscal';
 import {MonthBand} from './MonthBand';
-import {formatTaxName} from './TaxTotals';
+import {formatTaxName, formatTaxTotal} from './TaxTotals';
 
 const sourceEntities: Record<Schemas['TaxLineSource'], Entity> = {
   perception: 'invoice',
@@ -46,9 +47,15 @@ export function TaxLineListScreen({route}: ScreenProps<'TaxLineList'>): ReactEle
                 ? formatMoney(line.peso_amount, 'ARS')
                 : formatMoney(line.amount, line.currency)
             }
+            amountDetail={
+              line.peso_amount && line.currency !== 'ARS'
+                ? formatMoney(line.amount, line.currency)
+                : undefined
+            }
             details={[
               formatDate(line.date),
               t(`taxes.references.${source}`, {reference: line.reference}),
+              line.party_tax_id && formatTaxId(line.party_tax_id),
               line.certificate_number &&
                 t('withholding.certificate', {number: line.certificate_number}),
             ]}
@@ -57,7 +64,7 @@ export function TaxLineListScreen({route}: ScreenProps<'TaxLineList'>): ReactEle
           />
         )}
       />
-      {total && <TotalBar label={t('common.total')} value={formatMoney(total.amount, 'ARS')} />}
+      {total && <TotalBar label={t('common.total')} value={formatTaxTotal(total)} />}
     </Screen>
   );
 }

@@ -7,8 +7,8 @@ import type {TaxMonth} from '../../api/taxes';
 import type {Schemas} from '../../api/types';
 import {AppText, DetailRow, type IconName, SectionTitle} from '../../components';
 import {useAppNavigation} from '../../navigation/types';
-import {formatMoney} from '../../utils/decimals';
 import {getJurisdictionName} from '../../utils/fiscal';
+import {formatBalances} from '../parties/balances';
 
 type TaxTotal = Schemas['TaxTotal'];
 
@@ -27,6 +27,11 @@ export function formatTaxName(
     .join(' · ');
 }
 
+/** Writes the pesos and, on a second line, the dollars that have no exchange rate. */
+export function formatTaxTotal(total: Pick<TaxTotal, 'amount' | 'unconverted_amount'>): string {
+  return formatBalances({ARS: total.amount, USD: total.unconverted_amount}).join('\n');
+}
+
 /** A month's perceptions and withholdings by kind and jurisdiction. Each total opens its lines. */
 export function TaxTotals({month, totals}: {month: TaxMonth; totals: TaxTotal[]}): ReactElement[] {
   const {t} = useTranslation();
@@ -37,17 +42,17 @@ export function TaxTotals({month, totals}: {month: TaxMonth; totals: TaxTotal[]}
     return (
       <View key={source}>
         <SectionTitle icon={icon} title={t(`taxes.sources.${source}`)} />
-        {rows.map(({kind, jurisdiction, amount}) => (
+        {rows.map(({kind, jurisdiction, ...total}) => (
           <DetailRow
             key={`${kind}/${jurisdiction}`}
             label={formatTaxName(t, {kind, jurisdiction})}
-            value={formatMoney(amount, 'ARS')}
+            value={formatTaxTotal(total)}
             onPress={() => navigation.navigate('TaxLineList', {month, source, kind, jurisdiction})}
           />
         ))}
         {rows.length === 0 && <AppText color="textMuted">{t('taxes.noLines')}</AppText>}
         {rows.some(row => row.unconverted_count > 0) && (
-          <AppText color="danger">{t('taxes.unconvertedLines')}</AppText>
+          <AppText color="textMuted">{t('taxes.unconvertedLines')}</AppText>
         )}
       </View>
     );

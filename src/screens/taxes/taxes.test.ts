@@ -45,6 +45,32 @@ test('shares the month as one ZIP', async () => {
   await expectSharedFile(device, 'impuestos-30716543214-2026-03.zip');
 });
 
+test('totals in dollars what a customer withheld in dollars', async () => {
+  const organization = await createTestOrganization();
+  const {api} = organization.admin;
+  const record = {company_id: organization.companyId, name: 'Exportación'};
+  const register = await api.post('/registers', {body: {...record, currency: 'USD'}});
+  const customer = await api.post('/customers', {
+    body: {...record, opening_balance: {currency: 'USD', amount: '1000'}},
+  });
+  await api.post('/payments', {
+    body: {
+      customer_id: customer.id,
+      register_id: register.id,
+      date: '2026-03-15',
+      method: 'cash',
+      amount: '980',
+      withholdings: [{kind: 'income_tax', amount: '20'}],
+    },
+  });
+  await renderApp(organization.admin);
+  await openModule('Impuestos');
+
+  await chooseOption(/^Período: /, 'Marzo de 2026');
+
+  expect(await screen.findByText('US$ 20,00')).toBeVisible();
+});
+
 test('closing a period sends a late invoice to the next one', async () => {
   const {organization} = await openMarch();
 
