@@ -11117,11 +11117,13 @@ components:
           nullable: true
     TaxTotal:
       type: object
+      description: '`amount` is in pesos. `unconverted_amount` is the sum, in dollars, of the lines that have no rate.'
       required:
         - source
         - kind
         - jurisdiction
         - amount
+        - unconverted_amount
         - unconverted_count
       properties:
         source:
@@ -11131,6 +11133,8 @@ components:
         jurisdiction:
           $ref: '#/components/schemas/TaxJurisdiction'
         amount:
+          $ref: '#/components/schemas/MoneyTotal'
+        unconverted_amount:
           $ref: '#/components/schemas/MoneyTotal'
         unconverted_count:
           type: integer
