@@ -9,6 +9,8 @@ import type {Schemas} from './types';
 export class TokenManager {
   private tokens: Tokens | null = null;
   private pendingRefresh: Promise<void> | null = null;
+  /** Increases when a session ends, so that its requests are never resent with the next user's token. */
+  private sessionGeneration = 0;
 
   constructor(
     private readonly transport: Transport,
@@ -32,12 +34,13 @@ export class TokenManager {
 
   async clearTokens(): Promise<void> {
     this.tokens = null;
+    this.sessionGeneration++;
     await this.tokenStore.clearTokens();
   }
 
   /** A Transport that renews an expired access token and then sends the request once more. */
   async sendAuthorized(config: AxiosRequestConfig): Promise<AxiosResponse> {
-    const usedTokens = this.tokens;
+    const {tokens: usedTokens, sessionGeneration} = this;
     try {
       return await this.sendWithToken(config);
     } catch (error) {
@@ -46,6 +49,9 @@ export class TokenManager {
       }
       if (this.tokens === usedTokens) {
         await this.refreshTokens();
+      }
+      if (this.sessionGeneration !== sessionGeneration) {
+        throw error;
       }
       return this.sendWithToken(config);
     }

@@ -44,6 +44,8 @@ export class Session {
   readonly tokens: TokenManager;
   /** The client for routes that need no token. */
   readonly publicApi: ApiClient;
+  private lastRefreshId = 0;
+  private appliedRefreshId = 0;
 
   constructor(
     private readonly services: Services,
@@ -122,10 +124,13 @@ export class Session {
     if (!userId) {
       return;
     }
+    const refreshId = ++this.lastRefreshId;
     const account = await this.createUserApi(userId)
       .get('/session', {})
       .catch(() => null);
-    if (account && this.state.getState().account?.user.id === userId) {
+    const isSuperseded = refreshId < this.appliedRefreshId;
+    if (account && !isSuperseded && this.state.getState().account?.user.id === userId) {
+      this.appliedRefreshId = refreshId;
       await this.applyAccount(account);
     }
   }
@@ -153,7 +158,6 @@ export class Session {
 
   private async clearSession({hasExpired}: {hasExpired: boolean}): Promise<void> {
     this.state.setState({...signedOutState, hasExpired});
-    await this.tokens.clearTokens();
-    await eraseCachedData(this.services.database);
+    await Promise.all([this.tokens.clearTokens(), eraseCachedData(this.services.database)]);
   }
 }
