@@ -4,7 +4,7 @@ import type {Schemas} from './types';
 
 const RETRYABLE_STATUSES = [408, 429];
 
-/** A failed request. status is 0 when no response arrived. */
+/** A failed request. status is 0 when no response arrived from the server. */
 export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
@@ -47,12 +47,16 @@ export function convertHttpError(error: unknown): unknown {
 
   const {status, data, headers, config} = error.response;
   if (!String(headers['content-type']).startsWith('application/json')) {
-    // A proxy answered in the server's place.
-    return new ApiError(status, {code: status === 413 ? 'file_too_large' : 'network'});
+    // The response is a proxy's, so its status does not mean that the server refused the request.
+    return status === 413
+      ? new ApiError(status, {code: 'file_too_large'})
+      : new ApiError(0, {code: 'network'});
   }
   const isBinary = config.responseType === 'arraybuffer';
-  return new ApiError(
-    status,
-    isBinary ? JSON.parse(String.fromCharCode(...new Uint8Array(data))) : data,
-  );
+  return new ApiError(status, isBinary ? JSON.parse(decodeUtf8(data)) : data);
+}
+
+function decodeUtf8(buffer: ArrayBuffer): string {
+  const escapeByte = (byte: number) => `%${byte.toString(16).padStart(2, '0')}`;
+  return decodeURIComponent(Array.from(new Uint8Array(buffer), escapeByte).join(''));
 }
