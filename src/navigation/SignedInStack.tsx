@@ -4,6 +4,7 @@ import {StatusBar} from 'react-native';
 
 import {SwitcherProvider} from '../components/switcher/SwitcherProvider';
 import {useReferenceSync} from '../hooks/useReferenceData';
+import {ignoreClosedScreens} from './stackRouter';
 import {TabNavigator} from './TabNavigator';
 import {useModules} from './types';
 
@@ -17,7 +18,7 @@ export function SignedInStack(): ReactElement {
     <SwitcherProvider>
       <StatusBar barStyle="light-content" />
       {modules.map(({BackgroundTask}, index) => BackgroundTask && <BackgroundTask key={index} />)}
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator UNSTABLE_router={ignoreClosedScreens} screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {modules
           .flatMap(({screens}) => Object.entries(screens))

@@ -1,5 +1,6 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {usePreventRemove} from '@react-navigation/native';
+import {useEffect, useRef} from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -26,15 +27,29 @@ export function useAppForm<Schema extends AnyObjectSchema>(
   return useForm({resolver: yupResolver(schema) as Resolver<InferType<Schema>>, defaultValues});
 }
 
-/** Returns the submit button's handler. An error that save throws is shown on the form and under its fields. */
+/**
+ * Returns the submit button's handler. An error that save throws is shown on the form and under its
+ * fields. If the user has left the form, it is rethrown, and the button shows it as a toast.
+ */
 export function useSubmit<Values extends FieldValues>(
   form: AppForm<Values>,
   save: (values: Values) => Promise<unknown>,
 ): () => Promise<void> {
+  const isMounted = useRef(true);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
   async function saveValues(values: Values) {
     try {
       await save(values);
     } catch (error) {
+      if (!isMounted.current) {
+        throw error;
+      }
       for (const {field, code} of error instanceof ApiError ? error.fields : []) {
         form.setError(field as Path<Values>, {message: code}, {shouldFocus: true});
       }

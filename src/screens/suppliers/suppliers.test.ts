@@ -1,20 +1,21 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {createFakeDevice} from '../../../test/fakes/device';
 import {fillField, openModule, pressButton, renderApp, restartApp} from '../../../test/support/app';
 import {FaultyProxy} from '../../../test/support/FaultyProxy';
 import {createTestOrganization} from '../../../test/support/organization';
+import {strings} from '../../constants/strings';
 
 async function openSupplier() {
   const {admin, companyId} = await createTestOrganization();
-  await admin.api.post('/suppliers', {
+  const {id} = await admin.api.post('/suppliers', {
     body: {company_id: companyId, name: 'Molinos del Salado', tax_id: '30712345671'},
   });
   const proxy = new FaultyProxy();
   const device = await renderApp(admin, await createFakeDevice(await proxy.start()));
   await openModule('Proveedores');
   await pressButton('Molinos del Salado');
-  return {device, proxy};
+  return {device, proxy, api: admin.api, id};
 }
 
 test('the list shows an edit after going back to it', async () => {
@@ -37,6 +38,40 @@ test('asks before discarding edits', async () => {
   await pressButton('Volver');
 
   expect(await screen.findByText('¿Descartar los cambios?')).toBeVisible();
+});
+
+function goBackDuringSave(proxy: FaultyProxy) {
+  proxy.chooseFault = request => {
+    if (/^(PATCH|POST) \/suppliers/.test(request)) {
+      fireEvent.press(screen.getByRole('button', {name: 'Volver'}));
+    }
+    return undefined;
+  };
+}
+
+test('a save that ends after its form was closed does not replace the list', async () => {
+  const {proxy} = await openSupplier();
+  await pressButton('Volver');
+  await pressButton('Nuevo proveedor');
+  await fillField('Nombre', 'Lácteos del Valle');
+  await fillField('CUIT', '30708765437');
+  goBackDuringSave(proxy);
+
+  await pressButton('Guardar');
+
+  expect(await screen.findByRole('button', {name: 'Lácteos del Valle'})).toBeVisible();
+  expect(screen.getByRole('button', {name: 'Molinos del Salado'})).toBeVisible();
+});
+
+test('reports a save that is rejected after its form was closed', async () => {
+  const {proxy, api, id} = await openSupplier();
+  await pressButton('Editar');
+  await api.patch('/suppliers/{id}', {path: {id}, body: {name: 'Molinos del Sur'}});
+  goBackDuringSave(proxy);
+
+  await pressButton('Guardar');
+
+  expect(await screen.findByText(strings.es.common.errors.stale_version)).toBeVisible();
 });
 
 test('retrying after a lost response posts an adjustment once', async () => {
