@@ -40,7 +40,7 @@ export function TopBar({title, hasBackButton, canSwitch, children}: TopBarProps)
         aria-label={canSwitch ? t('switcher.open', {title, name: scopeName}) : undefined}
         onPress={canSwitch ? openSwitcher : undefined}
         style={[styles.titles, !hasBackButton && styles.indented]}>
-        <AppText role="heading" variant="title" color="textInverse" numberOfLines={1}>
+        <AppText role="heading" variant="title" color="textInverse" numberOfLines={2}>
           {title}
         </AppText>
         <View style={styles.scope}>

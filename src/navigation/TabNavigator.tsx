@@ -14,7 +14,7 @@ import {useModules} from './types';
 import {useVisibleTiles} from './useVisibleTiles';
 
 const MODULE_TAB_COUNT = 2;
-const TAB_BAR_HEIGHT = 60;
+const TAB_BAR_HEIGHT = 64;
 
 const Tab = createBottomTabNavigator();
 
@@ -31,10 +31,10 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        // A tab's label has one line and a quarter of the width, so a scaled one is truncated.
-        tabBarAllowFontScaling: false,
         tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: colors.textMuted,
+        // A tab starts from the width of its label, so that a long one is not truncated.
+        tabBarItemStyle: {flex: -1, flexGrow: 1},
         tabBarLabelStyle: typography.label,
         tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
       }}>

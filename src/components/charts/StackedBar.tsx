@@ -18,14 +18,16 @@ export function StackedBar({
 }): ReactElement {
   return (
     <View aria-hidden style={styles.track}>
-      {segments
-        .filter(({value}) => value > 0)
-        .map(({value, color}) => (
-          <View
-            key={color}
-            style={{width: `${(100 * value) / total}%`, backgroundColor: colors[color]}}
-          />
-        ))}
+      <View style={styles.segments}>
+        {segments
+          .filter(({value}) => value > 0)
+          .map(({value, color}) => (
+            <View
+              key={color}
+              style={{width: `${(100 * value) / total}%`, backgroundColor: colors[color]}}
+            />
+          ))}
+      </View>
     </View>
   );
 }
@@ -33,9 +35,10 @@ export function StackedBar({
 const styles = StyleSheet.create({
   track: {
     height: 8,
-    flexDirection: 'row',
     overflow: 'hidden',
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceMuted,
   },
+  // Out of the flow, because Yoga counts percentage widths in the width of a content-sized parent.
+  segments: {position: 'absolute', inset: 0, flexDirection: 'row'},
 });

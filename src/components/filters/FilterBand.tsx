@@ -19,12 +19,17 @@ interface FilterRowProps {
   icon: IconName;
   label: string;
   value: string;
+  /** Shares its line with a short filter, and truncates a value that is too long for that. */
+  isCompact?: boolean;
   onPress?(): void;
 }
 
-export function FilterRow({icon, label, value, onPress}: FilterRowProps): ReactElement {
+export function FilterRow({icon, label, value, isCompact, onPress}: FilterRowProps): ReactElement {
   return (
-    <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-label={`${label}: ${value}`}
+      onPress={onPress}
+      style={[styles.row, isCompact && styles.compactRow]}>
       <Icon name={icon} size={18} />
       <AppText variant="label" numberOfLines={1} style={styles.value}>
         {value}
@@ -118,5 +123,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.borderTinted,
   },
-  value: {flexGrow: 1, flexShrink: 1},
+  compactRow: {flexBasis: '45%'},
+  // With flexGrow in place of the margin, Yoga would measure each filter as a whole line.
+  value: {flexShrink: 1, marginRight: 'auto'},
 });

@@ -9,15 +9,22 @@ interface StatusTabsProps<Value> {
   tabs: {value: Value; label: string; count?: number}[];
   value: Value;
   onChange(value: Value): void;
+  /** Narrows the paddings, for use inside a card. */
+  isCompact?: boolean;
 }
 
-export function StatusTabs<Value>({tabs, value, onChange}: StatusTabsProps<Value>): ReactElement {
+export function StatusTabs<Value>({
+  tabs,
+  value,
+  onChange,
+  isCompact,
+}: StatusTabsProps<Value>): ReactElement {
   return (
     <View role="tablist" style={styles.bar}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tabs}>
+        contentContainerStyle={[styles.tabs, isCompact && styles.compact]}>
         {tabs.map(tab => {
           const isSelected = tab.value === value;
           return (
@@ -27,7 +34,8 @@ export function StatusTabs<Value>({tabs, value, onChange}: StatusTabsProps<Value
               aria-selected={isSelected}
               onPress={() => onChange(tab.value)}
               style={styles.target}>
-              <View style={[styles.tab, isSelected && styles.selectedTab]}>
+              <View
+                style={[styles.tab, isCompact && styles.compact, isSelected && styles.selectedTab]}>
                 <AppText variant="label" color={isSelected ? 'textInverse' : 'text'}>
                   {tab.count ? `${tab.label} (${tab.count})` : tab.label}
                 </AppText>
@@ -50,5 +58,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.field,
   },
+  compact: {paddingHorizontal: spacing.xs},
   selectedTab: {backgroundColor: colors.primary},
 });

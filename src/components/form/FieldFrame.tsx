@@ -1,7 +1,7 @@
-import {Children, type PropsWithChildren, type ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import type {Control, FieldValues, Path} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {colors, radii, sizes, spacing} from '../../constants/theme';
 import {translateErrorCode} from '../../utils/i18n';
@@ -109,22 +109,6 @@ export function PressableField({
   );
 }
 
-/** Above this font scale, a date or an amount does not fit in half of a small phone's width. */
-const MAX_ROW_FONT_SCALE = 1.15;
-
-/** Puts short fields side by side, or stacks them when the device enlarges text. */
-export function FieldRow({children}: PropsWithChildren): ReactElement {
-  const {fontScale} = useWindowDimensions();
-  if (fontScale > MAX_ROW_FONT_SCALE) {
-    return <View style={styles.column}>{children}</View>;
-  }
-  return (
-    <View style={styles.row}>
-      {Children.map(children, child => child && <View style={styles.fill}>{child}</View>)}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   field: {gap: spacing.xs},
   box: {
@@ -147,6 +131,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   fill: {flex: 1},
-  column: {gap: spacing.md},
-  row: {flexDirection: 'row', gap: spacing.md},
 });

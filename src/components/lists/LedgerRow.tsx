@@ -39,7 +39,7 @@ export function LedgerLines({
   return (
     <View style={styles.lines}>
       <View style={styles.line}>
-        <AppText variant="strong" numberOfLines={4} style={styles.title}>
+        <AppText variant="strong" numberOfLines={6} style={styles.title}>
           {title}
         </AppText>
         {amount !== undefined && (

@@ -2,14 +2,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 
-import {Button, FieldRow} from '../../components';
+import {Button, WrapRow} from '../../components';
 import {buildCallUrl, buildWhatsAppUrl} from './contactLinks';
 
 /** It is absent when phone has no digits. */
 export function ContactButtons({phone}: {phone: string}): ReactElement | null {
   const {t} = useTranslation();
   return /\d/.test(phone) ? (
-    <FieldRow>
+    <WrapRow>
       <Button
         variant="text"
         icon="phone-outline"
@@ -22,6 +22,6 @@ export function ContactButtons({phone}: {phone: string}): ReactElement | null {
         label={t('customers.whatsApp')}
         onPress={() => Linking.openURL(buildWhatsAppUrl(phone))}
       />
-    </FieldRow>
+    </WrapRow>
   ) : null;
 }

@@ -95,7 +95,7 @@ export function CategoryCard({filters}: CardProps): ReactElement {
     <DashboardCard
       icon="tag-outline"
       title={t('dashboard.byCategory')}
-      tabs={<StatusTabs tabs={tabs} value={direction} onChange={setDirection} />}
+      tabs={<StatusTabs isCompact tabs={tabs} value={direction} onChange={setDirection} />}
       query={query}
       isEmpty={flow => flow[direction].categories.length === 0}
       emptyText={t('dashboard.noMovements')}>

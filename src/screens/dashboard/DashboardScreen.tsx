@@ -1,7 +1,8 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
+import {RefreshControl, ScrollView, StyleSheet} from 'react-native';
 
+import {openProductionOrderSource} from '../../api/production';
 import type {Currency} from '../../api/types';
 import {
   EmptyState,
@@ -11,12 +12,12 @@ import {
   PeriodFilter,
   Screen,
   SelectFilter,
+  WrapRow,
 } from '../../components';
 import {colors, spacing} from '../../constants/theme';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useHasPermission, useStoredFilter, useToday} from '../../hooks/useSession';
 import {currencies} from '../../utils/decimals';
-import {openProductionOrderSource} from '../../api/production';
 import {paymentOrderPermissions} from '../payables/permissions';
 import {AgingCard, AgingFigure, BalancesCard} from './AgingCards';
 import {CashCard} from './CashCard';
@@ -74,12 +75,12 @@ function PermittedCards({period, currency}: {period: Period; currency: Currency}
   return (
     <>
       {canView.cash && <CashCard filters={filters} />}
-      <View style={styles.figures}>
+      <WrapRow>
         {canView.orders && <SalesFigure filters={filters} />}
         {canView.cash && <CashFlowFigure filters={filters} />}
         {canView.orders && <AgingFigure side="receivables" currency={currency} />}
         {canView.payables && <AgingFigure side="payables" currency={currency} />}
-      </View>
+      </WrapRow>
       {canView.orders && <MonthlySalesCard filters={filters} />}
       {canView.orders && <SalesRankingCard filters={filters} />}
       {canView.cash && <MonthlyCashFlowCard filters={filters} />}
@@ -95,5 +96,4 @@ function PermittedCards({period, currency}: {period: Period; currency: Currency}
 const styles = StyleSheet.create({
   body: {flex: 1, backgroundColor: colors.background},
   content: {flexGrow: 1, gap: spacing.md, padding: spacing.gutter},
-  figures: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
 });

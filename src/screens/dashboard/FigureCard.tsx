@@ -1,13 +1,11 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Currency} from '../../api/types';
 import {AppText, Icon, Sparkline, Touchable} from '../../components';
 import {type ColorName, colors, radii, spacing} from '../../constants/theme';
 import {formatMoney} from '../../utils/decimals';
-
-const MIN_WIDTH = 150;
 
 interface FigureCardProps {
   title: string;
@@ -17,7 +15,7 @@ interface FigureCardProps {
   onPress(): void;
 }
 
-/** A headline amount over a small chart. Two share a row unless the text is enlarged. */
+/** A headline amount over a small chart. */
 export function FigureCard({
   title,
   amount,
@@ -25,10 +23,8 @@ export function FigureCard({
   onPress,
   children,
 }: PropsWithChildren<FigureCardProps>): ReactElement {
-  const {fontScale} = useWindowDimensions();
-
   return (
-    <Touchable onPress={onPress} style={[styles.card, {flexBasis: MIN_WIDTH * fontScale}]}>
+    <Touchable onPress={onPress} style={styles.card}>
       <View style={styles.heading}>
         <AppText variant="label" color="textMuted">
           {title}

@@ -86,7 +86,7 @@ export function SalesRankingCard({filters}: CardProps): ReactElement {
     <DashboardCard
       icon="podium"
       title={t('dashboard.salesRanking')}
-      tabs={<StatusTabs tabs={tabs} value={dimension} onChange={setDimension} />}
+      tabs={<StatusTabs isCompact tabs={tabs} value={dimension} onChange={setDimension} />}
       query={query}
       isEmpty={({items}) => items.length === 0}
       emptyText={t('dashboard.noSales')}>

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Order, OrderSummary} from '../../api/orders';
-import {AppText, Button, Card, FieldRow, Notice, Touchable} from '../../components';
+import {AppText, Button, Card, Notice, Touchable, WrapRow} from '../../components';
 import {useHasPermission, useUser} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
 import {formatDate} from '../../utils/dates';
@@ -34,7 +34,7 @@ export function DeliveryCard({order}: {order: Order}): ReactElement {
       {order.note !== '' && <Notice tone="info" icon="note-text-outline" message={order.note} />}
       <ContactButtons phone={order.customer_phone} />
       {canDeliver && (
-        <FieldRow>
+        <WrapRow>
           <Button
             variant="dangerOutline"
             {...buildLabels(t('orders.actions.return'))}
@@ -45,7 +45,7 @@ export function DeliveryCard({order}: {order: Order}): ReactElement {
             {...buildLabels(t('orders.actions.deliver'))}
             onPress={() => navigation.navigate('DeliveryForm', {order})}
           />
-        </FieldRow>
+        </WrapRow>
       )}
     </Card>
   );

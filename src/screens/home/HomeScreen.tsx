@@ -7,7 +7,7 @@ import {spacing} from '../../constants/theme';
 import {useUser} from '../../hooks/useSession';
 import {useModules} from '../../navigation/types';
 import {useVisibleTiles} from '../../navigation/useVisibleTiles';
-import {HomeTile} from './HomeTile';
+import {HomeTile, HomeTileSpacer} from './HomeTile';
 
 export function HomeScreen(): ReactElement {
   const {t} = useTranslation();
@@ -28,6 +28,7 @@ export function HomeScreen(): ReactElement {
             {tiles.map(tile => (
               <HomeTile key={tile.screen} tile={tile} />
             ))}
+            {tiles.length % 2 === 1 && <HomeTileSpacer />}
           </View>
         )}
       </ScrollBody>
@@ -36,10 +37,5 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: spacing.md,
-  },
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
 });

@@ -2,15 +2,16 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText, IconButton} from '../../components';
+import {AppText, IconButton, useTextWidth} from '../../components';
 import {Input} from '../../components/form/Input';
-import {colors, radii, sizes, typography} from '../../constants/theme';
+import {colors, radii, sizes, spacing, typography} from '../../constants/theme';
 import {DECIMAL_PATTERN, parseDecimal, toDecimal} from '../../utils/decimals';
 import {translateErrorCode} from '../../utils/i18n';
 import {getDeviceLocale} from '../../utils/locale';
 import {findDecimalError} from '../../utils/validation';
 
 const MAX_PLACE_COUNT = 6;
+const MIN_INPUT_WIDTH = 60;
 
 interface QuantityStepperProps {
   /** The product, for the accessibility labels. */
@@ -41,6 +42,9 @@ export function QuantityStepper({
   const formatted = DECIMAL_PATTERN.test(value)
     ? value.replace('.', getDeviceLocale().decimalSeparator)
     : '';
+  const displayedText = typed?.value === value ? typed.text : formatted;
+  const {textWidth, hiddenText} = useTextWidth(displayedText, 'amount');
+  const inputWidth = Math.max(MIN_INPUT_WIDTH, textWidth + spacing.md);
 
   function changeText(text: string) {
     const parsed = parseDecimal(text, MAX_PLACE_COUNT) || '0';
@@ -59,7 +63,8 @@ export function QuantityStepper({
   }
 
   return (
-    <View style={styles.stepper}>
+    <View style={{width: inputWidth + 2 * sizes.touchTarget}}>
+      {hiddenText}
       <View
         style={[
           styles.box,
@@ -77,7 +82,7 @@ export function QuantityStepper({
           keyboardType="decimal-pad"
           selectTextOnFocus
           maxLength={12}
-          value={typed?.value === value ? typed.text : formatted}
+          value={displayedText}
           onChangeText={changeText}
           style={styles.input}
         />
@@ -98,7 +103,6 @@ export function QuantityStepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: {width: 3.25 * sizes.touchTarget},
   box: {
     flexDirection: 'row',
     borderWidth: 1,

@@ -11,7 +11,6 @@ import {
   Button,
   Card,
   CompanyFilter,
-  FieldRow,
   FilterBand,
   LedgerLines,
   PagedList,
@@ -19,6 +18,7 @@ import {
   SearchBox,
   StatusTabs,
   Touchable,
+  WrapRow,
 } from '../../components';
 import {useCompanyTag, useHasPermission} from '../../hooks/useSession';
 import {type ScreenProps, useAppNavigation} from '../../navigation/types';
@@ -103,10 +103,10 @@ function PaymentOrderCard({order}: {order: PaymentOrder}) {
         />
       </Touchable>
       {action && (
-        <FieldRow>
+        <WrapRow>
           <Button variant="outline" label={t('payables.review')} onPress={openOrder} />
           <NextActionButton order={order} action={action} />
-        </FieldRow>
+        </WrapRow>
       )}
     </Card>
   );

@@ -12,13 +12,13 @@ import {
   Button,
   Card,
   CompanyFilter,
-  FieldRow,
   FilterBand,
   PagedList,
   QueuedWriteRows,
   Screen,
   SearchBox,
   StatusTabs,
+  WrapRow,
 } from '../../components';
 import {useHasPermission} from '../../hooks/useSession';
 import {useQueuedWrites} from '../../hooks/useSyncQueue';
@@ -95,7 +95,7 @@ function OrderCard({order}: {order: ProductionOrder}) {
     <Card onPress={canReport ? undefined : openOrder}>
       <OrderProgress order={order} />
       {canReport && (
-        <FieldRow>
+        <WrapRow>
           <Button
             variant="outline"
             label={t('production.viewOrder')}
@@ -108,7 +108,7 @@ function OrderCard({order}: {order: ProductionOrder}) {
             accessibilityLabel={`${t('production.createReport')}: ${order.product_name}`}
             onPress={() => navigation.navigate('ProductionReportForm', {order})}
           />
-        </FieldRow>
+        </WrapRow>
       )}
     </Card>
   );

@@ -11,11 +11,11 @@ import {
 import {
   Button,
   Card,
-  FieldRow,
   LedgerLines,
   Notice,
   useDialogs,
   useQueuedWriteRow,
+  WrapRow,
 } from '../../components';
 import {useAppNavigation, useModules} from '../../navigation/types';
 import {useWorkspace} from '../../store/contexts';
@@ -50,7 +50,7 @@ export function QueuedWriteCard({write}: {write: QueuedWrite}): ReactElement {
       <RejectionNotice write={write} />
       {isWriteFailing(write) && <Notice tone="danger" message={t('sync.keepsFailing')} />}
       {isWriteDiscardable(write) && (
-        <FieldRow>
+        <WrapRow>
           <Button variant="dangerOutline" label={t('common.discard')} onPress={discardWrite} />
           {isWriteEditable(write) && formScreen && (
             <Button
@@ -60,7 +60,7 @@ export function QueuedWriteCard({write}: {write: QueuedWrite}): ReactElement {
               }
             />
           )}
-        </FieldRow>
+        </WrapRow>
       )}
     </Card>
   );

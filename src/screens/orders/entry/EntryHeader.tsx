@@ -43,6 +43,7 @@ export function EntryHeader({store}: {store: EntryStore}): ReactElement {
           icon="tag-outline"
           label={t('customers.priceList')}
           value={list.name}
+          isCompact
           onPress={() => changeList().catch(showError)}
         />
         <FilterRow
