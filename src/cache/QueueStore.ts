@@ -1,7 +1,14 @@
+import {v4 as generateUuid} from 'uuid';
 import {createStore} from 'zustand';
 
-import type {Database, FileStorage} from '../services/types';
+import type {Database, FileStorage, LocalFile} from '../services/types';
 import type {QueuedWrite} from './queuedWrite';
+
+/** A file to upload, and the member of the request body that takes its file_key. */
+export interface NewAttachment {
+  field: string;
+  file: LocalFile;
+}
 
 /** One user's queued writes in SQLite, oldest first, mirrored in a store that screens observe. */
 export class QueueStore {
@@ -41,6 +48,25 @@ export class QueueStore {
     if (replacedKey !== write.attachment?.storageKey) {
       await this.deleteAttachment(replacedKey);
     }
+  }
+
+  /** saveWrite, with a durable copy of attachment. */
+  async saveWriteWithFile(
+    write: QueuedWrite,
+    attachment: NewAttachment | undefined,
+  ): Promise<void> {
+    if (!attachment) {
+      return this.saveWrite(write);
+    }
+    const {field, file} = attachment;
+    let storageKey = this.findWrite(write.id)?.attachment?.storageKey;
+    // A form that corrects a write holds the stored copy, which must outlive another rejection.
+    if (!storageKey || this.fileStorage.getFileUri(storageKey) !== file.uri) {
+      storageKey = generateUuid();
+      await this.fileStorage.storeFile(storageKey, file);
+    }
+    const {name, contentType} = file;
+    await this.saveWrite({...write, attachment: {field, storageKey, name, contentType}});
   }
 
   async deleteWrite(write: QueuedWrite): Promise<void> {

@@ -97,6 +97,10 @@ export class ReferenceStore {
     return rows.map(row => JSON.parse(row.data));
   }
 
+  async deleteItem(kind: string, id: string): Promise<void> {
+    await this.database.executeBatch([this.buildDeleteStatement(kind, id)]);
+  }
+
   /** Returns the token of the last synchronization: 0 for a source that is not incremental. */
   private async loadToken(source: ReferenceSource): Promise<number | undefined> {
     const [stored] = await this.database.execute<{token: number}>(
@@ -137,14 +141,18 @@ export class ReferenceStore {
     }
   }
 
+  private buildDeleteStatement(kind: string, id: string): SqlStatement {
+    return {
+      sql: 'DELETE FROM reference_records WHERE scope = ? AND kind = ? AND id = ?',
+      params: [this.scopeKey, kind, id],
+    };
+  }
+
   private buildItemStatement(source: ReferenceSource, item: unknown): SqlStatement {
     const {id, companyId, groupKey = null, searchText, isArchived} = source.describeItem(item);
     const key = [this.scopeKey, source.kind, id];
     if (isArchived) {
-      return {
-        sql: 'DELETE FROM reference_records WHERE scope = ? AND kind = ? AND id = ?',
-        params: key,
-      };
+      return this.buildDeleteStatement(source.kind, id);
     }
     return {
       sql: 'INSERT OR REPLACE INTO reference_records VALUES (?, ?, ?, ?, ?, ?, ?)',

@@ -1,3 +1,5 @@
+import {waitFor} from '@testing-library/react-native';
+
 import {createFakeDevice} from '../../test/fakes/device';
 import {FaultyProxy} from '../../test/support/FaultyProxy';
 import {createTestMember, createTestOrganization} from '../../test/support/organization';
@@ -133,4 +135,65 @@ test('a write whose photo cannot be read does not hold back the others', async (
   device.fileStorage.contents.clear();
 
   expect(await reconnect()).toEqual(['B']);
+});
+
+test('a write can be corrected twice with the photo that its form was opened with', async () => {
+  const {workspace, device, queueCustomer} = await startOffline();
+  const file = device.fileStorage.writeCacheFile('photo.jpg', Buffer.from('photo'));
+  await queueCustomer('A', {attachment: {field: 'photo_key', file}});
+  const [{id, attachment}] = workspace.syncQueue.store.listWrites();
+  const uri = device.fileStorage.getFileUri(attachment!.storageKey);
+  const correction = {replacesId: id, attachment: {field: 'photo_key', file: {...file, uri}}};
+  await queueCustomer('B', correction);
+
+  await expect(queueCustomer('C', correction)).resolves.toEqual({status: 'queued'});
+});
+
+test.each([
+  {isFormOpen: true, expectedCount: 0},
+  {isFormOpen: false, expectedCount: 1},
+])(
+  'an immediate rejection leaves $expectedCount stored writes when isFormOpen is $isFormOpen',
+  async ({isFormOpen, expectedCount}) => {
+    const {workspace, device, queueCustomer} = await startOffline();
+    device.connectivity.setOnline(true);
+    await workspace.syncQueue.replayWrites();
+
+    await expect(queueCustomer('', {isFormOpen: () => isFormOpen})).rejects.toMatchObject({
+      code: 'validation_failed',
+    });
+    await workspace.syncQueue.replayWrites();
+
+    expect(workspace.syncQueue.store.listWrites()).toHaveLength(expectedCount);
+  },
+);
+
+test('writes queued offline do not lengthen the first retry delay', async () => {
+  const {workspace, proxy, queueCustomer, reconnect} = await startOffline();
+  for (const name of 'ABCDEFG') {
+    await queueCustomer(name);
+  }
+  proxy.chooseFault = () => 'lost_response';
+  await reconnect();
+
+  proxy.chooseFault = () => undefined;
+
+  await waitFor(() => expect(workspace.syncQueue.store.listWrites()).toEqual([]));
+});
+
+test('a stopped queue does not store again a write that was deleted meanwhile', async () => {
+  const {workspace, device, proxy, queueCustomer, reconnect} = await startOffline();
+  await queueCustomer('A');
+  proxy.chooseFault = request => {
+    if (request !== 'POST /customers') {
+      return undefined;
+    }
+    workspace.syncQueue.stop();
+    device.database.execute('DELETE FROM queued_writes');
+    return 'internal_error';
+  };
+
+  await reconnect();
+
+  expect(await device.database.execute('SELECT id FROM queued_writes')).toEqual([]);
 });

@@ -2,24 +2,26 @@ import {v4 as generateUuid} from 'uuid';
 
 import type {ApiClient} from '../api/client';
 import {ApiError, isRejection} from '../api/errors';
-import type {FileStorage, LocalFile} from '../services/types';
+import type {FileStorage} from '../services/types';
 import {isWriteDiscardable, isWriteEditable, type QueuedWrite} from './queuedWrite';
-import type {QueueStore} from './QueueStore';
+import type {NewAttachment, QueueStore} from './QueueStore';
 
 /** How long a form waits for the server before it reports its write as pending. */
-const RESPONSE_WAIT_MS = 5000;
+const RESPONSE_TIMEOUT_MS = 5000;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 type WriteRequest = Pick<QueuedWrite, 'orgId' | 'method' | 'route' | 'request'>;
 
 export type NewWrite = WriteRequest &
-  Pick<QueuedWrite, 'kind' | 'orderingKey' | 'summary' | 'formValues'> & {
+  Pick<QueuedWrite, 'kind' | 'orderingKey' | 'summary' | 'formValues' | 'removedItem'> & {
     /** The id of the rejected or unsent write that this one corrects. */
     replacesId?: string;
-    attachment?: {field: string; file: LocalFile};
+    attachment?: NewAttachment;
     /** Called once the write is in SQLite, before it is sent. */
     onStored?(): Promise<unknown>;
+    /** Reports whether the form still holds the input, and can show a rejection. */
+    isFormOpen?(): boolean;
   };
 
 export type WriteOutcome<Result> = {status: 'sent'; record: Result} | {status: 'queued'};
@@ -27,8 +29,8 @@ export type WriteOutcome<Result> = {status: 'sent'; record: Result} | {status: '
 interface Waiter {
   resolve(outcome: WriteOutcome<unknown>): void;
   reject(error: ApiError): void;
-  /** A corrected write stays stored after another rejection; a new one stays only in its form. */
-  keepsRejectedWrite: boolean;
+  /** False for a new write whose form is open: after a rejection, it stays only in that form. */
+  shouldKeepRejectedWrite(): boolean;
 }
 
 /** Sends one user's stored writes in order, each with its own key and body, until the server answers. */
@@ -43,7 +45,8 @@ export class SyncQueue {
     readonly store: QueueStore,
     private readonly api: ApiClient,
     private readonly fileStorage: FileStorage,
-    private readonly onWriteAccepted: () => void,
+    /** Runs before write leaves the queue. */
+    private readonly onWriteAccepted: (write: QueuedWrite) => Promise<void>,
     private readonly isOnline: () => boolean,
   ) {}
 
@@ -63,6 +66,7 @@ export class SyncQueue {
     replacesId,
     attachment,
     onStored,
+    isFormOpen,
     ...fields
   }: NewWrite): Promise<WriteOutcome<unknown>> {
     const write: QueuedWrite = {
@@ -72,31 +76,16 @@ export class SyncQueue {
       createdAt: new Date().toISOString(),
       isUnsent: true,
     };
-    if (attachment) {
-      const {name, contentType} = attachment.file;
-      write.attachment = {field: attachment.field, storageKey: generateUuid(), name, contentType};
-      await this.fileStorage.storeFile(write.attachment.storageKey, attachment.file);
-    }
     if (replacesId) {
       // The server stores only successes, so the old key accepts a new body unless the old one was posted.
       await this.changeWrite(replacesId, isWriteEditable, ({idempotencyKey}) =>
-        this.store.saveWrite({...write, idempotencyKey}),
+        this.store.saveWriteWithFile({...write, idempotencyKey}, attachment),
       );
     } else {
-      await this.store.saveWrite(write);
+      await this.store.saveWriteWithFile(write, attachment);
     }
     await onStored?.();
-
-    let timer: ReturnType<typeof setTimeout>;
-    return new Promise<WriteOutcome<unknown>>((resolve, reject) => {
-      const reportQueued = () => resolve({status: 'queued'});
-      this.waiters.set(write.id, {resolve, reject, keepsRejectedWrite: replacesId !== undefined});
-      timer = setTimeout(reportQueued, RESPONSE_WAIT_MS);
-      this.replayWrites().then(reportQueued);
-    }).finally(() => {
-      clearTimeout(timer);
-      this.waiters.delete(write.id);
-    });
+    return this.waitForOutcome(write.id, () => replacesId !== undefined || !isFormOpen?.());
   }
 
   /** Deletes a write, unless it may have been posted. */
@@ -129,6 +118,22 @@ export class SyncQueue {
     return this.lastReplay;
   }
 
+  private waitForOutcome(
+    id: string,
+    shouldKeepRejectedWrite: () => boolean,
+  ): Promise<WriteOutcome<unknown>> {
+    let timer: ReturnType<typeof setTimeout>;
+    return new Promise<WriteOutcome<unknown>>((resolve, reject) => {
+      const reportQueued = () => resolve({status: 'queued'});
+      this.waiters.set(id, {resolve, reject, shouldKeepRejectedWrite});
+      timer = setTimeout(reportQueued, RESPONSE_TIMEOUT_MS);
+      this.replayWrites().then(reportQueued);
+    }).finally(() => {
+      clearTimeout(timer);
+      this.waiters.delete(id);
+    });
+  }
+
   /** Runs change between two passes, so that a pending write is never sent while it changes. */
   private changeWrite(
     id: string,
@@ -150,9 +155,14 @@ export class SyncQueue {
     return this.store.listWrites().filter(write => !write.rejection);
   }
 
+  private canSend(): boolean {
+    return this.isRunning && this.isOnline();
+  }
+
+  /** Offline there is no timer: the workspace replays the queue on reconnection. */
   private scheduleRetry(): void {
     clearTimeout(this.retryTimer);
-    if (this.isRunning && this.listPendingWrites().length > 0) {
+    if (this.canSend() && this.listPendingWrites().length > 0) {
       this.retryTimer = setTimeout(() => this.replayWrites(), this.retryDelayMs);
       this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
     } else {
@@ -164,7 +174,7 @@ export class SyncQueue {
     const blockedKeys = new Set<string>();
     for (const write of this.listPendingWrites()) {
       const orderingKey = write.orderingKey ?? write.id;
-      if (!this.isRunning || !this.isOnline() || blockedKeys.has(orderingKey)) {
+      if (!this.canSend() || blockedKeys.has(orderingKey)) {
         continue;
       }
       try {
@@ -172,17 +182,17 @@ export class SyncQueue {
       } catch (error) {
         // The stored copy may have gained its file_key during the attempt.
         const stored = this.store.findWrite(write.id);
-        if (!stored) {
-          continue;
-        } else if (!(error instanceof ApiError) || error.status === 500) {
-          // A local failure, such as an unreadable photo, concerns only this write, as a 500 does.
+        // A stopped queue stores nothing, because the next one may have settled the write.
+        if (!stored || !this.isRunning || isConnectionFailure(error)) {
+          return;
+        }
+        if (isRejection(error)) {
+          await this.rejectWrite(stored, error);
+        } else {
+          // A 500, or a local failure such as an unreadable photo, concerns only this write.
           blockedKeys.add(orderingKey);
           const serverErrorCount = (stored.serverErrorCount ?? 0) + 1;
           await this.store.saveWrite({...stored, serverErrorCount});
-        } else if (error.status !== 401 && isRejection(error)) {
-          await this.rejectWrite(stored, error);
-        } else {
-          return;
         }
       }
     }
@@ -209,19 +219,27 @@ export class SyncQueue {
     const record = await api
       .withIdempotencyKey(write.idempotencyKey)
       .send(write.method, write.route, request);
+    await this.onWriteAccepted(write);
     await this.store.deleteWrite(write);
     this.waiters.get(write.id)?.resolve({status: 'sent', record});
-    this.onWriteAccepted();
   }
 
   private async rejectWrite(write: QueuedWrite, error: ApiError): Promise<void> {
     const waiter = this.waiters.get(write.id);
     waiter?.reject(error);
-    if (waiter && !waiter.keepsRejectedWrite) {
+    if (waiter && !waiter.shouldKeepRejectedWrite()) {
       await this.store.deleteWrite(write);
     } else {
       const {status, code, fields, details} = error;
       await this.store.saveWrite({...write, rejection: {status, code, fields, details}});
     }
   }
+}
+
+/** Reports whether error would also fail every other write: no response, no session, or an unavailable server. */
+function isConnectionFailure(error: unknown): boolean {
+  if (!(error instanceof ApiError)) {
+    return false;
+  }
+  return error.status === 401 || (!error.isRejection && error.status !== 500);
 }

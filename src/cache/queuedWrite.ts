@@ -3,16 +3,17 @@ import type {Currency, Entity, RequestParts, Schemas, WriteMethod} from '../api/
 /** What the list of pending items shows about a write. */
 export interface WriteSummary {
   title: string;
+  detail?: string;
   amount?: string;
   currency?: Currency;
 }
 
-/** A write that the server has not accepted yet. It is stored as JSON: a change needs a migration. */
+/** A write that the server has not accepted yet. It is stored as JSON: a new member must be optional. */
 export interface QueuedWrite<FormValues = unknown> {
   id: string;
   orgId: string;
   /** "unconfirmed" is a write that needed a connection and whose response was lost. */
-  kind: Entity | 'delivery' | 'unconfirmed';
+  kind: Entity | 'delivery' | 'order_return' | 'unconfirmed';
   method: WriteMethod;
   route: string;
   request: RequestParts;
@@ -25,6 +26,8 @@ export interface QueuedWrite<FormValues = unknown> {
   formValues?: FormValues;
   /** A file to upload first. Its file_key goes into the body member named field. */
   attachment?: {field: string; storageKey: string; name: string; contentType: string};
+  /** The reference item that leaves its list when the server accepts the write. */
+  removedItem?: {kind: string; id: string};
   rejection?: Pick<Schemas['Error'], 'code' | 'fields' | 'details'> & {status: number};
   serverErrorCount?: number;
   /** True until the first attempt with a connection, from which the server may have the write. */

@@ -4,6 +4,7 @@ import {useStore} from 'zustand';
 import type {RequestOf, RequestParts, ResponseOf, Route, WriteMethod} from '../api/types';
 import type {QueuedWrite, WriteSummary} from '../cache/queuedWrite';
 import type {NewWrite, WriteOutcome} from '../cache/SyncQueue';
+import {useAppNavigation} from '../navigation/types';
 import type {LocalFile} from '../services/types';
 import {useServices, useWorkspace} from '../store/contexts';
 
@@ -11,7 +12,7 @@ type QueuedMutation<M extends WriteMethod, R extends Route<M>> = (
   request: RequestOf<M, R>,
   options: Pick<
     NewWrite,
-    'orderingKey' | 'formValues' | 'attachment' | 'replacesId' | 'onStored'
+    'orderingKey' | 'formValues' | 'attachment' | 'removedItem' | 'replacesId' | 'onStored'
   > & {
     summary: WriteSummary;
   },
@@ -24,9 +25,12 @@ export function useQueuedMutation<M extends WriteMethod, R extends Route<M>>(
   route: R,
 ): QueuedMutation<M, R> {
   const {syncQueue, orgId} = useWorkspace();
+  const navigation = useAppNavigation();
+  const isFormOpen = () => navigation.isFocused();
+
   return async (request, options) => {
     const write = {...options, orgId, kind, method, route, request: request as RequestParts};
-    return (await syncQueue.submitWrite(write)) as WriteOutcome<ResponseOf<M, R>>;
+    return (await syncQueue.submitWrite({...write, isFormOpen})) as WriteOutcome<ResponseOf<M, R>>;
   };
 }
 

@@ -2,6 +2,7 @@ import {AppState} from 'react-native';
 
 import type {ApiClient} from '../api/client';
 import {createQueryClient, persistQueries} from '../cache/queryCache';
+import type {QueuedWrite} from '../cache/queuedWrite';
 import {QueueStore} from '../cache/QueueStore';
 import {ReferenceStore} from '../cache/ReferenceStore';
 import {buildScopeKey} from '../cache/scope';
@@ -33,7 +34,7 @@ export class Workspace {
       new QueueStore(database, fileStorage, userId),
       userApi,
       fileStorage,
-      () => this.queryClient.invalidateQueries(),
+      write => this.applyAcceptedWrite(write),
       () => runtime.connection.getState().isOnline,
     );
   }
@@ -62,6 +63,15 @@ export class Workspace {
       this.referenceStore.discardPendingSyncs();
       this.queryClient.clear();
     };
+  }
+
+  /** removedItem is deleted at once, because the synchronization that follows may be slow or fail. */
+  private async applyAcceptedWrite({removedItem}: QueuedWrite): Promise<void> {
+    if (removedItem) {
+      await this.referenceStore.deleteItem(removedItem.kind, removedItem.id);
+      await this.queryClient.invalidateQueries({queryKey: ['reference', removedItem.kind]});
+    }
+    this.queryClient.invalidateQueries();
   }
 
   private synchronize(): void {

@@ -14,7 +14,7 @@ export function useQueuedWriteRow(): (write: QueuedWrite) => LedgerRowProps {
   return ({summary, createdAt, rejection}) => ({
     title: summary?.title ?? t('sync.unconfirmedWrite'),
     amount: summary?.amount && formatMoney(summary.amount, summary.currency ?? 'ARS'),
-    details: [formatDateTime(createdAt)],
+    details: [formatDateTime(createdAt), summary?.detail],
     badge: rejection ? (
       <Badge tone="danger" label={t('sync.rejected')} />
     ) : (

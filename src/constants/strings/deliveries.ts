@@ -32,6 +32,8 @@ const es = {
     'Guardado en el teléfono. Cuando haya conexión se envía y podés cobrarlo desde Por cobrar.',
   nothingDue: 'Ya está pago',
   shareNote: 'Compartir nota de entrega',
+  returnSummary: 'No entregado: {{name}}',
+  returned: 'El pedido salió del reparto.',
   returnEffect: 'El pedido sale del reparto y vuelve a quedar confirmado.',
   errors: {
     exceeds_ordered_qty: 'Es más de lo pedido.',
@@ -73,6 +75,8 @@ const en: typeof es = {
     'Saved on the phone. Once there is a connection it is sent, and you can collect it from To collect.',
   nothingDue: 'Already paid',
   shareNote: 'Share delivery note',
+  returnSummary: 'Not delivered: {{name}}',
+  returned: 'The order has left the route.',
   returnEffect: 'The order leaves the route and returns to confirmed.',
   errors: {
     exceeds_ordered_qty: 'It is more than was ordered.',

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {ApiError} from '../../api/errors';
-import type {Order} from '../../api/orders';
+import {deliverySource, type Order} from '../../api/orders';
 import {
   AppText,
   AttachmentField,
@@ -85,6 +85,7 @@ export function DeliveryFormScreen({
         },
         attachment: photo ? {field: 'delivery_photo_key', file: photo} : undefined,
         orderingKey: order.id,
+        removedItem: {kind: deliverySource.kind, id: order.id},
         formValues,
         replacesId: params.rejectedWriteId,
       },

@@ -16,14 +16,13 @@ import {
   StatusTabs,
 } from '../../components';
 import {useActiveCompanyId, useHasPermission, useUser} from '../../hooks/useSession';
-import {useQueuedWrites} from '../../hooks/useSyncQueue';
 import {formatDecimal, formatQuantity} from '../../utils/decimals';
 import {PickerFilter} from '../orders/PickerFilter';
 import {buildDriverPicker} from '../orders/useOrderDispatch';
 import {CollectedTodayBar} from '../payments/CollectedTodayBar';
 import {CollectionCard, DeliveryCard} from './DeliveryCards';
 import {sumProductLoads} from './productLoads';
-import {useDeliveries} from './useDeliveries';
+import {useDeliveries, useQueuedDeliveryResults} from './useDeliveries';
 
 type Tab = 'pending' | 'uncollected' | 'load';
 
@@ -38,7 +37,9 @@ export function DeliveryListScreen(): ReactElement {
   const driverId = canViewAll ? chosenDriverId : user.id;
   const deliveries = useDeliveries(driverId);
   const uncollected = useOrderList({status: 'delivered', driver_id: driverId});
-  const queuedWrites = useQueuedWrites('delivery');
+  const queuedWrites = useQueuedDeliveryResults().filter(
+    ({kind}) => tab === 'pending' || kind === 'delivery',
+  );
   const header = queuedWrites.length > 0 ? <QueuedWriteRows writes={queuedWrites} /> : null;
   const empty: EmptyStateProps = {
     icon: 'truck-outline',

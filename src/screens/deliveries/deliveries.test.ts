@@ -1,9 +1,10 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {sampleDirectory} from '../../../dev/server/LocalServer';
+import {createFakeDevice} from '../../../test/fakes/device';
 import {
   chooseOption,
   fillField,
@@ -11,6 +12,7 @@ import {
   pressButton,
   renderApp,
 } from '../../../test/support/app';
+import {FaultyProxy} from '../../../test/support/FaultyProxy';
 import {createTestMember} from '../../../test/support/organization';
 import {waitForReferenceData} from '../../../test/support/referenceData';
 import {
@@ -87,4 +89,55 @@ test('an order that was not delivered leaves the route', async () => {
   await screen.findByText('No hay entregas pendientes');
 
   expect(await listOrders(fixture)).toMatchObject([{status: 'confirmed'}]);
+});
+
+/** Marks a driver's only order as not delivered, with no connection. */
+async function returnOrderOffline() {
+  const fixture = await createSalesFixture();
+  const {driver, orders} = await createTestRoute(fixture, '1');
+  const proxy = new FaultyProxy();
+  const device = await renderApp(driver, await createFakeDevice(await proxy.start()));
+  await waitForReferenceData(device, 'delivery');
+  device.connectivity.setOnline(false);
+  await openModule('Entregas');
+  await pressButton('No entregado: Almacén Centro');
+  await fillField('Motivo', 'Local cerrado');
+  await pressButton('No entregado');
+  await screen.findByText('Pendiente de sincronizar');
+  return {api: fixture.api, orderId: orders[0].id, device, proxy};
+}
+
+test('an order marked offline as not delivered is returned on reconnection', async () => {
+  const {api, orderId, device} = await returnOrderOffline();
+
+  device.connectivity.setOnline(true);
+
+  await waitFor(async () => {
+    const {timeline} = await api.get('/orders/{id}', {path: {id: orderId}});
+    expect(timeline.at(-1)).toMatchObject({status: 'confirmed', reason: 'Local cerrado'});
+  });
+});
+
+test('discarding an unsent return puts the order back on the route', async () => {
+  await returnOrderOffline();
+  await screen.findByText('No hay entregas pendientes');
+
+  await pressButton('Local cerrado');
+  await pressButton('Descartar');
+  await screen.findByText('¿Descartar esta carga?');
+  await pressButton('Descartar');
+  await pressButton('Volver');
+
+  expect(await screen.findByLabelText('Entregado: Almacén Centro')).toBeVisible();
+});
+
+test('a returned order stays off the route when the list cannot be reloaded', async () => {
+  const {device, proxy} = await returnOrderOffline();
+  proxy.chooseFault = request =>
+    request.startsWith('GET /deliveries') ? 'internal_error' : undefined;
+
+  device.connectivity.setOnline(true);
+  await waitFor(() => expect(screen.queryAllByText('Pendiente de sincronizar').length).toBe(0));
+
+  expect(screen.getByText('No hay entregas pendientes')).toBeVisible();
 });

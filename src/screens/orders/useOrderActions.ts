@@ -86,7 +86,11 @@ function useFlowHandlers(order: Order) {
     deliver: openDelivery,
     pickUp: openDelivery,
     // A driver cannot read the order once it is unassigned.
-    return: async () => (await returnOrder(order)) && navigation.goBack(),
+    return: async () => {
+      if (await returnOrder(order)) {
+        navigation.goBack();
+      }
+    },
     collect: openPayment,
     collectDeposit: openPayment,
     recordInvoice: () => navigation.navigate('OrderInvoice', {order}),

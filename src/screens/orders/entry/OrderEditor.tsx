@@ -12,6 +12,7 @@ import {
   useDiscardConfirmation,
 } from '../../../components';
 import {useRejectedWrite} from '../../../hooks/useSyncQueue';
+import {useAppNavigation} from '../../../navigation/types';
 import {formatDecimal, formatMoney, toDecimal} from '../../../utils/decimals';
 import {describeError} from '../../../utils/i18n';
 import {RejectionNotice} from '../../sync/RejectionNotice';
@@ -94,6 +95,7 @@ function EntryFooter({
   replacesId,
 }: OrderEditorProps & {store: EntryStore}) {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const entry = useStore(store);
   const submitOrder = useOrderSubmit(storage, replacesId);
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -114,7 +116,10 @@ function EntryFooter({
     } catch (error) {
       setFailure({entry, message: describeError(error)});
       setIsSubmitting(false);
-      await storage.saveEntry(store.getState());
+      // After the editor has closed, the sync queue keeps the rejected order.
+      if (navigation.isFocused()) {
+        await storage.saveEntry(store.getState());
+      }
     }
   }
 
