@@ -375,7 +375,7 @@ components:
         address: {type: string, maxLength: 300}
         is_withholding_agent: {type: boolean}
         version: {$ref: './common.yaml#/components/schemas/Version'}
-    FirstStep: {type: string, enum: [company, user, register, product, customer, document]}
+    FirstStep: {type: string, enum: [company, user, register, product, price_list, customer, document]}
     FirstSteps:
       type: object
       required: [completed, is_dismissed]

@@ -43,6 +43,7 @@ export const pricesModule: AppModule = {
       isVisible: membership => hasPermission(membership, 'products.prices'),
     },
   ],
+  firstStepScreens: {price_list: 'PriceListForm'},
   recordScreens: {
     price_list: {screen: 'PriceList', permissions: ['products.prices', 'orders.create']},
   },
