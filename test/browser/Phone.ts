@@ -15,10 +15,15 @@ export class Phone {
   ) {}
 
   async signIn(roleKey: keyof typeof demoLogins) {
-    await this.fillField('Correo electrónico', demoLogins[roleKey].email);
-    await this.fillField('Contraseña', TEST_PASSWORD);
-    await this.pressButton('Ingresar');
-    await this.expectText('Hola, ');
+    await this.signInWithEmail(demoLogins[roleKey].email);
+  }
+
+  async signInWithEmail(email: string) {
+    const {auth, home} = strings[this.language];
+    await this.fillField(auth.email, email);
+    await this.fillField(auth.password, TEST_PASSWORD);
+    await this.page.getByRole('button', {name: auth.signIn, exact: true}).click();
+    await this.expectText(home.greeting.replace('{{name}}', ''));
   }
 
   async openModule(title: string) {

@@ -108,3 +108,56 @@ test('an administrator reviews a customer and their payments', async ({phone}) =
     await phone.pressButton('Volver');
   }
 });
+
+test('a collection records the jurisdiction and certificate of a withholding', async ({phone}) => {
+  await phone.signIn('administrator');
+  await phone.openModule('Clientes');
+  await phone.pressButton('Supermercados Del Oeste');
+  await phone.pressButton(/^Cobrar$/);
+  await phone.page.getByRole('radio', {name: 'Transferencia'}).click();
+  await phone.fillField('Importe', '9.700');
+  await phone.pressButton('Agregar retención');
+  await phone.fillField('Importe retenido', '300');
+  await phone.pressButton('Jurisdicción');
+  await phone.saveScreenshot('collection-jurisdictions');
+  await phone.pressButton('Santiago del Estero');
+  await phone.fillField('Número de certificado', '0001-00004521');
+  await phone.page.getByText('Agregar retención').scrollIntoViewIfNeeded();
+  await phone.saveScreenshot('collection-withholding');
+  await phone.pressButton('Confirmar cobro');
+  await phone.pressButton('Ver cobro');
+
+  await phone.expectText('0001-00004521');
+  await phone.saveScreenshot('payment-withholding');
+});
+
+test('an administrator chooses the salesperson of an order offline', async ({phone, context}) => {
+  await phone.signIn('administrator');
+  await phone.openModule('Pedidos');
+  await phone.pressButton('Nuevo pedido');
+  await phone.pressButton(/Supermercados Del Oeste.*Rivadavia/);
+  await phone.pressButton('Sumar Medialunas');
+  await context.setOffline(true);
+  await phone.openTab('Detalles');
+  await phone.pressButton(/^Vendedor/);
+  await phone.saveScreenshot('order-salespeople');
+  await phone.pressButton('Diego Acuña');
+
+  await phone.expectText('Diego Acuña');
+  await phone.saveScreenshot('order-salesperson');
+});
+
+test('a driver marks an order as not delivered offline', async ({phone, context}) => {
+  await phone.signIn('driver');
+  await phone.saveScreenshot('home-driver');
+  await phone.openModule('Entregas');
+  await phone.expectText('Autoservicio La Familia');
+  await context.setOffline(true);
+
+  await phone.pressButton('No entregado: Autoservicio La Familia');
+  await phone.fillField('Motivo', 'Local cerrado');
+  await phone.pressButton(/^No entregado$/);
+
+  await phone.expectText('Pendiente de sincronizar');
+  await phone.saveScreenshot('delivery-returned-offline');
+});

@@ -1,9 +1,11 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import {useDashboardList, useDashboardQuery} from '../../api/dashboard';
 import {useProductionOrderList} from '../../api/production';
 import {Card, FilterBand, PagedList, PeriodFilter, Screen, TotalBar} from '../../components';
+import {colors, spacing} from '../../constants/theme';
 import type {ScreenProps} from '../../navigation/types';
 import {formatProgress, OrderProgress} from '../production/OrderProgress';
 import {ProductionRow} from './ProductionCard';
@@ -21,10 +23,13 @@ export function ProductionResultListScreen({
         <PeriodFilter value={period} onChange={setPeriod} />
       </FilterBand>
       <PagedList
-        layout="cards"
         query={results}
         empty={{icon: 'factory', title: t('dashboard.noProduction')}}
-        renderItem={result => <ProductionRow result={result} period={period} />}
+        renderItem={result => (
+          <View style={styles.row}>
+            <ProductionRow result={result} period={period} />
+          </View>
+        )}
       />
     </Screen>
   );
@@ -59,3 +64,12 @@ export function ProductionResultScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    marginHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+});

@@ -11,6 +11,7 @@ import {
   DetailRow,
   MoneyField,
   RemovableLine,
+  SectionTitle,
   SegmentedField,
   SelectField,
   TextField,
@@ -139,20 +140,16 @@ export function WithholdingFields({control}: {control: Control<PaymentValues>}):
 
   return (
     <>
+      {fields.length > 0 && (
+        <SectionTitle icon="percent-outline" title={t('payments.withholdings')} />
+      )}
       {fields.map((field, index) => (
         <RemovableLine key={field.id} onRemove={() => remove(index)}>
           <SelectField
             control={control}
             name={`withholdings.${index}.kind`}
-            label={t('payments.withholding')}
+            label={t('payments.withholdingKind')}
             options={options}
-          />
-          <MoneyField
-            control={control}
-            name={`withholdings.${index}.amount`}
-            label={t('payments.withheldAmount')}
-            hint={t('payments.withholdingHint')}
-            currency={currency}
           />
           {(withholdings[index] ?? field).kind === 'gross_income' && (
             <SelectField
@@ -162,6 +159,13 @@ export function WithholdingFields({control}: {control: Control<PaymentValues>}):
               options={jurisdictionOptions}
             />
           )}
+          <MoneyField
+            control={control}
+            name={`withholdings.${index}.amount`}
+            label={t('payments.withheldAmount')}
+            hint={t('payments.withholdingHint')}
+            currency={currency}
+          />
           <TextField
             control={control}
             name={`withholdings.${index}.certificateNumber`}

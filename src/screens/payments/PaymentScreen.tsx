@@ -10,6 +10,7 @@ import {
   Card,
   DetailRow,
   IconButton,
+  LedgerLines,
   QueryView,
   Screen,
   ScrollBody,
@@ -53,6 +54,7 @@ export function PaymentScreen({route}: ScreenProps<'Payment'>): ReactElement {
             <ScrollBody>
               <VoidNotice reason={payment.void_reason} />
               <PaymentDetails payment={payment} />
+              {payment.withholdings.length > 0 && <PaymentWithholdings payment={payment} />}
               {payment.status === 'posted' && <PaymentAllocations payment={payment} />}
             </ScrollBody>
             <ActionBar>
@@ -82,7 +84,7 @@ function PaymentDetails({payment}: {payment: Payment}) {
   const {t} = useTranslation();
   const getRecordLink = useRecordLink();
   const getCompanyName = useCompanyName();
-  const {check, currency, withholdings} = payment;
+  const {check, currency} = payment;
 
   return (
     <>
@@ -105,25 +107,28 @@ function PaymentDetails({payment}: {payment: Payment}) {
         <DetailRow label={t('payments.collector')} value={payment.user_name} />
         <DetailRow label={t('common.company')} value={getCompanyName(payment.company_id)} />
         <DetailRow label={t('common.note')} value={payment.note} />
-        {withholdings.map(({kind, amount, jurisdiction, certificate_number}, index) => (
-          <DetailRow
-            key={index}
-            label={[
-              t('parties.withholding', {kind: t(`common.withholdingKinds.${kind}`)}),
-              getJurisdictionName(jurisdiction),
-              certificate_number,
-            ]
-              .filter(Boolean)
-              .join(' · ')}
-            value={formatMoney(amount, currency)}
-          />
-        ))}
-        <DetailRow
-          isTotal
-          label={t('payments.creditedTotal')}
-          value={withholdings.length > 0 && formatMoney(payment.total, currency)}
-        />
       </View>
+    </>
+  );
+}
+
+function PaymentWithholdings({payment: {withholdings, total, currency}}: {payment: Payment}) {
+  const {t} = useTranslation();
+  return (
+    <>
+      <SectionTitle icon="percent-outline" title={t('payments.withholdings')} />
+      {withholdings.map(({kind, amount, jurisdiction, certificate_number}, index) => (
+        <LedgerLines
+          key={index}
+          title={t(`common.withholdingKinds.${kind}`)}
+          amount={formatMoney(amount, currency)}
+          details={[
+            getJurisdictionName(jurisdiction),
+            certificate_number && t('payments.certificate', {number: certificate_number}),
+          ]}
+        />
+      ))}
+      <DetailRow isTotal label={t('payments.creditedTotal')} value={formatMoney(total, currency)} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import {useStore} from 'zustand';
 
 import {useSalespersonOptions} from '../../../api/orders';
 import {DetailRow, ScrollBody, useDialogs} from '../../../components';
-import {FieldFrame} from '../../../components/form/FieldFrame';
+import {FieldFrame, PressableField} from '../../../components/form/FieldFrame';
 import {Input} from '../../../components/form/Input';
 import {useHasPermission} from '../../../hooks/useSession';
 import type {EntryStore} from './orderEntry';
@@ -30,6 +30,16 @@ export function EntryDetails({store}: {store: EntryStore}): ReactElement {
 
   return (
     <ScrollBody>
+      {canAssign ? (
+        <PressableField
+          label={t('orders.salesperson')}
+          icon="magnify"
+          text={salesperson.full_name}
+          onPress={changeSalesperson}
+        />
+      ) : (
+        <DetailRow label={t('orders.salesperson')} value={salesperson.full_name} />
+      )}
       <FieldFrame label={t('common.note')} hint={t('orders.noteHint')}>
         <Input
           aria-label={t('common.note')}
@@ -39,11 +49,6 @@ export function EntryDetails({store}: {store: EntryStore}): ReactElement {
           onChangeText={text => store.setState({note: text})}
         />
       </FieldFrame>
-      <DetailRow
-        label={t('orders.salesperson')}
-        value={salesperson.full_name}
-        onPress={canAssign ? changeSalesperson : undefined}
-      />
     </ScrollBody>
   );
 }
