@@ -18,12 +18,9 @@ i18n.init({
 });
 export const {t} = i18n;
 
-/**
- * Multiplies the text size by FONT_SCALE. react-native-web still reports a fontScale of 1, so layouts
- * that depend on fontScale or allowFontScaling do not adapt as they do on a device.
- */
+/** Multiplies the text size by FONT_SCALE, as the phone's accessibility setting does. */
 export async function applyFontScale(page: Page): Promise<void> {
-  const scale = Number(process.env.FONT_SCALE ?? 1);
+  const scale = Number(process.env.FONT_SCALE ?? 1.3);
   const textRules = Object.values(typography).map(
     ({fontSize, lineHeight}) => `
       [style*="font-size: ${fontSize}px"][style*="line-height: ${lineHeight}px"] {

@@ -1,9 +1,12 @@
 import {randomUUID} from 'node:crypto';
 
+import {expect} from '@playwright/test';
+
 import {TEST_PASSWORD} from '../../../dev/server/accounts';
 import type {Schemas} from '../../../src/api/types';
 import {getScratchServer} from '../../support/scratchServer';
 import type {Phone} from '../Phone';
+import {listClippedTexts} from './clippedText';
 import {fullNames, names} from './firm';
 import {applyFontScale, language, t} from './settings';
 
@@ -29,8 +32,16 @@ export function createEmptyOrganization(): void {
   invitationCodes.set('administrator', JSON.parse(output).invitation_code);
 }
 
-export function saveScreenshot(phone: Phone, name: string): Promise<void> {
-  return phone.saveScreenshot(`workday-${language}/${name}`);
+/** Fails on clipped text, and saves a screenshot. A long name may end in an ellipsis, or scroll in its input. */
+export async function checkLayout(phone: Phone, screenshotName: string): Promise<void> {
+  const {page} = phone;
+  const longNames = [...Object.values(names), ...Object.values(fullNames)];
+  const listUnexpectedClips = async () =>
+    (await page.evaluate(listClippedTexts)).filter(text => !longNames.includes(text));
+
+  await expect(page.getByText(t('common.loading')).filter({visible: true})).toHaveCount(0);
+  await phone.saveScreenshot(`workday-${language}/${screenshotName}`);
+  await expect.poll(listUnexpectedClips, `clipped text on ${screenshotName}`).toEqual([]);
 }
 
 /** Starts and ends on the user list. */
@@ -51,14 +62,11 @@ export async function acceptInvitation(phone: Phone, roleKey: RoleKey): Promise<
   await phone.fillField(t('auth.invitation.password'), TEST_PASSWORD);
   await phone.pressButton(t('auth.invitation.submit'));
   await phone.expectText(t('home.greeting', {name: ''}));
-  await saveScreenshot(phone, `home-${roleKey}`);
+  await checkLayout(phone, `home-${roleKey}`);
 }
 
 export async function signIn(phone: Phone, roleKey: RoleKey): Promise<void> {
-  await phone.fillField(t('auth.email'), buildEmail(roleKey));
-  await phone.fillField(t('auth.password'), TEST_PASSWORD);
-  await pressExactButton(phone, t('auth.signIn'));
-  await phone.expectText(t('home.greeting', {name: ''}));
+  await phone.signInWithEmail(buildEmail(roleKey));
 }
 
 /** Restarts the app, which returns to Home from any screen, and opens the module. */
@@ -85,6 +93,6 @@ export async function confirmAction(
 ): Promise<void> {
   await pressExactButton(phone, label);
   await phone.page.getByRole('button', {name: t('common.cancel'), exact: true}).waitFor();
-  await saveScreenshot(phone, `confirmation-${confirmLabel.replaceAll(' ', '-')}`);
+  await checkLayout(phone, `confirmation-${confirmLabel.replaceAll(' ', '-')}`);
   await pressExactButton(phone, confirmLabel);
 }

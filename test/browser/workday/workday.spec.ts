@@ -5,12 +5,12 @@ import {fullNames, LARGE_AMOUNT, LARGE_AMOUNT_PATTERN, names} from './firm';
 import {applyFontScale, language, locale, t} from './settings';
 import {
   acceptInvitation,
+  checkLayout,
   confirmAction,
   createEmptyOrganization,
   inviteUser,
   pickItem,
   pressExactButton,
-  saveScreenshot,
   signIn,
   switchModule,
 } from './steps';
@@ -37,7 +37,7 @@ test('the administrator invites a user for each job', async ({phone}) => {
   }
 
   await expect(phone.page.getByText(t('admin.users.statuses.invited'))).toHaveCount(7);
-  await saveScreenshot(phone, 'users');
+  await checkLayout(phone, 'users');
 });
 
 test('the administrator enters the products and a price', async ({phone}) => {
@@ -50,14 +50,15 @@ test('the administrator enters the products and a price', async ({phone}) => {
     await phone.pressButton(t('catalog.create'));
     await phone.fillField(t('common.name'), name);
     await phone.fillField(t('catalog.sku'), sku);
-    await saveScreenshot(phone, 'product-form');
+    await checkLayout(phone, 'product-form');
     await pressExactButton(phone, t('common.save'));
     await phone.expectText(t('catalog.history'));
     await pressExactButton(phone, t('common.back'));
   }
 
-  await phone.pressButton(names.product);
-  await phone.pressButton(t('prices.create'));
+  await pressExactButton(phone, t('common.back'));
+  await checkLayout(phone, 'first-steps');
+  await phone.pressButton(t('admin.firstSteps.steps.price_list'));
   await phone.fillField(t('common.name'), names.priceList);
   await pressExactButton(phone, t('common.save'));
   await pickItem(phone, t('prices.addPrice'), names.product);
@@ -65,7 +66,7 @@ test('the administrator enters the products and a price', async ({phone}) => {
   await pressExactButton(phone, t('common.save'));
 
   await phone.expectText(LARGE_AMOUNT_PATTERN);
-  await saveScreenshot(phone, 'price-list');
+  await checkLayout(phone, 'price-list');
 });
 
 test('the cashier opens the registers', async ({phone}) => {
@@ -74,11 +75,11 @@ test('the cashier opens the registers', async ({phone}) => {
   await phone.pressButton(t('treasury.createRegister'));
   await phone.fillField(t('common.name'), names.bankRegister);
   await phone.page.getByRole('radio', {name: t('treasury.kinds.bank')}).click();
-  await saveScreenshot(phone, 'register-form');
+  await checkLayout(phone, 'register-form');
   await phone.fillField(t('common.amount'), LARGE_AMOUNT);
   await pressExactButton(phone, t('common.save'));
   await phone.expectText(LARGE_AMOUNT_PATTERN);
-  await saveScreenshot(phone, 'register');
+  await checkLayout(phone, 'register');
   await pressExactButton(phone, t('common.back'));
 
   await pickItem(phone, t('common.moreActions'), t('treasury.createRegister'));
@@ -87,7 +88,7 @@ test('the cashier opens the registers', async ({phone}) => {
   await pressExactButton(phone, t('common.save'));
 
   await phone.expectText(t('treasury.noMovementsTitle'));
-  await saveScreenshot(phone, 'register-empty');
+  await checkLayout(phone, 'register-empty');
 });
 
 test('the accountant approves a scanned invoice and pays it', async ({phone}) => {
@@ -98,22 +99,22 @@ test('the accountant approves a scanned invoice and pays it', async ({phone}) =>
   await expect(phone.getField(t('invoices.fields.total'))).toHaveValue(/^1.508.916.00$/, {
     timeout: 30_000,
   });
-  await saveScreenshot(phone, 'review');
+  await checkLayout(phone, 'review');
   await confirmAction(phone, t('invoices.approve'));
   await expect(phone.getField(t('invoices.fields.total'))).toHaveCount(0);
 
   await switchModule(phone, t('payables.title'));
   await pickItem(phone, t('payables.dueTitle'), 'Molinos del Salado');
-  await saveScreenshot(phone, 'payment-order-form');
+  await checkLayout(phone, 'payment-order-form');
   await pickItem(phone, t('payables.payFrom'), names.bankRegister);
   await phone.pressButton(t('payables.saveDraft'));
   await confirmAction(phone, t('payables.actions.approve'));
   await phone.expectText(t('payables.paymentDate'));
-  await saveScreenshot(phone, 'payment-order');
+  await checkLayout(phone, 'payment-order');
   await confirmAction(phone, t('payables.actions.pay'));
 
   await phone.expectText(t('payables.paid'));
-  await saveScreenshot(phone, 'payment-order-paid');
+  await checkLayout(phone, 'payment-order-paid');
 });
 
 test('the accountant enters an invoice and finds it on the statement', async ({phone}) => {
@@ -127,18 +128,18 @@ test('the accountant enters an invoice and finds it on the statement', async ({p
   await phone.fillField(t('invoices.fields.net'), '0');
   await phone.fillField(t('invoices.fields.exempt'), LARGE_AMOUNT);
   await phone.fillField(t('invoices.fields.total'), LARGE_AMOUNT);
-  await saveScreenshot(phone, 'invoice-form');
+  await checkLayout(phone, 'invoice-form');
   await phone.fillField(t('invoices.fields.cae'), '74123456789012');
   await confirmAction(phone, t('invoices.approve'));
   await expect(phone.getField(t('invoices.fields.total'))).toHaveCount(0);
-  await saveScreenshot(phone, 'invoice');
+  await checkLayout(phone, 'invoice');
 
   await switchModule(phone, t('suppliers.title'));
   await phone.pressButton(names.supplier);
   await phone.pressButton(t('parties.statement'));
 
   await phone.expectText('00003-00000481');
-  await saveScreenshot(phone, 'supplier-statement');
+  await checkLayout(phone, 'supplier-statement');
 });
 
 test('the operator receives an ingredient and reports production', async ({phone}) => {
@@ -149,10 +150,10 @@ test('the operator receives an ingredient and reports production', async ({phone
   await pickItem(phone, t('receipts.addLine'), names.ingredient);
   await phone.fillField(t('common.quantity'), '1');
   await phone.fillField(t('receipts.unitCost'), LARGE_AMOUNT);
-  await saveScreenshot(phone, 'receipt-form');
+  await checkLayout(phone, 'receipt-form');
   await phone.pressButton(t('receipts.submit'));
   await phone.expectText(t('receipts.saved'));
-  await saveScreenshot(phone, 'receipt');
+  await checkLayout(phone, 'receipt');
 
   await switchModule(phone, t('production.title'));
   await phone.pressButton(t('production.recipes'));
@@ -163,17 +164,17 @@ test('the operator receives an ingredient and reports production', async ({phone
   await phone.fillField(names.ingredient, '1');
   await pressExactButton(phone, t('common.save'));
   await phone.expectText(LARGE_AMOUNT_PATTERN);
-  await saveScreenshot(phone, 'recipe');
+  await checkLayout(phone, 'recipe');
   await phone.pressButton(t('production.createOrder'));
   await phone.fillField(t('production.targetQty'), '20');
   await pressExactButton(phone, t('common.save'));
   await phone.pressButton(t('production.createReport'));
   await phone.fillField(t('production.producedQty'), '10');
-  await saveScreenshot(phone, 'production-report-form');
+  await checkLayout(phone, 'production-report-form');
   await pressExactButton(phone, t('common.save'));
 
   await phone.expectText(t('production.progress', {produced: 10, target: 20}));
-  await saveScreenshot(phone, 'production-order');
+  await checkLayout(phone, 'production-order');
 });
 
 test('the seller takes an order from a new customer and files an expense', async ({phone}) => {
@@ -183,34 +184,34 @@ test('the seller takes an order from a new customer and files an expense', async
   await phone.fillField(t('common.name'), names.customer);
   await pressExactButton(phone, t('common.save'));
   await phone.expectText(t('parties.statement'));
-  await saveScreenshot(phone, 'customer');
+  await checkLayout(phone, 'customer');
 
   await switchModule(phone, t('orders.title'));
   await pickItem(phone, t('orders.create'), names.customer);
   await phone.pressButton(t('orders.increase', {name: names.product}));
-  await saveScreenshot(phone, 'order-entry');
+  await checkLayout(phone, 'order-entry');
   await phone.pressButton(t('orders.actions.confirm'));
   await phone.expectText(t('orders.confirmed'));
-  await saveScreenshot(phone, 'order-saved');
+  await checkLayout(phone, 'order-saved');
 
   await switchModule(phone, t('expenses.title'));
   await phone.pressButton(t('expenses.create'));
   await pickItem(phone, t('treasury.category'), 'Comidas y viáticos');
   await phone.fillField(t('common.amount'), LARGE_AMOUNT);
-  await saveScreenshot(phone, 'expense-form');
+  await checkLayout(phone, 'expense-form');
   await pressExactButton(phone, t('common.save'));
 
   await phone.expectText(t('expenses.saved'));
-  await saveScreenshot(phone, 'expenses');
+  await checkLayout(phone, 'expenses');
 });
 
 test('the administrator dispatches the order', async ({phone}) => {
   await signIn(phone, 'administrator');
   await phone.openModule(t('orders.title'));
-  await saveScreenshot(phone, 'orders');
+  await checkLayout(phone, 'orders');
   await pressExactButton(phone, t('orders.dispatch'));
   await phone.page.getByRole('checkbox', {name: names.customer}).click();
-  await saveScreenshot(phone, 'order-dispatch');
+  await checkLayout(phone, 'order-dispatch');
   await pickItem(phone, t('orders.assignDriver'), fullNames.driver);
 
   await phone.expectText(t('orders.dispatched', {count: 1, name: fullNames.driver}));
@@ -219,37 +220,37 @@ test('the administrator dispatches the order', async ({phone}) => {
 test('the driver delivers the order and collects it', async ({phone}) => {
   await acceptInvitation(phone, 'driver');
   await phone.openModule(t('deliveries.title'));
-  await saveScreenshot(phone, 'deliveries');
+  await checkLayout(phone, 'deliveries');
   await pressExactButton(phone, `${t('orders.actions.deliver')}: ${names.customer}`);
-  await saveScreenshot(phone, 'delivery-form');
+  await checkLayout(phone, 'delivery-form');
   await phone.pressButton(t('deliveries.confirm'));
   await phone.expectText(t('deliveries.saved'));
-  await saveScreenshot(phone, 'delivery-saved');
+  await checkLayout(phone, 'delivery-saved');
   await phone.pressButton(LARGE_AMOUNT_PATTERN);
   await phone.expectText(names.driverRegister);
-  await saveScreenshot(phone, 'collection-form');
+  await checkLayout(phone, 'collection-form');
   await phone.pressButton(t('payments.confirm'));
 
   await phone.expectText(t('payments.saved'));
-  await saveScreenshot(phone, 'collection-saved');
+  await checkLayout(phone, 'collection-saved');
 });
 
 test('the cashier takes in the collected cash and reimburses the expense', async ({phone}) => {
   await signIn(phone, 'cashier');
   await phone.openModule(t('treasury.title'));
-  await saveScreenshot(phone, 'registers');
+  await checkLayout(phone, 'registers');
   await phone.pressButton(names.driverRegister);
-  await saveScreenshot(phone, 'driver-register');
+  await checkLayout(phone, 'driver-register');
   await phone.pressButton(t('treasury.takeInCash'));
   await pickItem(phone, t('treasury.destinationRegister'), names.bankRegister);
-  await saveScreenshot(phone, 'transfer-form');
+  await checkLayout(phone, 'transfer-form');
   await confirmAction(phone, t('common.save'), t('treasury.transferAction'));
   await phone.expectText(t('treasury.transferSaved'));
-  await saveScreenshot(phone, 'transfer');
+  await checkLayout(phone, 'transfer');
 
   await switchModule(phone, t('expenses.title'));
   await phone.pressButton('Comidas y viáticos');
-  await saveScreenshot(phone, 'expense');
+  await checkLayout(phone, 'expense');
   await pickItem(phone, t('expenses.reimburse'), names.bankRegister);
   await phone.expectText(t('common.cancel'));
   await pressExactButton(phone, t('expenses.reimburse'));
@@ -268,16 +269,16 @@ test('the HR officer opens a file, records an advance and sends a pay stub', asy
   await pickItem(phone, t('employees.access.linkUser'), fullNames.employee);
   await pressExactButton(phone, t('employees.access.link'));
   await phone.expectText(t('employees.access.unlink'));
-  await saveScreenshot(phone, 'employee');
+  await checkLayout(phone, 'employee');
 
   await phone.page.getByRole('tab', {name: t('employees.sections.notices')}).click();
   await phone.pressButton(t('hrNotices.create'));
   await pickItem(phone, t('hrNotices.kind'), t('hrNotices.kinds.advance'));
   await phone.fillField(t('common.amount'), LARGE_AMOUNT);
-  await saveScreenshot(phone, 'hr-notice-form');
+  await checkLayout(phone, 'hr-notice-form');
   await pressExactButton(phone, t('common.save'));
   await phone.expectText(LARGE_AMOUNT_PATTERN);
-  await saveScreenshot(phone, 'hr-notice');
+  await checkLayout(phone, 'hr-notice');
 
   await switchModule(phone, t('payStubs.title'));
   await phone.pressButton(t('payStubUploads.title'));
@@ -292,13 +293,13 @@ test('the HR officer opens a file, records an advance and sends a pay stub', asy
   );
 
   await phone.expectText(t('payStubs.batches.send.result', {count: 1}));
-  await saveScreenshot(phone, 'pay-stub-board');
+  await checkLayout(phone, 'pay-stub-board');
 });
 
 test('the employee signs the pay stub', async ({phone, page}) => {
   await acceptInvitation(phone, 'employee');
   await phone.openModule(t('payStubs.mine'));
-  await saveScreenshot(phone, 'my-pay-stubs');
+  await checkLayout(phone, 'my-pay-stubs');
   await phone.pressButton(t('payStubs.states.unsigned'));
   await pressExactButton(phone, t('payStubs.signature.sign'));
   const signaturePad = page.getByTestId('signature-pad');
@@ -308,7 +309,7 @@ test('the employee signs the pay stub', async ({phone, page}) => {
     await signaturePad.hover({position: {x, y: 20 + (x % 80)}});
   }
   await page.mouse.up();
-  await saveScreenshot(phone, 'signature');
+  await checkLayout(phone, 'signature');
   await phone.pressButton(t('payStubs.signature.submit.agree'));
 
   await phone.expectText(t('payStubs.signature.viewSigned'));
@@ -319,7 +320,7 @@ test('the administrator finds the sale on the dashboard', async ({phone, page}) 
   await phone.openModule(t('dashboard.title'));
 
   await phone.expectText(names.customer);
-  await saveScreenshot(phone, 'dashboard');
+  await checkLayout(phone, 'dashboard');
   for (const key of [
     'salesByMonth',
     'salesRanking',
@@ -331,7 +332,7 @@ test('the administrator finds the sale on the dashboard', async ({phone, page}) 
       .getByText(t(`dashboard.${key}`), {exact: true})
       .last()
       .evaluate(title => title.scrollIntoView());
-    await saveScreenshot(phone, `dashboard-${key}`);
+    await checkLayout(phone, `dashboard-${key}`);
   }
 });
 
@@ -339,9 +340,9 @@ test('the administrator finds the day in the audit log', async ({phone}) => {
   await signIn(phone, 'administrator');
   await phone.openModule(t('admin.title'));
   await phone.pressButton(t('audit.title'));
-  await saveScreenshot(phone, 'audit-log');
+  await checkLayout(phone, 'audit-log');
   await phone.pressButton(fullNames.cashier);
 
   await phone.expectText(t('audit.event'));
-  await saveScreenshot(phone, 'audit-event');
+  await checkLayout(phone, 'audit-event');
 });
