@@ -1,6 +1,7 @@
 import type {Schemas} from '../api/types';
 
 const TAX_ID_WEIGHTS = [5, 4, 3, 2, 7, 6, 5, 4, 3, 2, 1];
+const TAX_ID_PREFIX_PATTERN = /^(2[0347]|3[034]|5[015])/;
 
 /** The gross-income jurisdictions in the order of their codes, from 901. */
 const provinceNames = (
@@ -41,11 +42,18 @@ export function isValidTaxId(taxId: string): boolean {
     (sum, weight, index) => sum + weight * Number(taxId[index]),
     0,
   );
-  return /^(2[0347]|3[034]|5[015])\d{9}$/.test(taxId) && weightedSum % 11 === 0;
+  return TAX_ID_PREFIX_PATTERN.test(taxId) && /^\d{11}$/.test(taxId) && weightedSum % 11 === 0;
 }
 
 export function formatTaxId(taxId: string): string {
   return taxId.replace(/^(\d{2})(\d{8})(\d)$/, '$1-$2-$3');
+}
+
+/** Returns a whole or partly typed tax ID as it is stored, and any other text unchanged. */
+export function removeTaxIdDashes(text: string): string {
+  return TAX_ID_PREFIX_PATTERN.test(text)
+    ? text.replace(/^(\d{2})-(\d{1,8})-?(\d?)$/, '$1$2$3')
+    : text;
 }
 
 /** Writes "A 00003-00001234", leaving out what voucher lacks. */

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {colors, radii, spacing} from '../../constants/theme';
+import {removeTaxIdDashes} from '../../utils/fiscal';
 import {IconButton} from '../Button';
 import {Input} from '../form/Input';
 import {Icon} from '../Icon';
@@ -20,7 +21,7 @@ export function SearchBox({placeholder, onSearch}: SearchBoxProps): ReactElement
   const [text, setText] = useState('');
 
   useEffect(() => {
-    const timer = setTimeout(() => onSearch(normalizeSearch(text)), DEBOUNCE_MS);
+    const timer = setTimeout(() => onSearch(removeTaxIdDashes(text.trim())), DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [text, onSearch]);
 
@@ -50,11 +51,6 @@ export function SearchBox({placeholder, onSearch}: SearchBoxProps): ReactElement
       )}
     </View>
   );
-}
-
-/** Tax IDs are shown with dashes and stored without them. */
-function normalizeSearch(text: string): string {
-  return text.trim().replace(/^(\d{2})-(\d{1,8})-?(\d?)$/, '$1$2$3');
 }
 
 const styles = StyleSheet.create({
