@@ -16,7 +16,7 @@ export interface ScreenParams {
   Tabs: undefined;
 }
 
-export type ScreenName = keyof ScreenParams;
+type ScreenName = keyof ScreenParams;
 export type ParamList = {[Name in ScreenName]: ScreenParams[Name]};
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<ParamList, Name>;
 

@@ -7,7 +7,7 @@ import {getDeviceLocale} from './locale';
 export const DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/;
 
 /** What parseDecimal returns for text that it cannot read. Each is also the code of its error. */
-export type ParseFailure = 'invalid_number' | 'ambiguous_number';
+type ParseFailure = 'invalid_number' | 'ambiguous_number';
 
 export const currencySymbols: Record<Currency, string> = {ARS: '$', USD: 'US$'};
 

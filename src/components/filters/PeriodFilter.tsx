@@ -1,4 +1,5 @@
 import {parseISO, startOfMonth, subMonths} from 'date-fns';
+import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -14,10 +15,28 @@ export interface Period {
   date_to?: string;
 }
 
-/** Returns the last monthCount calendar months, of which the current one ends today. */
-export function getRecentMonths(today: string, monthCount: number): Period {
-  const firstDay = startOfMonth(subMonths(parseISO(today), monthCount - 1));
-  return {date_from: toBusinessDate(firstDay), date_to: today};
+/** Returns monthCount calendar months, of which the last one ends on lastDay. */
+export function getRecentMonths(lastDay: string, monthCount: number): Period {
+  const firstDay = startOfMonth(subMonths(parseISO(lastDay), monthCount - 1));
+  return {date_from: toBusinessDate(firstDay), date_to: lastDay};
+}
+
+function listPresets(t: TFunction, today: string): Option<Period>[] {
+  const lastMonthEnd = shiftDate(`${today.slice(0, 7)}-01`, -1);
+  return [
+    {label: t('common.periods.all'), value: {}},
+    {label: t('common.periods.today'), value: {date_from: today, date_to: today}},
+    {label: t('common.periods.thisMonth'), value: getRecentMonths(today, 1)},
+    {label: t('common.periods.lastMonth'), value: getRecentMonths(lastMonthEnd, 1)},
+    ...[4, 12].map(monthCount => ({
+      label: t('common.periods.recentMonths', {monthCount}),
+      value: getRecentMonths(today, monthCount),
+    })),
+    {
+      label: t('common.periods.thisYear'),
+      value: {date_from: `${today.slice(0, 4)}-01-01`, date_to: today},
+    },
+  ];
 }
 
 interface PeriodFilterProps {
@@ -29,29 +48,7 @@ export function PeriodFilter({value, onChange}: PeriodFilterProps): ReactElement
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const today = useToday();
-
-  const getMonthStart = (date: string) => `${date.slice(0, 7)}-01`;
-  const lastMonthEnd = shiftDate(getMonthStart(today), -1);
-  const presets: Option<Period>[] = [
-    {label: t('common.periods.all'), value: {}},
-    {label: t('common.periods.today'), value: {date_from: today, date_to: today}},
-    {
-      label: t('common.periods.thisMonth'),
-      value: {date_from: getMonthStart(today), date_to: today},
-    },
-    {
-      label: t('common.periods.lastMonth'),
-      value: {date_from: getMonthStart(lastMonthEnd), date_to: lastMonthEnd},
-    },
-    ...[4, 12].map(monthCount => ({
-      label: t('common.periods.recentMonths', {monthCount}),
-      value: getRecentMonths(today, monthCount),
-    })),
-    {
-      label: t('common.periods.thisYear'),
-      value: {date_from: `${today.slice(0, 4)}-01-01`, date_to: today},
-    },
-  ];
+  const presets = listPresets(t, today);
   const selected = presets.find(
     preset => preset.value.date_from === value.date_from && preset.value.date_to === value.date_to,
   );

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {useCustomerQuery, useCustomerStatement} from '../../api/customers';
 import {Screen} from '../../components';
 import type {ScreenProps} from '../../navigation/types';
-import {ShareStatementButton} from '../parties/ShareStatementButton';
 import {Statement, type StatementFilters} from '../parties/Statement';
+import {StatementActions} from '../parties/StatementActions';
 
 export function CustomerStatementScreen({route}: ScreenProps<'CustomerStatement'>): ReactElement {
   const {t} = useTranslation();
@@ -17,7 +17,7 @@ export function CustomerStatementScreen({route}: ScreenProps<'CustomerStatement'
   return (
     <Screen
       title={t('parties.statement')}
-      actions={<ShareStatementButton kind="customer" id={id} filters={filters} />}>
+      actions={<StatementActions kind="customer" id={id} filters={filters} />}>
       <Statement
         party={customer}
         entries={entries}

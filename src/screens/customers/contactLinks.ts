@@ -9,5 +9,7 @@ export function buildWhatsAppUrl(phone: string): string {
     return `https://wa.me/${digits}`;
   }
   const national = digits.replace(/^(549?)?0?/, '');
-  return `https://wa.me/549${national.length === 12 ? national.replace(/^(11|\d{3,4}?)15/, '$1') : national}`;
+  const hasMobilePrefix = national.length === 12;
+  const subscriber = hasMobilePrefix ? national.replace(/^(11|\d{3,4}?)15/, '$1') : national;
+  return `https://wa.me/549${subscriber}`;
 }

@@ -33,7 +33,7 @@ export function OrderDetails({order}: {order: Order}): ReactElement {
         <OrderLine key={line.presentation_id} order={order} line={line} />
       ))}
       <OrderAmounts order={order} />
-      <OrderFacts order={order} />
+      <OrderAttributes order={order} />
       <OrderTimeline order={order} />
     </ScrollBody>
   );
@@ -92,7 +92,7 @@ function OrderAmounts({order}: {order: Order}) {
   );
 }
 
-function OrderFacts({order}: {order: Order}) {
+function OrderAttributes({order}: {order: Order}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const getRecordLink = useRecordLink();

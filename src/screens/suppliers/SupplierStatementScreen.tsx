@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {useSupplierQuery, useSupplierStatement} from '../../api/suppliers';
 import {Screen} from '../../components';
 import type {ScreenProps} from '../../navigation/types';
-import {ShareStatementButton} from '../parties/ShareStatementButton';
 import {Statement, type StatementFilters} from '../parties/Statement';
+import {StatementActions} from '../parties/StatementActions';
 
 export function SupplierStatementScreen({route}: ScreenProps<'SupplierStatement'>): ReactElement {
   const {t} = useTranslation();
@@ -17,7 +17,7 @@ export function SupplierStatementScreen({route}: ScreenProps<'SupplierStatement'
   return (
     <Screen
       title={t('parties.statement')}
-      actions={<ShareStatementButton kind="supplier" id={id} filters={filters} />}>
+      actions={<StatementActions kind="supplier" id={id} filters={filters} />}>
       <Statement
         party={supplier}
         entries={entries}

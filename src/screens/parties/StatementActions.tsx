@@ -6,14 +6,14 @@ import {IconButton} from '../../components';
 import {ExportButton} from '../spreadsheets/ExportButton';
 import type {StatementFilters} from './Statement';
 
-interface ShareStatementButtonProps {
+interface StatementActionsProps {
   kind: 'supplier' | 'customer';
   id: string;
   filters: StatementFilters;
 }
 
 /** The top bar actions that share a statement as XLSX or PDF, with the filters on screen. */
-export function ShareStatementButton({kind, id, filters}: ShareStatementButtonProps): ReactElement {
+export function StatementActions({kind, id, filters}: StatementActionsProps): ReactElement {
   const {t} = useTranslation();
   const sharePdf = useDownloadShare(`/${kind}s/{id}/statement/pdf`);
 
