@@ -42,7 +42,7 @@ export function HomeTileSpacer(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  slot: {flexGrow: 1, flexBasis: '34%'},
+  slot: {flexGrow: 1, flexBasis: '47%'},
   tile: {
     minHeight: 116,
     justifyContent: 'space-between',
