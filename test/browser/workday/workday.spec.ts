@@ -23,6 +23,8 @@ test.beforeEach(({phone}) => applyFontScale(phone.page));
 
 test('the administrator invites a user for each job', async ({phone}) => {
   await acceptInvitation(phone, 'administrator');
+  await phone.getField(t('admin.title')).scrollIntoViewIfNeeded();
+  await checkLayout(phone, 'home-last-tiles');
   await phone.pressButton(t('admin.firstSteps.steps.user'));
   for (const roleKey of [
     'accountant',
