@@ -9412,6 +9412,7 @@ components:
         - user
         - register
         - product
+        - price_list
         - customer
         - document
     FirstSteps:

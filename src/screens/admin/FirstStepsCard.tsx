@@ -25,6 +25,7 @@ const stepDefinitions: {step: FirstStep; icon: IconName; permission: Permission}
   {step: 'user', icon: 'account-plus-outline', permission: 'users.manage'},
   {step: 'register', icon: 'cash-register', permission: 'cash.manage'},
   {step: 'product', icon: 'package-variant-closed', permission: 'products.manage'},
+  {step: 'price_list', icon: 'tag-multiple-outline', permission: 'products.prices'},
   {step: 'customer', icon: 'account-group-outline', permission: 'customers.manage'},
   {step: 'document', icon: 'camera-outline', permission: 'invoices.create'},
 ];
