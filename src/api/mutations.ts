@@ -3,7 +3,7 @@ import {v4 as generateUuid} from 'uuid';
 
 import {useDialogs} from '../components/dialogs/useDialogs';
 import {useRuntime, useWorkspace} from '../store/contexts';
-import {ApiError, isRejection} from './errors';
+import {ApiError} from './errors';
 import type {RequestOf, RequestParts, ResponseOf, Route, WriteMethod} from './types';
 
 type Mutation<M extends WriteMethod, R extends Route<M>> = (
@@ -31,27 +31,19 @@ export function useApiMutation<M extends WriteMethod, R extends Route<M>>(
   const {connection} = useRuntime();
   const {api, orgId, queryClient, syncQueue} = useWorkspace();
 
-  async function sendUntilResolved(request: RequestParts): Promise<ResponseOf<M, R>> {
-    const idempotencyKey = generateUuid();
-    do {
-      try {
-        return await api.withIdempotencyKey(idempotencyKey).send(method, route, request);
-      } catch (error) {
-        if (isRejection(error) || hasSecret) {
-          throw error;
-        }
-      }
-    } while (
-      await dialogs.confirm({
-        title: t('sync.unknownOutcomeTitle'),
-        message: t('sync.unknownOutcomeMessage'),
-        confirmLabel: t('common.retry'),
-        cancelLabel: t('sync.retryLater'),
-      })
-    );
+  function confirmRetry(): Promise<boolean> {
+    return dialogs.confirm({
+      title: t('sync.unknownOutcomeTitle'),
+      message: t('sync.unknownOutcomeMessage'),
+      confirmLabel: t('common.retry'),
+      cancelLabel: t('sync.retryLater'),
+    });
+  }
 
-    await syncQueue.addUnconfirmedWrite({orgId, method, route, request, idempotencyKey});
-    throw new ApiError(0, {code: 'write_unconfirmed'});
+  function sendWrite(request: RequestParts): Promise<unknown> {
+    return hasSecret
+      ? api.withIdempotencyKey(generateUuid()).send(method, route, request)
+      : syncQueue.sendOnlineWrite({orgId, method, route, request}, confirmRetry);
   }
 
   return async request => {
@@ -60,7 +52,7 @@ export function useApiMutation<M extends WriteMethod, R extends Route<M>>(
     }
     await syncQueue.resolveUnconfirmedWrites(route);
     try {
-      return await sendUntilResolved(request as RequestParts);
+      return (await sendWrite(request as RequestParts)) as ResponseOf<M, R>;
     } finally {
       queryClient.invalidateQueries();
     }

@@ -25,7 +25,8 @@ export const salespersonSource: ReferenceSource<Schemas['Member']> = {
   permissions: ['orders.view_all'],
   entities: ['user'],
   isIncremental: false,
-  fetchPage: (api, {cursor, limit}) => api.get('/members', {query: {cursor, limit}}),
+  fetchPage: (api, {cursor, limit}) =>
+    api.get('/members', {query: {cursor, limit, permission: 'orders.create'}}),
   describeItem: member => ({id: member.id, companyId: '', searchText: member.full_name}),
 };
 

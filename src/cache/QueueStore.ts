@@ -13,6 +13,8 @@ export interface NewAttachment {
 /** One user's queued writes in SQLite, oldest first, mirrored in a store that screens observe. */
 export class QueueStore {
   readonly state = createStore<{writes: QueuedWrite[]}>(() => ({writes: []}));
+  /** Writes that their form is still sending. They join the queue when it gives up, or after a restart. */
+  private readonly inFlightIds = new Set<string>();
 
   constructor(
     private readonly database: Database,
@@ -33,7 +35,8 @@ export class QueueStore {
       'SELECT data FROM queued_writes WHERE user_id = ? ORDER BY sequence',
       [this.userId],
     );
-    this.state.setState({writes: rows.map(row => JSON.parse(row.data))});
+    const writes: QueuedWrite[] = rows.map(row => JSON.parse(row.data));
+    this.state.setState({writes: writes.filter(({id}) => !this.inFlightIds.has(id))});
   }
 
   /** Inserts write, or replaces the one with its id and keeps that one's position. */
@@ -67,6 +70,21 @@ export class QueueStore {
     }
     const {name, contentType} = file;
     await this.saveWrite({...write, attachment: {field, storageKey, name, contentType}});
+  }
+
+  /** Stores write, and keeps it out of the queue until sendWrite settles. */
+  async saveWriteInFlight<Result>(
+    write: QueuedWrite,
+    sendWrite: () => Promise<Result>,
+  ): Promise<Result> {
+    this.inFlightIds.add(write.id);
+    try {
+      await this.saveWrite(write);
+      return await sendWrite();
+    } finally {
+      this.inFlightIds.delete(write.id);
+      await this.loadWrites();
+    }
   }
 
   async deleteWrite(write: QueuedWrite): Promise<void> {

@@ -1,9 +1,7 @@
-import {v4 as generateUuid} from 'uuid';
-
 import type {ApiClient} from '../api/client';
 import {ApiError, isRejection} from '../api/errors';
 import type {FileStorage} from '../services/types';
-import {isWriteDiscardable, isWriteEditable, type QueuedWrite} from './queuedWrite';
+import {buildWrite, isWriteDiscardable, isWriteEditable, type QueuedWrite} from './queuedWrite';
 import type {NewAttachment, QueueStore} from './QueueStore';
 
 /** How long a form waits for the server before it reports its write as pending. */
@@ -69,17 +67,11 @@ export class SyncQueue {
     isFormOpen,
     ...fields
   }: NewWrite): Promise<WriteOutcome<unknown>> {
-    const write: QueuedWrite = {
-      ...fields,
-      id: replacesId ?? generateUuid(),
-      idempotencyKey: generateUuid(),
-      createdAt: new Date().toISOString(),
-      isUnsent: true,
-    };
+    const write = buildWrite({...fields, isUnsent: true});
     if (replacesId) {
       // The server stores only successes, so the old key accepts a new body unless the old one was posted.
       await this.changeWrite(replacesId, isWriteEditable, ({idempotencyKey}) =>
-        this.store.saveWriteWithFile({...write, idempotencyKey}, attachment),
+        this.store.saveWriteWithFile({...write, id: replacesId, idempotencyKey}, attachment),
       );
     } else {
       await this.store.saveWriteWithFile(write, attachment);
@@ -93,10 +85,15 @@ export class SyncQueue {
     return this.changeWrite(id, isWriteDiscardable, write => this.store.deleteWrite(write));
   }
 
-  async addUnconfirmedWrite(write: WriteRequest & {idempotencyKey: string}): Promise<void> {
-    const createdAt = new Date().toISOString();
-    await this.store.saveWrite({...write, id: generateUuid(), kind: 'unconfirmed', createdAt});
-    this.scheduleRetry();
+  /**
+   * Sends a write that needs a connection, and again while its outcome is unknown and shouldRetry
+   * agrees. The write is stored first, so the queue resolves it if the user gives up or the app is killed.
+   */
+  sendOnlineWrite(request: WriteRequest, shouldRetry: () => Promise<boolean>): Promise<unknown> {
+    const write = buildWrite({...request, kind: 'unconfirmed'});
+    return this.store
+      .saveWriteInFlight(write, () => this.sendUntilResolved(write, shouldRetry))
+      .finally(() => this.scheduleRetry());
   }
 
   /** Rejects while an earlier write to route may have been posted, so that nobody enters it twice. */
@@ -116,6 +113,25 @@ export class SyncQueue {
       .catch(error => console.error('replay queued writes', error))
       .then(() => this.scheduleRetry());
     return this.lastReplay;
+  }
+
+  private async sendUntilResolved(
+    write: QueuedWrite,
+    shouldRetry: () => Promise<boolean>,
+  ): Promise<unknown> {
+    do {
+      try {
+        const record = await this.sendRequest(write);
+        await this.store.deleteWrite(write);
+        return record;
+      } catch (error) {
+        if (isRejection(error)) {
+          await this.store.deleteWrite(write);
+          throw error;
+        }
+      }
+    } while (await shouldRetry());
+    throw new ApiError(0, {code: 'write_unconfirmed'});
   }
 
   private waitForOutcome(
@@ -216,12 +232,17 @@ export class SyncQueue {
       await this.store.saveWrite({...write, request, isUnsent: false});
     }
 
-    const record = await api
-      .withIdempotencyKey(write.idempotencyKey)
-      .send(write.method, write.route, request);
+    const record = await this.sendRequest({...write, request});
     await this.onWriteAccepted(write);
     await this.store.deleteWrite(write);
     this.waiters.get(write.id)?.resolve({status: 'sent', record});
+  }
+
+  private sendRequest(write: QueuedWrite): Promise<unknown> {
+    return this.api
+      .withOrganization(write.orgId)
+      .withIdempotencyKey(write.idempotencyKey)
+      .send(write.method, write.route, write.request);
   }
 
   private async rejectWrite(write: QueuedWrite, error: ApiError): Promise<void> {

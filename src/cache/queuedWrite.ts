@@ -1,3 +1,5 @@
+import {v4 as generateUuid} from 'uuid';
+
 import type {Currency, Entity, RequestParts, Schemas, WriteMethod} from '../api/types';
 
 /** What the list of pending items shows about a write. */
@@ -32,6 +34,13 @@ export interface QueuedWrite<FormValues = unknown> {
   serverErrorCount?: number;
   /** True until the first attempt with a connection, from which the server may have the write. */
   isUnsent?: boolean;
+}
+
+export function buildWrite(
+  fields: Omit<QueuedWrite, 'id' | 'idempotencyKey' | 'createdAt'>,
+): QueuedWrite {
+  const createdAt = new Date().toISOString();
+  return {...fields, id: generateUuid(), idempotencyKey: generateUuid(), createdAt};
 }
 
 /** A write that fails this many times can be discarded: had it committed, its response would be replayed. */

@@ -74,8 +74,7 @@ test('reports a save that is rejected after its form was closed', async () => {
   expect(await screen.findByText(strings.es.common.errors.stale_version)).toBeVisible();
 });
 
-test('retrying after a lost response posts an adjustment once', async () => {
-  const {proxy} = await openSupplier();
+async function submitAdjustmentLosingResponse(proxy: FaultyProxy) {
   await pressButton('Ajustar saldo');
   await fillField('Importe', '1.500');
   await fillField('Motivo', 'Diferencia de cambio');
@@ -83,9 +82,39 @@ test('retrying after a lost response posts an adjustment once', async () => {
 
   proxy.loseNextResponse(/^POST .*adjust$/);
   await pressButton('Ajustar saldo');
+  await screen.findByText('No recibimos la respuesta');
+}
+
+const countAdjustments = (proxy: FaultyProxy) =>
+  proxy.requests.filter(request => request.endsWith('/adjust')).length;
+
+test('retrying after a lost response posts an adjustment once', async () => {
+  const {proxy} = await openSupplier();
+  await submitAdjustmentLosingResponse(proxy);
+
   await pressButton('Reintentar');
 
   expect(await screen.findByText('$ 1.500,00')).toBeVisible();
+});
+
+test('the queue resolves an adjustment that was left pending', async () => {
+  const {proxy, api, id} = await openSupplier();
+  await submitAdjustmentLosingResponse(proxy);
+
+  await pressButton('Dejar pendiente');
+
+  await waitFor(() => expect(countAdjustments(proxy)).toBe(2));
+  expect((await api.get('/suppliers/{id}', {path: {id}})).balances?.ARS).toBe('1500.00');
+});
+
+test('the queue resolves an adjustment whose outcome was unknown when the app closed', async () => {
+  const {device, proxy, api, id} = await openSupplier();
+  await submitAdjustmentLosingResponse(proxy);
+
+  await restartApp(device);
+
+  await waitFor(() => expect(countAdjustments(proxy)).toBe(2));
+  expect((await api.get('/suppliers/{id}', {path: {id}})).balances?.ARS).toBe('1500.00');
 });
 
 test('opens offline and shows the cached list with its age', async () => {
