@@ -27,6 +27,10 @@ func GetOrZero(amount *Amount) decimal.Decimal {
 
 // String formats the amount with two places and a decimal point.
 func (amount Amount) String() string {
+	// Most amounts of a list are zero, and rescaling one allocates.
+	if amount.IsZero() {
+		return "0.00"
+	}
 	return amount.StringFixed(2)
 }
 

@@ -112,23 +112,23 @@ FOR NO KEY UPDATE;
 
 -- name: ListOrderDocuments :many
 -- Each row is an Order of the API, whose fields are named as the columns are.
-SELECT (to_jsonb(o) || jsonb_build_object(
-    'customer_tax_id', c.tax_id, 'customer_address', c.address, 'customer_phone', c.phone,
-    'price_list_name', (SELECT l.name FROM price_lists l WHERE l.id = o.price_list_id),
-    'lines', ARRAY(
-        SELECT to_jsonb(l) || jsonb_build_object('product_name', p.name, 'base_unit', p.base_unit, 'presentation_name', s.name)
-        FROM order_lines l JOIN products p ON p.id = l.product_id JOIN presentations s ON s.id = l.presentation_id
-        WHERE l.order_id = o.id ORDER BY l.position
-    ),
-    'timeline', ARRAY(SELECT to_jsonb(e) FROM order_events e WHERE e.order_id = o.id ORDER BY e.sequence),
-    'allocations', ARRAY(
-        SELECT to_jsonb(a) || jsonb_build_object('payment_number', (SELECT p.number FROM payments p WHERE p.id = a.payment_id))
-        FROM current_allocations a WHERE a.order_id = o.id ORDER BY a.payment_id
-    )
-))::jsonb
-FROM orders o JOIN parties c ON c.id = o.customer_id
-WHERE o.id = ANY(ARRAY(SELECT unnest(@ids::uuid[]))) AND o.company_id = ANY(ARRAY(SELECT unnest(@company_ids::uuid[])))
-ORDER BY o.date DESC, o.id DESC;
+SELECT to_json(document)::json FROM (
+    SELECT o.*, c.tax_id AS customer_tax_id, c.address AS customer_address, c.phone AS customer_phone,
+        (SELECT l.name FROM price_lists l WHERE l.id = o.price_list_id) AS price_list_name,
+        ARRAY(SELECT to_json(line) FROM (
+            SELECT l.*, p.name AS product_name, p.base_unit, s.name AS presentation_name
+            FROM order_lines l JOIN products p ON p.id = l.product_id JOIN presentations s ON s.id = l.presentation_id
+            WHERE l.order_id = o.id
+        ) line ORDER BY line.position) AS lines,
+        ARRAY(SELECT to_json(e) FROM order_events e WHERE e.order_id = o.id ORDER BY e.sequence) AS timeline,
+        ARRAY(SELECT to_json(allocation) FROM (
+            SELECT a.*, (SELECT p.number FROM payments p WHERE p.id = a.payment_id) AS payment_number
+            FROM current_allocations a WHERE a.order_id = o.id
+        ) allocation ORDER BY allocation.payment_id) AS allocations
+    FROM orders o JOIN parties c ON c.id = o.customer_id
+    WHERE o.id = ANY(ARRAY(SELECT unnest(@ids::uuid[]))) AND o.company_id = ANY(ARRAY(SELECT unnest(@company_ids::uuid[])))
+) document
+ORDER BY document.date DESC, document.id DESC;
 
 -- name: ListOpenOrders :many
 -- later_debt is what was charged to the account, other than by orders, after the order's delivery.
@@ -183,18 +183,18 @@ UPDATE payments SET status = 'void', void_reason = @reason::text, version = vers
 
 -- name: ListPaymentDocuments :many
 -- Each row is a Payment of the API, whose fields are named as the columns are.
-SELECT (to_jsonb(p) || jsonb_build_object(
-    'check', p.check_details,
-    'customer_name', (SELECT c.name FROM parties c WHERE c.id = p.customer_id),
-    'register_name', (SELECT r.name FROM registers r WHERE r.id = p.register_id),
-    'allocations', ARRAY(
-        SELECT to_jsonb(a) || jsonb_build_object('order_number', (SELECT o.number FROM orders o WHERE o.id = a.order_id))
-        FROM current_allocations a WHERE a.payment_id = p.id ORDER BY a.order_id
-    )
-))::jsonb
-FROM payments p
-WHERE p.id = ANY(ARRAY(SELECT unnest(@ids::uuid[]))) AND p.company_id = ANY(ARRAY(SELECT unnest(@company_ids::uuid[])))
-ORDER BY p.date DESC, p.id DESC;
+SELECT to_json(document)::json FROM (
+    SELECT p.*, p.check_details AS "check",
+        (SELECT c.name FROM parties c WHERE c.id = p.customer_id) AS customer_name,
+        (SELECT r.name FROM registers r WHERE r.id = p.register_id) AS register_name,
+        ARRAY(SELECT to_json(allocation) FROM (
+            SELECT a.*, (SELECT o.number FROM orders o WHERE o.id = a.order_id) AS order_number
+            FROM current_allocations a WHERE a.payment_id = p.id
+        ) allocation ORDER BY allocation.order_id) AS allocations
+    FROM payments p
+    WHERE p.id = ANY(ARRAY(SELECT unnest(@ids::uuid[]))) AND p.company_id = ANY(ARRAY(SELECT unnest(@company_ids::uuid[])))
+) document
+ORDER BY document.date DESC, document.id DESC;
 
 -- name: SumDailyPayments :many
 SELECT method, currency, sum(amount)::numeric AS amount FROM payments
