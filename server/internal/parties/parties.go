@@ -45,7 +45,7 @@ func GetParty(ctx context.Context, querier postgres.Querier, kind commonapi.Enti
 	row, err := db.New(querier).GetParty(ctx, db.GetPartyParams{
 		ID: id, Kind: string(kind), CompanyIDs: access.GetScope(ctx).CompanyIDs,
 	})
-	return mapParty(db.ListPartiesRow(row)), postgres.WrapLookupError(err, kind, id)
+	return mapParty(db.ListPartyPageRow(row)), postgres.WrapLookupError(err, kind, id)
 }
 
 // GetAccountHolder identifies party to the account ledger.
@@ -69,21 +69,12 @@ func (s *Service) listParties(
 	if err != nil {
 		return api.PartyPage{}, err
 	}
-	rows, err := s.listPartyRows(ctx, db.ListPartiesParams{
-		CompanyIDs:   scope.FilterCompanies(params.CompanyID),
-		Kind:         string(kind),
-		Archived:     optional.GetOr(params.Archived, false),
-		ChangedSince: params.ChangedSince,
-		Search:       postgres.BuildSearchPattern(params.Search),
-		AfterName:    page.After.Name,
-		AfterID:      page.After.ID,
-		RowLimit:     page.RowLimit,
-	})
+	rows, err := s.listPartyRows(ctx, kind, params, page)
 	if err != nil {
 		return api.PartyPage{}, fmt.Errorf("list parties of kind %s: %w", kind, err)
 	}
 
-	items, nextCursor := pagination.Build(page, rows, mapParty, func(row db.ListPartiesRow) pagination.NameKey {
+	items, nextCursor := pagination.Build(page, rows, mapParty, func(row db.ListPartyPageRow) pagination.NameKey {
 		return pagination.NameKey{Name: row.Party.SearchText, ID: row.Party.ID}
 	})
 	if !scope.HasPermission(balancePermissions[kind]...) {
@@ -94,20 +85,36 @@ func (s *Service) listParties(
 	return api.PartyPage{Items: items, NextCursor: nextCursor}, nil
 }
 
-func (s *Service) listPartyRows(ctx context.Context, params db.ListPartiesParams) ([]db.ListPartiesRow, error) {
-	hasSearch := params.Search != nil && *params.Search != "%%"
-	if hasSearch || params.ChangedSince != nil || params.Archived {
-		return db.New(s.runner.Pool).ListParties(ctx, params)
+func (s *Service) listPartyRows(
+	ctx context.Context, kind commonapi.Entity, params api.ListSuppliersParams, page pagination.Page[pagination.NameKey],
+) ([]db.ListPartyPageRow, error) {
+	queries, companyIDs := db.New(s.runner.Pool), access.GetScope(ctx).FilterCompanies(params.CompanyID)
+	isArchived := optional.GetOr(params.Archived, false)
+	switch {
+	case params.ChangedSince != nil:
+		return convertRows(queries.ListChangedParties(ctx, db.ListChangedPartiesParams{
+			CompanyIDs: companyIDs, Kind: string(kind), ChangedSince: *params.ChangedSince,
+			AfterName: page.After.Name, AfterID: page.After.ID, RowLimit: page.RowLimit,
+		}))
+	case params.Search != nil || isArchived:
+		return convertRows(queries.ListParties(ctx, db.ListPartiesParams{
+			CompanyIDs: companyIDs, Kind: string(kind), Archived: isArchived, Search: postgres.BuildSearchPattern(params.Search),
+			AfterName: page.After.Name, AfterID: page.After.ID, RowLimit: page.RowLimit,
+		}))
+	default:
+		return queries.ListPartyPage(ctx, db.ListPartyPageParams{
+			CompanyIDs: companyIDs, Kind: string(kind),
+			AfterName: page.After.Name, AfterID: page.After.ID, RowLimit: page.RowLimit,
+		})
 	}
-	pageRows, err := db.New(s.runner.Pool).ListPartyPage(ctx, db.ListPartyPageParams{
-		CompanyIDs: params.CompanyIDs, Kind: params.Kind, AfterName: params.AfterName, AfterID: params.AfterID,
-		RowLimit: params.RowLimit,
-	})
-	rows := make([]db.ListPartiesRow, len(pageRows))
-	for index, row := range pageRows {
-		rows[index] = db.ListPartiesRow(row)
+}
+
+func convertRows[Row db.ListPartiesRow | db.ListChangedPartiesRow](rows []Row, err error) ([]db.ListPartyPageRow, error) {
+	converted := make([]db.ListPartyPageRow, len(rows))
+	for index, row := range rows {
+		converted[index] = db.ListPartyPageRow(row)
 	}
-	return rows, err
+	return converted, err
 }
 
 func (s *Service) listStatement(
@@ -119,7 +126,7 @@ func (s *Service) listStatement(
 	return account.ListStatement(ctx, s.runner.Pool, id, params)
 }
 
-func mapParty(row db.ListPartiesRow) api.Party {
+func mapParty(row db.ListPartyPageRow) api.Party {
 	party := row.Party
 	result := api.Party{
 		ID:              party.ID,

@@ -3,16 +3,26 @@ SELECT sqlc.embed(parties), a.ars_balance, a.usd_balance
 FROM unnest(@company_ids::uuid[]) AS scope (company_id)
 CROSS JOIN LATERAL (
     SELECT * FROM parties p
-    WHERE p.company_id = scope.company_id AND p.kind = @kind
-        AND CASE WHEN sqlc.narg(changed_since)::bigint IS NULL THEN p.archived = @archived::boolean
-            ELSE greatest(p.change_id, (SELECT change_id FROM accounts WHERE party_id = p.id)) >= sqlc.narg(changed_since)::bigint
-        END
+    WHERE p.company_id = scope.company_id AND p.kind = @kind AND p.archived = @archived::boolean
         AND (p.search_text, p.id) > (@after_name::text, @after_id::uuid)
         AND (sqlc.narg(search)::text IS NULL OR p.search_text LIKE normalize_search(sqlc.narg(search)))
     ORDER BY p.search_text, p.id
     LIMIT @row_limit::integer
 ) parties
 JOIN accounts a ON a.party_id = parties.id
+ORDER BY parties.search_text, parties.id
+LIMIT @row_limit::integer;
+
+-- name: ListChangedParties :many
+SELECT sqlc.embed(parties), a.ars_balance, a.usd_balance
+FROM parties JOIN accounts a ON a.party_id = parties.id
+WHERE parties.company_id = ANY(@company_ids::uuid[]) AND parties.kind = @kind
+    AND (parties.search_text, parties.id) > (@after_name::text, @after_id::uuid)
+    AND parties.id IN (
+        SELECT p.id FROM parties p WHERE p.company_id = ANY(@company_ids::uuid[]) AND p.change_id >= @changed_since::bigint
+        UNION ALL
+        SELECT changed.party_id FROM accounts changed WHERE changed.change_id >= @changed_since::bigint
+    )
 ORDER BY parties.search_text, parties.id
 LIMIT @row_limit::integer;
 

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"strings"
-	"time"
 
 	"github.com/jackc/pgx/v5"
 
@@ -59,7 +58,7 @@ func buildTotalSources(query *listQuery, scope access.Scope, params api.GetOrder
 
 	start := optional.GetOr(params.DateFrom, calendar.MinDate)
 	end := optional.GetOr(params.DateTo, calendar.MaxDate).AddDays(1)
-	startMonth, endMonth := getMonthStart(start.AddDays(-1), 1), getMonthStart(end, 0)
+	startMonth, endMonth := start.AddDays(-1).GetMonthStart(1), end.GetMonthStart(0)
 	needsOrderColumns := params.CustomerID != nil || params.ProductID != nil || params.DueFrom != nil ||
 		params.DueTo != nil || params.DriverID != nil || hasDriverScope(scope)
 	if needsOrderColumns || !startMonth.Before(endMonth) {
@@ -70,12 +69,6 @@ func buildTotalSources(query *listQuery, scope access.Scope, params api.GetOrder
 		selectRange("r.order_count, r.total FROM order_monthly_totals r", "r.month", startMonth, endMonth),
 		selectRange(orderSource, "r.date", endMonth, end),
 	}
-}
-
-// getMonthStart returns the first day of the month that is monthOffset months after that of date.
-func getMonthStart(date calendar.Date, monthOffset time.Month) calendar.Date {
-	year, month, _ := date.GetStart(time.UTC).Date()
-	return calendar.NewDate(year, month+monthOffset, 1)
 }
 
 func scanTotal(row pgx.CollectableRow) (total api.OrderTotal, err error) {

@@ -27,6 +27,7 @@ func ListMovements(
 		DateFrom:      optional.GetOr(params.DateFrom, calendar.MinDate),
 		AfterDate:     page.After.Date,
 		AfterSequence: page.After.Sequence,
+		NextMonth:     page.After.Date.GetMonthStart(1),
 		RowLimit:      page.RowLimit,
 	})
 	if err != nil {

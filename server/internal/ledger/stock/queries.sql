@@ -33,7 +33,8 @@ RETURNING stock;
 SELECT coalesce(sum(qty), 0)::numeric FROM stock_movements WHERE product_id = @product_id AND date > @date;
 
 -- name: ListMovements :many
--- A movement's running stock is the current stock less every movement after it.
+-- A movement's running stock is the current stock less every movement after it. Months after the cursor's are
+-- read from their totals.
 WITH page AS (
     SELECT * FROM stock_movements m
     WHERE m.product_id = @product_id AND m.date >= @date_from::date
@@ -44,8 +45,13 @@ WITH page AS (
 SELECT page.*, (
     (SELECT l.stock FROM stock_levels l WHERE l.product_id = @product_id)
     - (
+        SELECT coalesce(sum(t.qty), 0) FROM stock_monthly_totals t
+        WHERE t.product_id = @product_id AND t.month >= @next_month::date
+    )
+    - (
         SELECT coalesce(sum(m.qty), 0) FROM stock_movements m
-        WHERE m.product_id = @product_id AND (m.date, m.sequence) >= (@after_date::date, @after_sequence::bigint)
+        WHERE m.product_id = @product_id AND m.date >= @after_date::date AND m.date < @next_month::date
+            AND (m.date, m.sequence) >= (@after_date::date, @after_sequence::bigint)
     )
     - sum(page.qty) OVER (ORDER BY page.date DESC, page.sequence DESC) + page.qty
 )::numeric AS running_stock
@@ -56,4 +62,12 @@ ORDER BY page.date DESC, page.sequence DESC;
 SELECT coalesce(l.product_id, m.product_id)::uuid
 FROM stock_levels l
 FULL JOIN (SELECT product_id, sum(qty) AS stock FROM stock_movements GROUP BY product_id) m ON m.product_id = l.product_id
-WHERE coalesce(l.stock, 0) <> coalesce(m.stock, 0);
+WHERE coalesce(l.stock, 0) <> coalesce(m.stock, 0)
+UNION
+SELECT differences.product_id FROM (
+    SELECT * FROM stock_monthly_totals
+    UNION ALL
+    SELECT product_id, date_trunc('month', date::timestamp)::date, -qty FROM stock_movements
+) differences
+GROUP BY differences.product_id, differences.month
+HAVING sum(differences.qty) <> 0;

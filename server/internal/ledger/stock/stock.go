@@ -119,7 +119,7 @@ func LockStock(
 	return current.Sub(laterQty), nil
 }
 
-// ListInconsistentProducts returns the products whose stored stock differs from the sum of their movements.
+// ListInconsistentProducts returns the products whose stored stock or monthly totals differ from their movements.
 func ListInconsistentProducts(ctx context.Context, querier postgres.Querier) ([]uuid.UUID, error) {
 	return db.New(querier).ListInconsistentProducts(ctx)
 }

@@ -49,6 +49,12 @@ func (d Date) AddDays(dayCount int) Date {
 	return Date{d.midnightUTC.AddDate(0, 0, dayCount)}
 }
 
+// GetMonthStart returns the first day of the month that is monthOffset months after that of d.
+func (d Date) GetMonthStart(monthOffset int) Date {
+	year, month, _ := d.midnightUTC.Date()
+	return NewDate(year, month+time.Month(monthOffset), 1)
+}
+
 // CountDaysSince returns the number of days from other to d.
 func (d Date) CountDaysSince(other Date) int {
 	return int((d.midnightUTC.Unix() - other.midnightUTC.Unix()) / (24 * 60 * 60))
