@@ -95,6 +95,8 @@ func (s *Service) renderSignaturePage(
 		},
 		Notes:     []string{"El SHA-256 identifica el archivo original del recibo, que se reproduce en las páginas anteriores."},
 		Signature: &pdf.Signature{Label: scope.UserName, Image: drawing},
+
+		OmitsPageNumbers: true,
 	})
 }
 

@@ -38,6 +38,14 @@ func TestSignPayStub_AppendsTheRecordToTheSignedCopy(t *testing.T) {
 	}
 }
 
+func TestSignPayStub_LeavesTheSignaturePageUnnumbered(t *testing.T) {
+	f := createFixture(t)
+
+	stub := f.user.Post(t, f.createSentStub(t)+"/sign", buildSignature(t, f.user, 400)).RequireOK(t)
+
+	require.NotContains(t, apitest.ReadPDFText(t, f.officer.DownloadFile(t, stub.GetString("signed_file_key"))), "Página")
+}
+
 func TestSignPayStub_KeepsACommentOfManyLinesOnTheSignaturePage(t *testing.T) {
 	f := createFixture(t)
 	body := buildSignature(t, f.user, 400).With(apitest.Object{"comment": strings.Repeat("Día trabajado y no pagado\n", 70)})

@@ -41,6 +41,8 @@ type Document struct {
 	Totals    []Fact
 	Notes     []string
 	Signature *Signature
+	// OmitsPageNumbers is for a document that is appended to another file, where its first page is not page 1.
+	OmitsPageNumbers bool
 }
 
 // Issuer is the company on the letterhead.
@@ -73,7 +75,7 @@ func Render(document Document) ([]byte, error) {
 	r.SetAutoPageBreak(true, 297-contentEnd)
 	r.SetDrawColor(196, 212, 255)
 	r.SetFillColor(230, 236, 253)
-	r.SetFooterFunc(r.drawFooter)
+	r.SetFooterFunc(func() { r.drawFooter(document) })
 
 	r.AddPage()
 	r.drawLetterhead(document)
@@ -185,8 +187,12 @@ func (r renderer) drawSignature(signature Signature) {
 	r.drawText(x, width, "", bodySize, "C", signature.Label)
 }
 
-func (r renderer) drawFooter() {
+func (r renderer) drawFooter(document Document) {
+	text := "Hornero"
+	if !document.OmitsPageNumbers {
+		text += fmt.Sprintf(" · Página %d", r.PageNo())
+	}
 	r.SetY(-margin)
 	r.SetFont(fontFamily, "", 8)
-	r.CellFormat(contentWidth, lineHeight, fmt.Sprintf("Hornero · Página %d", r.PageNo()), "", 0, "C", false, 0, "")
+	r.CellFormat(contentWidth, lineHeight, text, "", 0, "C", false, 0, "")
 }

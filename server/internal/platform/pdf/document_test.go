@@ -34,3 +34,9 @@ func TestRender_RepeatsTheHeaderOnEachPage(t *testing.T) {
 	require.Len(t, pages, 2)
 	require.Contains(t, pages[1].JoinWords(), "Concepto")
 }
+
+func TestRender_NumbersEachPage(t *testing.T) {
+	pages := renderPages(t, Document{Notes: slices.Repeat([]string{"Harina"}, 60)})
+
+	require.Contains(t, pages[1].JoinWords(), "Página 2")
+}

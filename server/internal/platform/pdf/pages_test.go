@@ -28,14 +28,8 @@ func buildPixels(pageNumber int) string {
 func buildSharedResourcesPDF() []byte {
 	var objects, pageReferences, resources strings.Builder
 	writeStream := func(number int, entries, content string) {
-		fmt.Fprintf(
-			&objects,
-			"%d 0 obj\n<<%s/Length %d>>\nstream\n%s\nendstream\nendobj\n",
-			number,
-			entries,
-			len(content),
-			content,
-		)
+		fmt.Fprintf(&objects, "%d 0 obj\n<<%s/Length %d>>\nstream\n%s\nendstream\nendobj\n",
+			number, entries, len(content), content)
 	}
 	for page := 1; page <= 3; page++ {
 		first := 10 * page
@@ -79,13 +73,8 @@ func TestExtractPage_HoldsNoTextOrImageOfOtherPages(t *testing.T) {
 
 		content := inflateStreams(t, data)
 		for page := 1; page <= 3; page++ {
-			hasText, hasImage := strings.Contains(
-				content,
-				fmt.Sprintf("777000%d", page),
-			), strings.Contains(
-				content,
-				buildPixels(page),
-			)
+			hasText := strings.Contains(content, fmt.Sprintf("777000%d", page))
+			hasImage := strings.Contains(content, buildPixels(page))
 			assert.Equal(t, page == extracted, hasText, "text of page %d in page %d", page, extracted)
 			assert.Equal(t, page == extracted, hasImage, "image of page %d in page %d", page, extracted)
 		}
