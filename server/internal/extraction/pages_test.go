@@ -23,6 +23,15 @@ func TestCopies_AreOneInvoice(t *testing.T) {
 	assertFields(t, ordinaryFields, invoices[0].Result)
 }
 
+func TestInvoiceWithoutAQRCode_IgnoresTheCodeOnAnotherInvoicesCopy(t *testing.T) {
+	otherInvoice := sample.NewInvoice("30716543214").BuildPage()
+
+	invoices := extractFiles(t, extraction.Hints{}, renderPDF(t, otherInvoice, ordinaryPage, otherInvoice))
+
+	require.Len(t, invoices, 2)
+	assertFields(t, ordinaryFields, invoices[1].Result)
+}
+
 func TestTotals_OnTheLastPage(t *testing.T) {
 	result := extractPages(t, sample.ParseGrid(header), sample.ParseGrid(header+totals+footer))
 

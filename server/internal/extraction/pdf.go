@@ -57,12 +57,28 @@ func (e *Extractor) extractPDF(ctx context.Context, data []byte, hints Hints) ([
 		if index+1 < len(groups) {
 			lastPage = groups[index+1][0].Number - 1
 		}
-		if invoices[index], err = reader.readInvoice(ctx, group, firstPage, lastPage); err != nil {
+		outerPageNumbers := slices.Compact([]int{group[0].Number, findLastOwnPage(pages, group, lastPage)})
+		result, err := reader.resolvePages(ctx, group, outerPageNumbers)
+		if err != nil {
+			return nil, err
+		}
+		if invoices[index], err = reader.buildInvoice(ctx, result, firstPage, lastPage); err != nil {
 			return nil, err
 		}
 		firstPage = lastPage + 1
 	}
 	return invoices, nil
+}
+
+// findLastOwnPage returns the number of the last page up to lastPage that is in group or has no text. The other
+// pages belong to another invoice, as when a file has every ORIGINAL followed by every DUPLICADO.
+func findLastOwnPage(pages, group []*layout.Page, lastPage int) int {
+	for _, page := range slices.Backward(pages) {
+		if page.Number == lastPage && !slices.Contains(group, page) {
+			lastPage--
+		}
+	}
+	return lastPage
 }
 
 // readPages returns the text layer of each page. When the first page is a scan, every scanned page is recognized.
@@ -91,23 +107,19 @@ func (r pdfReader) readPages(ctx context.Context) ([]*layout.Page, error) {
 	return pages, nil
 }
 
-// readInvoice resolves one invoice, with its page numbers counted from firstPage.
-func (r pdfReader) readInvoice(ctx context.Context, pages []*layout.Page, firstPage, lastPage int) (Invoice, error) {
-	result, err := r.resolvePages(ctx, pages, slices.Compact([]int{pages[0].Number, lastPage}))
-	if err != nil {
-		return Invoice{}, err
-	}
+// buildInvoice returns result as the invoice on pages firstPage to lastPage, with page numbers counted from firstPage.
+func (r pdfReader) buildInvoice(ctx context.Context, result Result, firstPage, lastPage int) (Invoice, error) {
 	for fieldPath, region := range result.Provenance.Regions {
 		region.Page -= firstPage - 1
 		result.Provenance.Regions[fieldPath] = region
 	}
 	result.Provenance.PageCount = lastPage - firstPage + 1
 
-	invoice := Invoice{Result: result}
-	if result.Provenance.PageCount < r.document.PageCount {
-		invoice.SplitPDF, err = r.document.CopyPages(ctx, firstPage, lastPage)
+	if result.Provenance.PageCount == r.document.PageCount {
+		return Invoice{Result: result}, nil
 	}
-	return invoice, err
+	splitPDF, err := r.document.CopyPages(ctx, firstPage, lastPage)
+	return Invoice{Result: result, SplitPDF: splitPDF}, err
 }
 
 // resolvePages adds evidence from outerPageNumbers in order of cost: their QR code, and then, while values are

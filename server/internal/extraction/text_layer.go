@@ -32,8 +32,7 @@ func convertWords(page poppler.Page) []layout.Fragment {
 				Left: box.Left / page.Width, Top: box.Top / page.Height,
 				Right: box.Right / page.Width, Bottom: box.Bottom / page.Height,
 			}
-			fragment.Characters = append(fragment.Characters,
-				layout.Character{Value: value, Box: box, Region: region, Probability: 1})
+			fragment.Characters = append(fragment.Characters, layout.Character{Value: value, Box: box, Region: region})
 		}
 		fragments = append(fragments, fragment)
 	}

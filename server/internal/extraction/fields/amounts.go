@@ -15,7 +15,7 @@ func convertCents(value cents) money.Amount {
 	return money.NewAmount(decimal.New(int64(value), -2))
 }
 
-// getConfidence returns how far the arithmetic vouches for the parts of the solution.
+// getConfidence returns the confidence that the arithmetic gives the parts of the solution.
 func (s solution) getConfidence() float64 {
 	if !s.isBalanced {
 		return confidenceDoubtful
@@ -48,9 +48,9 @@ func (r *resolver) recordAmounts(s solution) {
 	total := replaceValue(s.total, convertCents(s.total.value))
 	switch {
 	case !total.isFound():
-	case r.code.Total.IsPositive() && !total.isFromQR:
+	case r.qrCode.Total.IsPositive() && !total.isFromQR:
 		total.confidence = confidenceDoubtful
-		r.result.Provenance.ConflictingQRTotal = new(money.NewAmount(r.code.Total))
+		r.result.Provenance.ConflictingQRTotal = new(money.NewAmount(r.qrCode.Total))
 	case s.isBalanced:
 		total.confidence = max(total.confidence, confidence)
 	case total.confidence < confidenceConfirmed:

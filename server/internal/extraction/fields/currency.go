@@ -23,10 +23,10 @@ var (
 )
 
 func (r *resolver) readCurrency(total layout.Span) reading[commonapi.Currency] {
-	if currency, isKnown := currencyCodes[r.code.CurrencyCode]; isKnown {
+	if currency, isKnown := currencyCodes[r.qrCode.CurrencyCode]; isKnown {
 		return reading[commonapi.Currency]{value: currency, confidence: confidenceConfirmed, isFromQR: true}
 	}
-	if r.code.CurrencyCode != "" {
+	if r.qrCode.CurrencyCode != "" {
 		// The books hold only pesos and dollars, so the reviewer must convert any other currency.
 		return reading[commonapi.Currency]{}
 	}
@@ -45,8 +45,8 @@ func (r *resolver) readCurrency(total layout.Span) reading[commonapi.Currency] {
 
 // readExchangeRate returns pesos per dollar.
 func (r *resolver) readExchangeRate() reading[decimal.Decimal] {
-	if r.code.ExchangeRate.GreaterThan(minPlausibleDollarRate) {
-		return reading[decimal.Decimal]{value: r.code.ExchangeRate, confidence: confidenceConfirmed, isFromQR: true}
+	if r.qrCode.ExchangeRate.GreaterThan(minPlausibleDollarRate) {
+		return reading[decimal.Decimal]{value: r.qrCode.ExchangeRate, confidence: confidenceConfirmed, isFromQR: true}
 	}
 	for _, match := range layout.FindMatches(r.pages, exchangeRatePattern) {
 		rate := decimal.RequireFromString(fiscal.KeepDigits(match.Groups[0]) + "." + match.Groups[1])

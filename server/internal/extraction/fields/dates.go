@@ -134,7 +134,7 @@ func (r *resolver) readDates(number, authorization layout.Span) invoiceDates {
 	}
 
 	dates := invoiceDates{
-		issue:               chooseConfirmed(issue, r.code.Date, calendar.Date{}),
+		issue:               chooseConfirmed(issue, r.qrCode.Date, calendar.Date{}),
 		authorizationExpiry: chooseConfirmed(expiry, calendar.Date{}, r.barcode.authorizationExpiry),
 		paymentDue:          chooseBest(due),
 	}

@@ -30,15 +30,14 @@ var (
 	labelledNumberPattern      = regexp.MustCompile(`(?:nr[o0]|numero|no)\D{0,8}(\d{8})(?:\D|$)`)
 	numberSignPattern          = regexp.MustCompile(`(?:^|[^a-z])(?:n[o?9]?|nro|num|numero|[abcm])[^a-z\d]*$`)
 	authorizationCodePattern   = regexp.MustCompile(`(?:^|\D)(\d{14}|\d{4}[ -]\d{10}|\d{13}-\d)(?:\D|$)`)
-	authorizationLabel         = regexp.MustCompile(
-		`(?:^|[^a-z])c[. ]*a[. ]*(?:e[. ]*a?|[il1])[. ]*(?:n[a-z]{0,5})?(?:[^a-z]|$)`,
-	)
+	authorizationLabelPattern  = regexp.MustCompile(
+		`(?:^|[^a-z])c[. ]*a[. ]*(?:e[. ]*a?|[il1])[. ]*(?:n[a-z]{0,5})?(?:[^a-z]|$)`)
 )
 
 func (r *resolver) readNumber() reading[voucherNumber] {
 	var stated voucherNumber
-	if r.code.PointOfSale != 0 && r.code.Number != 0 {
-		stated = voucherNumber{r.code.PointOfSale, r.code.Number}
+	if r.qrCode.PointOfSale != 0 && r.qrCode.Number != 0 {
+		stated = voucherNumber{r.qrCode.PointOfSale, r.qrCode.Number}
 	}
 	candidates := listNumbers(r.pages)
 	for index := range candidates {
@@ -122,7 +121,7 @@ func (r *resolver) readAuthorizationCode() reading[string] {
 		leftText := getLeftText(match.Span, longNumberPattern)
 		switch {
 		case candidate.value[0] == '0' || newLabel(leftText).hasAny("cesp", "pago", "cuenta", "cliente"):
-		case authorizationLabel.MatchString(leftText) || authorizationLabel.MatchString(getTextAbove(match.Span)):
+		case authorizationLabelPattern.MatchString(leftText) || authorizationLabelPattern.MatchString(getTextAbove(match.Span)):
 			candidate.score = 4
 		case match.GetVerticalPosition() > 0.75:
 			candidate.score = 0
@@ -130,7 +129,7 @@ func (r *resolver) readAuthorizationCode() reading[string] {
 		candidates = append(candidates, candidate)
 	}
 
-	best := chooseConfirmed(candidates, r.code.AuthorizationCode, r.barcode.authorizationCode)
+	best := chooseConfirmed(candidates, r.qrCode.AuthorizationCode, r.barcode.authorizationCode)
 	if best.confidence == confidenceUnconfirmed {
 		// Barcode digits that were only partly read still repeat the code.
 		if len(layout.FindMatches(r.pages, regexp.MustCompile(`\d{4}`+best.value))) > 0 {

@@ -21,7 +21,7 @@ var (
 func (r *resolver) readTaxIDs() (supplier, recipient reading[string]) {
 	printed := r.listTaxIDs()
 
-	supplier = chooseConfirmed(r.scoreIssuers(printed), r.code.IssuerTaxID, r.barcode.issuerTaxID)
+	supplier = chooseConfirmed(r.scoreIssuers(printed), r.qrCode.IssuerTaxID, r.barcode.issuerTaxID)
 	switch {
 	case !supplier.isFound():
 	case fiscal.ValidateTaxID(supplier.value) != nil:
@@ -43,7 +43,7 @@ func (r *resolver) readTaxIDs() (supplier, recipient reading[string]) {
 		}
 		recipientCandidates = append(recipientCandidates, candidate)
 	}
-	return supplier, chooseConfirmed(recipientCandidates, r.code.RecipientTaxID, "")
+	return supplier, chooseConfirmed(recipientCandidates, r.qrCode.RecipientTaxID, "")
 }
 
 // listTaxIDs returns the numbers that have a valid check digit or a CUIT label.
@@ -74,9 +74,9 @@ func (r *resolver) repairTaxID(taxID string, span layout.Span) string {
 	for knownTaxID := range r.hints.Suppliers {
 		knownTaxIDs = append(knownTaxIDs, knownTaxID)
 	}
-	near := slices.DeleteFunc(knownTaxIDs, func(known string) bool { return measureSubstringDistance(taxID, known) > 1 })
-	if len(near) == 1 {
-		return near[0]
+	matches := slices.DeleteFunc(knownTaxIDs, func(known string) bool { return measureSubstringDistance(taxID, known) > 1 })
+	if len(matches) == 1 {
+		return matches[0]
 	}
 	return taxID
 }

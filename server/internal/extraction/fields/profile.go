@@ -8,7 +8,7 @@ import (
 	api "hornero/api/invoicesapi"
 )
 
-// Profile is what reviewers' approvals have taught about one supplier's invoices. It is stored as JSON.
+// Profile holds the values derived from one supplier's approved invoices. It is stored as JSON.
 type Profile struct {
 	// PrintedName is the name as it is read from the header. It identifies the supplier when the tax ID is unreadable.
 	PrintedName string `json:"printed_name"`

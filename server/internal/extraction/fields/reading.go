@@ -55,8 +55,8 @@ func chooseBest[T comparable](candidates []reading[T]) reading[T] {
 			best.confidence = confidenceDoubtful
 		}
 	}
-	for _, rival := range candidates {
-		if rival.value != best.value && getRank(rival) > getRank(best)-0.5 {
+	for _, other := range candidates {
+		if other.value != best.value && getRank(other) > getRank(best)-0.5 {
 			return best
 		}
 	}

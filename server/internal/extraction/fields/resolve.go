@@ -44,10 +44,10 @@ type Result struct {
 	IsComplete bool `json:"-"`
 }
 
-// resolver holds the evidence of one invoice. code, barcode and profile are zero when there is none.
+// resolver holds the evidence of one invoice. qrCode, barcode and profile are zero when there is none.
 type resolver struct {
 	pages   []*layout.Page
-	code    qr.Payload
+	qrCode  qr.Payload
 	barcode barcode
 	hints   Hints
 	profile Profile
@@ -58,7 +58,7 @@ type resolver struct {
 func Resolve(evidence Evidence, hints Hints) Result {
 	r := &resolver{
 		pages:   evidence.Pages,
-		code:    optional.GetOr(evidence.QR, qr.Payload{}),
+		qrCode:  optional.GetOr(evidence.QR, qr.Payload{}),
 		barcode: findBarcode(evidence.Pages),
 		hints:   hints,
 		result: Result{

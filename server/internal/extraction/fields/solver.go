@@ -111,7 +111,7 @@ func isPlausible(total cents, base taxBase, additions additionSet) bool {
 
 // listTotals returns the candidates for the total, best first.
 func (r *resolver) listTotals(amounts []printedAmount) []reading[cents] {
-	qrTotal, spelledTotal := cents(r.code.Total.Shift(2).IntPart()), findSpelledTotal(r.pages)
+	qrTotal, spelledTotal := cents(r.qrCode.Total.Shift(2).IntPart()), findSpelledTotal(r.pages)
 	byValue := indexByValue(amounts, roleTotal)
 	for _, value := range []cents{qrTotal, spelledTotal} {
 		if _, isPrinted := byValue[value]; !isPrinted && value > 0 {

@@ -38,7 +38,7 @@ func (r *resolver) readVoucherCode() reading[int] {
 			candidates = append(candidates, reading[int]{value: code, score: 5 - 6*match.GetVerticalPosition(), span: match.Span})
 		}
 	}
-	code := chooseConfirmed(candidates, r.code.VoucherCode, r.barcode.voucherCode)
+	code := chooseConfirmed(candidates, r.qrCode.VoucherCode, r.barcode.voucherCode)
 	if _, found := fiscal.FindVoucher(code.value, "", ""); !found {
 		return reading[int]{}
 	}
@@ -172,18 +172,18 @@ func (r *resolver) isInvoice(number reading[voucherNumber], authorization readin
 		return false
 	}
 
-	signs := []bool{
+	indicators := []bool{
 		number.isFound(),
 		authorization.confidence > confidenceDoubtful,
 		hasTitle,
 		r.readLetter().isFound(),
 		r.result.Fields.SupplierTaxID != nil && r.result.Fields.Total != nil,
 	}
-	signCount := 0
-	for _, isPresent := range signs {
+	indicatorCount := 0
+	for _, isPresent := range indicators {
 		if isPresent {
-			signCount++
+			indicatorCount++
 		}
 	}
-	return signCount >= 3
+	return indicatorCount >= 3
 }

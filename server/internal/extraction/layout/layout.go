@@ -41,8 +41,7 @@ type Character struct {
 	// Box is on the upright, deskewed page, in any one unit.
 	Box Box
 	// Region is on the page as a viewer shows it, in fractions of its width and height.
-	Region      Box
-	Probability float64
+	Region Box
 }
 
 // Fragment is a run of characters known to be on one line: a PDF word or a recognized text box.
@@ -129,7 +128,7 @@ func joinFragments(row []Fragment) *Line {
 	for index, fragment := range row {
 		if index > 0 {
 			separator, next := line.Characters[len(line.Characters)-1], fragment.Characters[0].Box
-			separator.Value, separator.Probability = ' ', 1
+			separator.Value = ' '
 			if next.Left-separator.Box.Right > 0.8*min(next.Height(), separator.Box.Height()) {
 				separator.Value = CellSeparator
 			}

@@ -158,8 +158,7 @@ func (f pageFrame) positionCharacter(box textBox, character recognizedCharacter)
 	// The expanded box is about a quarter taller than its text.
 	halfHeight, halfWidth := 0.4*box.height, 0.2*box.height
 	return layout.Character{
-		Value:       character.value,
-		Probability: character.probability,
+		Value: character.value,
 		Box: layout.Box{
 			Left: uprightX - halfWidth, Top: uprightY - halfHeight, Right: uprightX + halfWidth, Bottom: uprightY + halfHeight,
 		},

@@ -13,6 +13,8 @@ import (
 	"hornero/internal/platform/calendar"
 )
 
+var printedVATRates = []string{"27", "21", "10.5"}
+
 // Party is the issuer or the recipient.
 type Party struct {
 	Name, TaxID, Address string
@@ -41,8 +43,8 @@ type Invoice struct {
 // NewInvoice returns invoice A 00003-00000045: net 100,000.00, VAT 21,000.00, total 121,000.00.
 func NewInvoice(recipientTaxID string) Invoice {
 	return Invoice{
-		Issuer:      Party{"Molinos del Salado S.A.", "30712345671", "Ruta 5 km 158, Chivilcoy"},
-		Recipient:   Party{"Panificados La Espiga S.A.", recipientTaxID, "Av. San Martín 2450, Caseros"},
+		Issuer:      flourMill,
+		Recipient:   Party{bakery.Name, recipientTaxID, bakery.Address},
 		VoucherCode: 1,
 		PointOfSale: 3,
 		Number:      45,
@@ -56,8 +58,8 @@ func (item Item) getNet() decimal.Decimal {
 	return decimal.RequireFromString(item.UnitPrice).Mul(decimal.NewFromInt(item.Quantity))
 }
 
-// GetNet returns the sum of the items with vatRate, or of all of them when it is "".
-func (i Invoice) GetNet(vatRate string) (net decimal.Decimal) {
+// sumNet returns the sum of the items with vatRate, or of all of them when it is "".
+func (i Invoice) sumNet(vatRate string) (net decimal.Decimal) {
 	for _, item := range i.Items {
 		if vatRate == "" || item.VATRate == vatRate {
 			net = net.Add(item.getNet())
@@ -66,22 +68,26 @@ func (i Invoice) GetNet(vatRate string) (net decimal.Decimal) {
 	return net
 }
 
-// GetVAT returns the VAT at vatRate. Only class A itemizes it.
-func (i Invoice) GetVAT(vatRate string) decimal.Decimal {
+// calculateVAT returns the VAT at vatRate. Only class A itemizes it.
+func (i Invoice) calculateVAT(vatRate string) decimal.Decimal {
 	if i.getVoucher().Letter != "A" {
 		return decimal.Zero
 	}
-	return money.ApplyPercent(i.GetNet(vatRate), decimal.RequireFromString(vatRate))
+	return money.ApplyPercent(i.sumNet(vatRate), decimal.RequireFromString(vatRate))
 }
 
-// GetPerception returns the gross-income perception.
-func (i Invoice) GetPerception() decimal.Decimal {
-	return money.ApplyPercent(i.GetNet(""), decimal.NewFromInt(i.GrossIncomePercent))
+// calculatePerception returns the gross-income perception.
+func (i Invoice) calculatePerception() decimal.Decimal {
+	return money.ApplyPercent(i.sumNet(""), decimal.NewFromInt(i.GrossIncomePercent))
 }
 
-// GetTotal returns the amount to pay.
-func (i Invoice) GetTotal() decimal.Decimal {
-	return decimal.Sum(i.GetNet(""), i.GetVAT("27"), i.GetVAT("21"), i.GetVAT("10.5"), i.GetPerception())
+// calculateTotal returns the amount to pay.
+func (i Invoice) calculateTotal() decimal.Decimal {
+	total := i.sumNet("").Add(i.calculatePerception())
+	for _, rate := range printedVATRates {
+		total = total.Add(i.calculateVAT(rate))
+	}
+	return total
 }
 
 func (i Invoice) getVoucher() fiscal.Voucher {
@@ -93,7 +99,7 @@ func (i Invoice) getVoucher() fiscal.Voucher {
 func (i Invoice) BuildQRText() string {
 	payload := fmt.Sprintf(`{"ver":1,"fecha":"%s","cuit":%s,"ptoVta":%d,"tipoCmp":%d,"nroCmp":%d,"importe":%s,`+
 		`"moneda":"PES","ctz":1,"tipoDocRec":80,"nroDocRec":%s,"tipoCodAut":"E","codAut":%s}`,
-		i.Date, i.Issuer.TaxID, i.PointOfSale, i.VoucherCode, i.Number, i.GetTotal(), i.Recipient.TaxID, i.CAE)
+		i.Date, i.Issuer.TaxID, i.PointOfSale, i.VoucherCode, i.Number, i.calculateTotal(), i.Recipient.TaxID, i.CAE)
 	return "https://www.arca.gob.ar/fe/qr/?p=" + base64.StdEncoding.EncodeToString([]byte(payload))
 }
 
@@ -159,19 +165,19 @@ func (i Invoice) buildTotals() []Text {
 	}
 
 	if i.getVoucher().Letter == "A" {
-		addRow("Importe Neto Gravado", i.GetNet(""))
-		for _, rate := range []string{"27", "21", "10.5"} {
-			addRow("IVA "+rate+"%", i.GetVAT(rate))
+		addRow("Importe Neto Gravado", i.sumNet(""))
+		for _, rate := range printedVATRates {
+			addRow("IVA "+rate+"%", i.calculateVAT(rate))
 		}
 	} else {
-		addRow("Subtotal", i.GetNet(""))
+		addRow("Subtotal", i.sumNet(""))
 	}
-	addRow("Importe Otros Tributos", i.GetPerception())
-	addRow("Importe Total", i.GetTotal())
+	addRow("Importe Otros Tributos", i.calculatePerception())
+	addRow("Importe Total", i.calculateTotal())
 
 	if i.GrossIncomePercent != 0 {
 		texts = append(texts,
-			Text{14, 215, 9, "Percepción IIBB Buenos Aires"}, Text{76, 215, 9, money.FormatNumber(i.GetPerception())})
+			Text{14, 215, 9, "Percepción IIBB Buenos Aires"}, Text{76, 215, 9, money.FormatNumber(i.calculatePerception())})
 	}
 	return texts
 }

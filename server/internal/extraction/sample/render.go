@@ -37,7 +37,7 @@ type Page struct {
 	Background []byte
 }
 
-// ParseGrid sets text like a dot-matrix printer: each character position of grid is a fixed place on the page.
+// ParseGrid sets text like a dot-matrix printer: each row and column of grid has fixed coordinates on the page.
 // Two or more spaces separate columns.
 func ParseGrid(grid string) Page {
 	var page Page
