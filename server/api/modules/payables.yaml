@@ -46,6 +46,7 @@ paths:
     patch:
       operationId: updatePaymentOrder
       tags: [payables]
+      description: An omitted field keeps its value, but a stored amount is required when the request changes its currency.
       x-access: [payment_orders.prepare]
       requestBody:
         required: true

@@ -33,7 +33,8 @@ func computeOrder(
 	if order.Withholdings, err = computeWithholdings(optional.GetOr(fields.Withholdings, nil)); err != nil {
 		return order, err
 	}
-	order.RegisterID, order.Note = register.ID, optional.GetOr(fields.Note, "")
+	order.RegisterID, order.RegisterCurrency = register.ID, register.Currency
+	order.Note = optional.GetOr(fields.Note, "")
 	order.OnAccount = money.NewAmount(money.GetOrZero(fields.OnAccount))
 	order.CreditApplied = money.NewAmount(money.GetOrZero(fields.CreditApplied))
 

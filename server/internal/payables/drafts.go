@@ -14,6 +14,7 @@ import (
 	"hornero/api/notificationsapi"
 	api "hornero/api/payablesapi"
 	"hornero/internal/command"
+	"hornero/internal/money"
 	"hornero/internal/notifications"
 	"hornero/internal/parties"
 	"hornero/internal/payables/db"
@@ -101,6 +102,9 @@ func updateDraft(ctx context.Context, tx *command.Tx, id uuid.UUID, body api.Pay
 	if err != nil {
 		return order, err
 	}
+	if err := requireRestatedAmounts(before, order, body); err != nil {
+		return order, err
+	}
 
 	if err := db.New(tx).DeleteDraftDetails(ctx, id); err != nil {
 		return order, fmt.Errorf("delete lines and withholdings of payment order %s: %w", id, err)
@@ -134,14 +138,6 @@ func deleteDraft(ctx context.Context, tx *command.Tx, id uuid.UUID) error {
 
 // mergeFields returns the fields of body, with the stored value of each one that it omits.
 func mergeFields(stored api.PaymentOrder, body api.PaymentOrderUpdate) api.PaymentOrderFields {
-	var storedWithholdings []api.PaymentOrderWithholdingEntry
-	for _, withholding := range stored.Withholdings {
-		if !withholding.IsCalculated {
-			storedWithholdings = append(storedWithholdings, api.PaymentOrderWithholdingEntry{
-				Kind: withholding.Kind, Base: withholding.Base, Rate: withholding.Rate, Amount: &withholding.Amount,
-			})
-		}
-	}
 	fields := api.PaymentOrderFields{
 		RegisterID:         cmp.Or(body.RegisterID, &stored.RegisterID),
 		InvoiceIDs:         body.InvoiceIDs,
@@ -150,7 +146,7 @@ func mergeFields(stored api.PaymentOrder, body api.PaymentOrderUpdate) api.Payme
 		OnAccount:          cmp.Or(body.OnAccount, &stored.OnAccount),
 		CreditApplied:      cmp.Or(body.CreditApplied, &stored.CreditApplied),
 		ExchangeRate:       cmp.Or(body.ExchangeRate, stored.ExchangeRate),
-		Withholdings:       cmp.Or(body.Withholdings, &storedWithholdings),
+		Withholdings:       cmp.Or(body.Withholdings, new(listEnteredWithholdings(stored))),
 		TaxExchangeRate:    cmp.Or(body.TaxExchangeRate, stored.TaxExchangeRate),
 		IncomeTaxOverrides: cmp.Or(body.IncomeTaxOverrides, stored.IncomeTaxOverrides),
 		Note:               cmp.Or(body.Note, &stored.Note),
@@ -164,6 +160,42 @@ func mergeFields(stored api.PaymentOrder, body api.PaymentOrderUpdate) api.Payme
 		fields.InvoiceIDs, fields.PartialAmounts = &stored.InvoiceIDs, cmp.Or(body.PartialAmounts, &storedAmounts)
 	}
 	return fields
+}
+
+// requireRestatedAmounts returns a 422 error when body changes the currency of a stored amount and omits that amount,
+// which would otherwise keep its digits in the other currency.
+func requireRestatedAmounts(before, after api.PaymentOrder, body api.PaymentOrderUpdate) error {
+	changesCurrency := after.Currency != before.Currency
+	changesRegisterCurrency := after.RegisterCurrency != before.RegisterCurrency
+	hasIncomeTaxAmount := before.IncomeTaxOverrides != nil && money.GetOrZero(before.IncomeTaxOverrides.Amount).IsPositive()
+
+	var field string
+	switch {
+	case changesCurrency && body.OnAccount == nil && before.OnAccount.IsPositive():
+		field = "on_account"
+	case changesCurrency && body.CreditApplied == nil && before.CreditApplied.IsPositive():
+		field = "credit_applied"
+	case changesRegisterCurrency && body.Withholdings == nil && len(listEnteredWithholdings(before)) > 0:
+		field = "withholdings"
+	case changesRegisterCurrency && body.IncomeTaxOverrides == nil && hasIncomeTaxAmount:
+		field = "income_tax_overrides"
+	default:
+		return nil
+	}
+	return apperror.InvalidField(field, "required", "%s is required when the request changes its currency", field)
+}
+
+// listEnteredWithholdings returns the withholdings of order other than the calculated one, as request entries.
+func listEnteredWithholdings(order api.PaymentOrder) []api.PaymentOrderWithholdingEntry {
+	var entries []api.PaymentOrderWithholdingEntry
+	for _, withholding := range order.Withholdings {
+		if !withholding.IsCalculated {
+			entries = append(entries, api.PaymentOrderWithholdingEntry{
+				Kind: withholding.Kind, Base: withholding.Base, Rate: withholding.Rate, Amount: &withholding.Amount,
+			})
+		}
+	}
+	return entries
 }
 
 func storeDraft(ctx context.Context, tx *command.Tx, order api.PaymentOrder) (err error) {

@@ -53,6 +53,23 @@ func TestUpdate_KeepsTheOmittedFields(t *testing.T) {
 	require.Equal(t, "48100.00", order.GetString("net_paid"))
 }
 
+func TestUpdate_RequiresAnAmountWhoseCurrencyChanges(t *testing.T) {
+	f := createFixture(t)
+	dollarOrder := f.buildOrder().With(apitest.Object{"register_id": f.CreateRegister(t, "USD", "0"), "on_account": "100"})
+	fromPesos := apitest.Object{"register_id": f.registerID, "exchange_rate": "1500"}
+	for field, testCase := range map[string]struct{ stored, update apitest.Object }{
+		"on_account":           {nil, fromPesos.With(apitest.Object{"currency": "ARS"})},
+		"withholdings":         {buildWithholdings(apitest.Object{"kind": "vat", "amount": "2"}), fromPesos},
+		"income_tax_overrides": {apitest.Object{"income_tax_overrides": apitest.Object{"amount": "2"}}, fromPesos},
+	} {
+		t.Run(field, func(t *testing.T) {
+			id := f.Admin.CreateRecord(t, "/payment-orders", dollarOrder.With(testCase.stored))
+
+			f.Admin.Patch(t, "/payment-orders/"+id, testCase.update).RequireFieldError(t, field, "required")
+		})
+	}
+}
+
 func TestApprove_RejectsADraftEditedSinceItWasRead(t *testing.T) {
 	f := createFixture(t)
 	path := "/payment-orders/" + f.Admin.CreateRecord(t, "/payment-orders", f.buildOrder(f.createInvoice(t, "500", nil)))

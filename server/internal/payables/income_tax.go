@@ -35,10 +35,7 @@ func (s *Service) PreviewIncomeTax(
 // applyIncomeTax returns order, whose totals are computed, with the RG 830 calculation for a payment on date and with
 // the withholding that it gives in place of any earlier one.
 func applyIncomeTax(
-	ctx context.Context,
-	tx *command.Tx,
-	order api.PaymentOrder,
-	date calendar.Date,
+	ctx context.Context, tx *command.Tx, order api.PaymentOrder, date calendar.Date,
 ) (api.PaymentOrder, error) {
 	order.NetPaid = money.NewAmount(order.NetPaid.Add(getCalculatedAmount(order).Decimal))
 	order.Withholdings = slices.DeleteFunc(slices.Clone(order.Withholdings), isCalculated)
