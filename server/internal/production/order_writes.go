@@ -9,6 +9,7 @@ import (
 
 	"hornero/api/commonapi"
 	api "hornero/api/productionapi"
+	"hornero/internal/catalog"
 	"hornero/internal/command"
 	"hornero/internal/platform/apperror"
 	"hornero/internal/platform/live"
@@ -60,8 +61,8 @@ func createOrder(ctx context.Context, tx *command.Tx, body api.ProductionOrderCr
 	if err != nil {
 		return api.ProductionOrder{}, err
 	}
-	if recipe.Archived {
-		return api.ProductionOrder{}, apperror.InvalidField("recipe_id", "recipe_archived", "recipe %s is archived", recipe.ID)
+	if err := requireActiveRecipe(ctx, tx, recipe); err != nil {
+		return api.ProductionOrder{}, err
 	}
 	number, err := tx.AllocateNumber(ctx, recipe.CompanyID, commonapi.EntityProductionOrder)
 	if err != nil {
@@ -85,6 +86,21 @@ func createOrder(ctx context.Context, tx *command.Tx, body api.ProductionOrderCr
 		return api.ProductionOrder{}, fmt.Errorf("insert production order for recipe %s: %w", recipe.ID, err)
 	}
 	return recordOrderChange(ctx, tx, id, commonapi.VerbCreate, nil)
+}
+
+// requireActiveRecipe returns an error on the field recipe_id when recipe or the product that it makes is archived.
+func requireActiveRecipe(ctx context.Context, tx *command.Tx, recipe api.Recipe) error {
+	if recipe.Archived {
+		return apperror.InvalidField("recipe_id", "recipe_archived", "recipe %s is archived", recipe.ID)
+	}
+	product, err := catalog.GetProduct(ctx, tx, recipe.ProductID)
+	if err != nil {
+		return err
+	}
+	if product.Archived {
+		return apperror.InvalidField("recipe_id", "recipe_product_archived", "product %s is archived", product.ID)
+	}
+	return nil
 }
 
 type transition struct {

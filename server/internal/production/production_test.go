@@ -51,6 +51,24 @@ func (f fixture) getOrder(t *testing.T) apitest.Response {
 	return f.Admin.Get(t, "/production-orders/"+f.orderID).RequireOK(t)
 }
 
+func TestCreateOrder_RejectsAnArchivedRecipe(t *testing.T) {
+	f := createFixture(t)
+	f.Admin.Patch(t, "/recipes/"+f.recipeID, object{"archived": true}).RequireOK(t)
+
+	response := f.Admin.Post(t, "/production-orders", object{"recipe_id": f.recipeID, "target_qty": "50"})
+
+	response.RequireFieldError(t, "recipe_id", "recipe_archived")
+}
+
+func TestCreateOrder_RejectsAnArchivedProduct(t *testing.T) {
+	f := createFixture(t)
+	f.Admin.Patch(t, "/products/"+f.bread.ID, object{"archived": true}).RequireOK(t)
+
+	response := f.Admin.Post(t, "/production-orders", object{"recipe_id": f.recipeID, "target_qty": "50"})
+
+	response.RequireFieldError(t, "recipe_id", "recipe_product_archived")
+}
+
 func TestCreateReport_ConsumesIngredientsInProportion(t *testing.T) {
 	f := createFixture(t)
 
