@@ -51,7 +51,7 @@ func (s *Service) VoidExpense(
 }
 
 func createExpense(ctx context.Context, tx *command.Tx, body api.ExpenseCreation) (api.Expense, error) {
-	row, err := buildRow(ctx, tx, body)
+	row, err := prepareInsert(ctx, tx, body)
 	if err != nil {
 		return api.Expense{}, err
 	}
@@ -75,8 +75,8 @@ func createExpense(ctx context.Context, tx *command.Tx, body api.ExpenseCreation
 	return expense, postWithdrawal(ctx, tx, expense)
 }
 
-// buildRow validates body and allocates the expense's number.
-func buildRow(ctx context.Context, tx *command.Tx, body api.ExpenseCreation) (row db.InsertExpenseParams, err error) {
+// prepareInsert validates body and allocates the expense's number.
+func prepareInsert(ctx context.Context, tx *command.Tx, body api.ExpenseCreation) (row db.InsertExpenseParams, err error) {
 	if _, err := tx.ResolvePostingDate("date", &body.Date); err != nil {
 		return row, err
 	}

@@ -103,11 +103,12 @@ func updateRegister(ctx context.Context, tx *command.Tx, id uuid.UUID, body api.
 	if isArchived && !before.Archived && !before.Balance.IsZero() {
 		return api.Register{}, apperror.InvalidField("archived", "register_not_empty", "register %s has a balance", id)
 	}
-	userID, previousOwnerIDs := optional.ApplyPatch(body.UserID, before.UserID), cash.ListOwnerIDs(before.UserID)
-	if !slices.Equal(cash.ListOwnerIDs(userID), previousOwnerIDs) {
+	userID := optional.ApplyPatch(body.UserID, before.UserID)
+	if !optional.IsEqual(userID, before.UserID) {
 		if err := requireMember(ctx, tx, before.CompanyID, userID); err != nil {
 			return api.Register{}, err
 		}
+		previousOwnerIDs := cash.ListOwnerIDs(before.UserID)
 		tx.PublishEvent(live.Event{CompanyID: before.CompanyID, Entity: commonapi.EntityRegister, OwnerIDs: previousOwnerIDs})
 	}
 

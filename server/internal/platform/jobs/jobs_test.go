@@ -71,11 +71,9 @@ func TestJobWhoseAttemptsAllCrashed_FailsWithoutRunningAgain(t *testing.T) {
 	require.NoError(t, err)
 	var runCount, failCount atomic.Int32
 
-	runWorkers(
-		t,
-		pool,
-		jobs.Definition{Kind: testKind, MaxAttempts: 3, Run: countCalls(&runCount), Fail: countCalls(&failCount)},
-	)
+	runWorkers(t, pool, jobs.Definition{
+		Kind: testKind, MaxAttempts: 3, Run: countCalls(&runCount), Fail: countCalls(&failCount),
+	})
 
 	require.Equal(t, []int32{0, 1}, []int32{runCount.Load(), failCount.Load()})
 }
