@@ -2,13 +2,18 @@ import type {ReferenceSource} from '../cache/ReferenceStore';
 import {useReferenceList} from '../hooks/useReferenceData';
 import {useActiveCompanyId} from '../hooks/useSession';
 import {type ListQuery, type RecordQuery, useApiList, useApiQuery} from './queries';
-import type {Currency, QueryOf, Schemas} from './types';
+import type {Currency, Entity, QueryOf, Schemas} from './types';
 
 export type Register = Schemas['Register'];
 export type Category = Schemas['CashCategory'];
 export type CashMovement = Schemas['CashMovement'];
 export type Transfer = Schemas['Transfer'];
 export type MovementFilters = QueryOf<'/cash-totals'>;
+
+export const registerKinds: Register['kind'][] = ['cash', 'bank', 'checks'];
+
+/** The company that receives a transfer from another gets only the live event of its movement. */
+const transferEntities: Entity[] = ['transfer', 'cash_movement'];
 
 /** The registers that the user may choose in a form. Those without a balance can only be posted to. */
 export const registerSource: ReferenceSource<Register> = {
@@ -131,10 +136,10 @@ export function useTransferList(): ListQuery<Transfer> {
   return useApiList(
     '/transfers',
     {query: {company_id: useActiveCompanyId()}},
-    {entities: ['transfer']},
+    {entities: transferEntities},
   );
 }
 
 export function useTransferQuery(id: string): RecordQuery<Transfer> {
-  return useApiQuery('/transfers/{id}', {path: {id}}, {entities: ['transfer']});
+  return useApiQuery('/transfers/{id}', {path: {id}}, {entities: transferEntities});
 }

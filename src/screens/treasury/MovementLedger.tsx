@@ -23,6 +23,7 @@ import {
   PagedList,
   PeriodFilter,
   QueuedWriteRows,
+  SelectFilter,
   TotalBar,
   useDialogs,
 } from '../../components';
@@ -30,10 +31,10 @@ import {useReferenceList} from '../../hooks/useReferenceData';
 import {useActiveCompanyId, useCompanyTag} from '../../hooks/useSession';
 import {useAppNavigation} from '../../navigation/types';
 import {formatDate} from '../../utils/dates';
-import {formatMoney, toDecimal} from '../../utils/decimals';
+import {currencies, formatMoney, toDecimal} from '../../utils/decimals';
 import {formatBalances} from '../parties/balances';
-import {useQueuedMovements} from './movementSchema';
 import {formatMovementAmount, formatMovementTitle} from './movementText';
+import {useQueuedMovements} from './useQueuedMovements';
 
 interface MovementLedgerProps {
   /** Without it, the list covers every register that the user may see. */
@@ -58,17 +59,11 @@ export function MovementLedger(props: MovementLedgerProps): ReactElement {
           onChange={({date_from, date_to}) => onFiltersChange({...filters, date_from, date_to})}
         />
         <CategoryFilter {...props} />
-        {filters.currency && (
-          <FilterRow
-            icon="currency-usd"
-            label={t('common.currency')}
-            value={t(`common.currencies.${filters.currency}`)}
-          />
-        )}
+        {!register && <CurrencyFilter {...props} />}
       </FilterBand>
       <PagedList
         query={movements}
-        isFiltered={Boolean(filters.date_from || filters.category_id || filters.direction)}
+        isFiltered={Object.values({...filters, register_id: undefined}).some(Boolean)}
         header={<QueuedWriteRows writes={queuedWrites} />}
         empty={{
           icon: 'swap-vertical',
@@ -102,6 +97,23 @@ function MovementRow({movement, showsRegister}: {movement: CashMovement; showsRe
         movement.status === 'void' && <Badge tone="neutral" label={t('treasury.voidedMovement')} />
       }
       onPress={() => navigation.push('Movement', {id: movement.id})}
+    />
+  );
+}
+
+function CurrencyFilter({filters, onFiltersChange}: MovementLedgerProps) {
+  const {t} = useTranslation();
+
+  return (
+    <SelectFilter<Currency | undefined>
+      icon="currency-usd"
+      label={t('common.currency')}
+      options={[
+        {value: undefined, label: t('treasury.bothCurrencies')},
+        ...currencies.map(value => ({value, label: t(`common.currencies.${value}`)})),
+      ]}
+      value={filters.currency}
+      onChange={currency => onFiltersChange({...filters, currency})}
     />
   );
 }

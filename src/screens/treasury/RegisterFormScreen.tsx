@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useApiMutation} from '../../api/mutations';
-import type {Register} from '../../api/treasury';
+import {type Register, registerKinds} from '../../api/treasury';
 import type {Currency, Schemas} from '../../api/types';
 import {
   type AppForm,
@@ -27,7 +27,6 @@ import type {ScreenProps} from '../../navigation/types';
 import {buildChoiceSchema, buildMoneySchema, buildTextSchema, yup} from '../../utils/validation';
 import {buildMemberPicker} from './pickers';
 
-const registerKinds: Register['kind'][] = ['cash', 'bank', 'checks'];
 const nonCashMethods: Schemas['PaymentMethod'][] = ['transfer', 'card', 'check'];
 
 const schema = yup.object({

@@ -1,13 +1,14 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {type Register, useRegisterList} from '../../api/treasury';
+import {type Register, registerKinds, useRegisterList} from '../../api/treasury';
 import {
   ActionBar,
   ArchivedFilter,
   Badge,
   Button,
   CompanyFilter,
+  DetailRow,
   FilterBand,
   IconButton,
   LedgerRow,
@@ -27,7 +28,7 @@ import {
 import {useAppNavigation} from '../../navigation/types';
 import {formatMoney, sumDecimals} from '../../utils/decimals';
 import {formatBalances} from '../parties/balances';
-import {useQueuedMovements} from './movementSchema';
+import {useQueuedMovements} from './useQueuedMovements';
 
 export function RegisterListScreen(): ReactElement {
   const {t} = useTranslation();
@@ -61,7 +62,7 @@ export function RegisterListScreen(): ReactElement {
         renderItem={register => <RegisterRow register={register} />}
       />
       {registers.data?.some(({balance}) => balance) && !registers.hasNextPage && (
-        <TotalBar label={t('common.total')} value={formatTotalBalance(registers.data)} />
+        <RegisterTotals registers={registers.data} />
       )}
       <ActionBar>
         {canTransfer && (
@@ -87,6 +88,7 @@ function RegisterRow({register}: {register: Register}) {
   const navigation = useAppNavigation();
   const getCompanyTag = useCompanyTag();
   const hasPendingWrites = useQueuedMovements(register.id).some(write => !write.rejection);
+  const methods = register.default_methods.map(method => t(`common.paymentMethods.${method}`));
 
   return (
     <LedgerRow
@@ -96,12 +98,30 @@ function RegisterRow({register}: {register: Register}) {
       details={[
         t(`treasury.kinds.${register.kind}`),
         register.user_name,
+        methods.length > 0 && t('treasury.defaultMethodsValue', {methods: methods.join(', ')}),
         register.archived && t('treasury.archived'),
         getCompanyTag(register.company_id),
       ]}
       badge={hasPendingWrites && <Badge tone="warning" label={t('sync.pending')} />}
       onPress={() => navigation.navigate('Register', {id: register.id})}
     />
+  );
+}
+
+/** The total balance, which expands into one per kind so that bank money and checks are not read as cash. */
+function RegisterTotals({registers}: {registers: Register[]}) {
+  const {t} = useTranslation();
+
+  return (
+    <TotalBar label={t('common.total')} value={formatTotalBalance(registers)}>
+      {registerKinds.map(kind => (
+        <DetailRow
+          key={kind}
+          label={t(`treasury.kinds.${kind}`)}
+          value={formatTotalBalance(registers.filter(register => register.kind === kind))}
+        />
+      ))}
+    </TotalBar>
   );
 }
 

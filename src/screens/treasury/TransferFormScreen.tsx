@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
@@ -43,6 +43,9 @@ const schema = yup.object({
 });
 
 type TransferValues = yup.InferType<typeof schema>;
+
+/** The user types one of these, and the form derives the other. */
+type ExchangeField = 'quote' | 'amount_to';
 
 function getExchange({from_register, amount_from, amount_to, quote}: TransferValues) {
   return {
@@ -110,10 +113,18 @@ function TransferAmountFields({form}: {form: AppForm<TransferValues>}) {
   const {t} = useTranslation();
   const {control, getValues, setValue, formState} = form;
   const [source, destination] = useWatch({control, name: ['from_register', 'to_register']});
-  const validation = {shouldValidate: formState.isSubmitted};
-  const updateAmountTo = () =>
-    setValue('amount_to', computeAmountTo(getExchange(getValues())), validation);
-  const updateQuote = () => setValue('quote', computeQuote(getExchange(getValues())), validation);
+  const [typedField, setTypedField] = useState<ExchangeField>('quote');
+
+  function deriveOtherField(field: ExchangeField) {
+    const exchange = getExchange(getValues());
+    const validation = {shouldValidate: formState.isSubmitted};
+    setTypedField(field);
+    if (field === 'quote') {
+      setValue('amount_to', computeAmountTo(exchange), validation);
+    } else {
+      setValue('quote', computeQuote(exchange), validation);
+    }
+  }
 
   return (
     <>
@@ -126,7 +137,7 @@ function TransferAmountFields({form}: {form: AppForm<TransferValues>}) {
           t('parties.runningBalance', {amount: formatMoney(source.balance, source.currency)})
         }
         isEligible={register => isRegisterVisible(register) && register.id !== destination?.id}
-        onChange={updateAmountTo}
+        onChange={() => deriveOtherField('quote')}
       />
       <RegisterField
         control={control}
@@ -134,14 +145,14 @@ function TransferAmountFields({form}: {form: AppForm<TransferValues>}) {
         label={t('treasury.destinationRegister')}
         isEligible={({id}) => id !== source?.id}
         isClearable
-        onChange={updateAmountTo}
+        onChange={() => deriveOtherField('quote')}
       />
       <MoneyField
         control={control}
         name="amount_from"
         label={t('common.amount')}
         currency={source?.currency ?? 'ARS'}
-        onChange={updateAmountTo}
+        onChange={() => deriveOtherField(typedField)}
       />
       {isExchange(source, destination) && (
         <>
@@ -150,7 +161,7 @@ function TransferAmountFields({form}: {form: AppForm<TransferValues>}) {
             name="quote"
             label={t('treasury.quote')}
             currency="ARS"
-            onChange={updateAmountTo}
+            onChange={() => deriveOtherField('quote')}
           />
           <MoneyField
             control={control}
@@ -158,7 +169,7 @@ function TransferAmountFields({form}: {form: AppForm<TransferValues>}) {
             label={t('treasury.amountReceived')}
             hint={t('treasury.amountReceivedHint')}
             currency={destination.currency}
-            onChange={updateQuote}
+            onChange={() => deriveOtherField('amount_to')}
           />
         </>
       )}

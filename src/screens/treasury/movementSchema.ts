@@ -2,8 +2,6 @@ import {addHours} from 'date-fns';
 
 import type {Category} from '../../api/treasury';
 import type {Schemas} from '../../api/types';
-import type {QueuedWrite} from '../../cache/queuedWrite';
-import {useQueuedWrites} from '../../hooks/useSyncQueue';
 import {getBusinessDate} from '../../utils/dates';
 import {buildChoiceSchema, buildMoneySchema, buildTextSchema, yup} from '../../utils/validation';
 import type {RegisterChoice} from './pickers';
@@ -18,13 +16,6 @@ export const movementSchema = yup.object({
 });
 
 export type MovementValues = yup.InferType<typeof movementSchema>;
-
-/** Returns the queued movements or, with registerId, every queued write that posts to that register. */
-export function useQueuedMovements(registerId: string | undefined): QueuedWrite[] {
-  return useQueuedWrites().filter(write =>
-    registerId ? write.orderingKey === registerId : write.kind === 'cash_movement',
-  );
-}
 
 /**
  * Returns an instant that falls on businessDate in timeZone: now, if that is today. A queued movement

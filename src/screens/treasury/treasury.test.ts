@@ -125,6 +125,56 @@ test('taking in a driver’s cash transfers all of it to the main register', asy
   expect(await getBalance()).toBe('1250.00');
 });
 
+test('a transfer keeps an amount received that was typed before the amount sent', async () => {
+  const {organization} = await signIn();
+  await createTestRegister(organization, '0', {name: 'Caja dólares', currency: 'USD'});
+  await openRegister();
+  await pressButton('Transferir');
+  await chooseOption('Entra en', 'Caja dólares');
+
+  await fillField('Importe recibido', '2');
+  await fillField('Importe', '900');
+
+  expect(screen.getByLabelText('Importe recibido')).toHaveDisplayValue('2');
+  expect(screen.getByLabelText('Pesos por dólar')).toHaveDisplayValue('450,00');
+});
+
+test('the list of all movements narrows to one currency', async () => {
+  const {organization} = await signIn();
+  await createTestRegister(organization, '70', {name: 'Caja dólares', currency: 'USD'});
+  await openModule('Cajas');
+  await chooseOption('Más acciones', 'Todos los movimientos');
+  await screen.findByText('+$ 1.000,00');
+
+  await chooseOption('Moneda: Pesos y dólares', 'Dólares');
+
+  await waitFor(() => expect(screen.getByText(/^\+/)).toHaveTextContent(/US\$\s70,00/));
+});
+
+test('the total of the registers expands into one per kind', async () => {
+  const {organization} = await signIn();
+  await createTestRegister(organization, '200', {name: 'Banco Galicia', kind: 'bank'});
+  await createTestRegister(organization, '30', {name: 'Banco Nación', kind: 'bank'});
+  await openModule('Cajas');
+
+  await pressButton('$ 1.230,00');
+
+  expect(await screen.findByText('$ 230,00')).toBeVisible();
+});
+
+test('a register’s row names the methods that are collected into it', async () => {
+  const {organization} = await signIn();
+  await createTestRegister(organization, '0', {
+    name: 'Banco Galicia',
+    kind: 'bank',
+    default_methods: ['transfer'],
+  });
+
+  await openModule('Cajas');
+
+  expect(await screen.findByText(/Cobros: Transferencia/)).toBeVisible();
+});
+
 test('the register report opens in the share sheet', async () => {
   const {device} = await signIn();
   await openRegister();
