@@ -4,8 +4,7 @@ import type {QueryOf, Schemas} from './types';
 
 export type Expense = Schemas['Expense'];
 
-export function useExpenseList(filters: QueryOf<'/expenses'>): ListQuery<Expense> {
-  const query = {company_id: useActiveCompanyId(), ...filters};
+export function useExpenseList(query: QueryOf<'/expenses'>): ListQuery<Expense> {
   return useApiList('/expenses', {query}, {entities: ['expense']});
 }
 

@@ -48,6 +48,8 @@ test('a cashier records a movement, counts the register and buys dollars', async
 test('a cashier browses the lists and adds a category and a register', async ({phone}) => {
   await phone.signIn('cashier');
   await phone.openModule('Cajas');
+  await phone.pressButton(/^Total/);
+  await phone.saveScreenshot('register-totals');
   await chooseMenuAction(phone, 'Todos los movimientos');
   await phone.expectText('Ingresos menos egresos');
   await phone.saveScreenshot('movements');
@@ -110,6 +112,21 @@ test('an accountant pays an overdue invoice with a withholding', async ({phone})
   await phone.pressButton(/^Pagar$/);
   await phone.expectText('Pago registrado');
   await phone.saveScreenshot('payment-order-paid');
+});
+
+test('a cashier is told that a transfer cannot come out of a cash register', async ({phone}) => {
+  await phone.page.setViewportSize({width: 360, height: 640});
+  await phone.signIn('cashier');
+  await phone.openModule('Rendición de gastos');
+  await phone.expectText('Peajes del acceso oeste');
+  await phone.saveScreenshot('expenses-of-everyone');
+  await phone.pressButton('Nuevo gasto');
+  await phone.page.getByRole('radio', {name: 'Transferencia'}).click();
+  await phone.pressButton('Caja de la que salió');
+  await phone.pressButton(/^Caja .*Pesos/);
+  await phone.pressButton('Guardar');
+  await phone.page.getByText('No coincide con el medio de pago').scrollIntoViewIfNeeded();
+  await phone.saveScreenshot('expense-form-mismatch');
 });
 
 test('a driver saves an expense offline, and it is sent on reconnection', async ({phone}) => {

@@ -38,6 +38,9 @@ const es = {
   reimbursedOn: 'Reintegrado el',
   reimbursementEffect: 'Reintegrar {{amount}} a {{name}} desde {{register}}.',
   voidEffect: 'Ya no se le deben {{amount}} a {{name}}.',
+  errors: {
+    register_kind_mismatch: 'No coincide con el medio de pago: cambiá el medio o elegí otra caja.',
+  },
 };
 
 const en: typeof es = {
@@ -80,6 +83,10 @@ const en: typeof es = {
   reimbursedOn: 'Reimbursed on',
   reimbursementEffect: 'Reimburse {{amount}} to {{name}} from {{register}}.',
   voidEffect: '{{amount}} is no longer owed to {{name}}.',
+  errors: {
+    register_kind_mismatch:
+      'It does not match the payment method: change the method or choose another register.',
+  },
 };
 
 export const expenses = {es, en};

@@ -36,7 +36,7 @@ import type {LocalFile} from '../../services/types';
 import {formatMoney} from '../../utils/decimals';
 import {buildChoiceSchema, buildMoneySchema, buildTextSchema, yup} from '../../utils/validation';
 import {RejectionNotice} from '../sync/RejectionNotice';
-import {CategoryField, clearPicker, type RegisterChoice, RegisterField} from '../treasury/pickers';
+import {CategoryField, clearPicker, RegisterField} from '../treasury/pickers';
 
 const methods: Schemas['PaymentMethod'][] = ['cash', 'card', 'transfer', 'check'];
 
@@ -47,7 +47,16 @@ const schema = yup.object({
   currency: buildChoiceSchema<Currency>(),
   date: buildTextSchema().required(),
   method: buildChoiceSchema<Schemas['PaymentMethod']>(),
-  register: yup.mixed<RegisterChoice>().nullable().defined(),
+  register: yup
+    .mixed<Register>()
+    .nullable()
+    .defined()
+    .test(
+      'method',
+      'register_kind_mismatch',
+      (register, {parent}) =>
+        !register || (register.kind === 'cash') === (parent.method === 'cash'),
+    ),
   note: buildTextSchema(2000),
   photo: yup.mixed<LocalFile>().nullable().defined(),
 });
@@ -170,6 +179,7 @@ function PaymentFields({form}: {form: AppForm<ExpenseValues>}) {
         name="method"
         label={t('expenses.method')}
         options={methods.map(value => ({value, label: t(`common.paymentMethods.${value}`)}))}
+        onChange={() => form.trigger('register')}
       />
       {(hasRegisters || register) && (
         <RegisterField

@@ -6,6 +6,7 @@ import type {Schemas} from '../../api/types';
 import {
   ActionBar,
   Button,
+  CompanyFilter,
   FilterBand,
   FilterRow,
   LedgerRow,
@@ -55,6 +56,7 @@ export function ExpenseListScreen(): ReactElement {
         <ExportButton route="/reports/expenses/xlsx" request={{query}} name={t('expenses.title')} />
       }>
       <FilterBand>
+        <CompanyFilter />
         {canViewAll && <PersonFilter person={person} onChange={setPerson} />}
         <PeriodFilter value={period} onChange={setPeriod} />
       </FilterBand>

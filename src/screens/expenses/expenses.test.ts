@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {findCategory} from '../../../dev/demo/treasury';
 import {sampleDirectory} from '../../../dev/server/LocalServer';
@@ -65,4 +65,18 @@ test('a cashier reimburses a seller from a register', async () => {
 
   await screen.findByText('Reintegrado el');
   expect(await getRegisterBalance(organization, register.id)).toBe('600.00');
+});
+
+test('an expense paid by transfer cannot come out of a cash register', async () => {
+  const organization = await createTestOrganization();
+  await createTestRegister(organization, '1000');
+  await renderApp(organization.admin);
+  await openModule('Rendición de gastos');
+  await pressButton('Nuevo gasto');
+  await chooseOption('Caja de la que salió', 'Caja principal');
+  fireEvent.press(await screen.findByRole('radio', {name: 'Transferencia'}));
+
+  await pressButton('Guardar');
+
+  expect(await screen.findByText(/^No coincide con el medio de pago/)).toBeVisible();
 });
