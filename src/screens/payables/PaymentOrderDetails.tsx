@@ -8,6 +8,7 @@ import {useCompanyName} from '../../hooks/useSession';
 import {useRecordLink} from '../../navigation/useRecordLink';
 import {formatDate} from '../../utils/dates';
 import {formatDecimal, formatMoney, toDecimal} from '../../utils/decimals';
+import {formatTaxId} from '../../utils/fiscal';
 import {CertificateButtons} from './CertificateButtons';
 import {IncomeTaxCalculation} from './IncomeTaxCalculation';
 import {PaymentOrderBadge} from './PaymentOrderActions';
@@ -27,6 +28,7 @@ export function PaymentOrderDetails({order}: {order: PaymentOrder}): ReactElemen
           value={order.supplier_name}
           onPress={getRecordLink('supplier', order.supplier_id)}
         />
+        <DetailRow label={t('common.taxId')} value={formatTaxId(order.supplier_tax_id)} />
         <DetailRow label={t('payables.payFrom')} value={order.register_name} />
         <DetailRow
           label={t('payables.paymentDate')}

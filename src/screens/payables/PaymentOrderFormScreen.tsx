@@ -17,12 +17,13 @@ import {
 } from '../../components';
 import {useCompanyTag} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/types';
-import {formatMoney} from '../../utils/decimals';
+import {formatMoney, toDecimal} from '../../utils/decimals';
 import {formatBalances} from '../parties/balances';
 import {RegisterField} from '../treasury/pickers';
 import {IncomeTaxFields} from './IncomeTaxFields';
 import {InvoiceSelection} from './InvoiceSelection';
 import {
+  acceptsTaxExchangeRate,
   buildDraftValues,
   buildNewOrderValues,
   buildOrderFields,
@@ -116,8 +117,20 @@ function SupplierField({form}: SectionProps) {
   );
 }
 
-function PaymentFields({form: {control}, companyId}: SectionProps & {companyId: string}) {
+/** Empties the amounts that are in the register's currency, so that none keeps its digits in another. */
+function clearWithheldAmounts(form: AppForm<PaymentOrderValues>) {
+  form.getValues('withholdings').forEach((_, index) => {
+    form.setValue(`withholdings.${index}.base`, '');
+    form.setValue(`withholdings.${index}.amount`, '');
+  });
+  if (toDecimal(form.getValues('income_tax_overrides.amount')).gt(0)) {
+    form.setValue('income_tax_overrides.amount', '');
+  }
+}
+
+function PaymentFields({form, companyId}: SectionProps & {companyId: string}) {
   const {t} = useTranslation();
+  const {control} = form;
   const [currency, register] = useWatch({control, name: ['currency', 'register']});
 
   return (
@@ -133,6 +146,9 @@ function PaymentFields({form: {control}, companyId}: SectionProps & {companyId: 
         }
         companyId={companyId}
         currency={currency === 'ARS' ? currency : undefined}
+        onChange={chosen =>
+          chosen?.currency !== (register?.currency ?? currency) && clearWithheldAmounts(form)
+        }
       />
       {needsExchangeRate(currency, register) && (
         <MoneyField
@@ -142,7 +158,7 @@ function PaymentFields({form: {control}, companyId}: SectionProps & {companyId: 
           currency="ARS"
         />
       )}
-      {register?.currency === 'USD' && (
+      {acceptsTaxExchangeRate(register) && (
         <MoneyField
           control={control}
           name="tax_exchange_rate"

@@ -35,6 +35,18 @@ async function openDraft(roleKey: 'accountant' | 'cashier') {
   return {device, getOrder: () => author.api.get('/payment-orders/{id}', {path: {id}})};
 }
 
+/** Starts an order for an invoice of USD 100, paid from "Caja dólares". "Caja principal" is in pesos. */
+async function startDollarOrder() {
+  const organization = await createTestOrganization();
+  await createTestRegister(organization, '0');
+  await createTestRegister(organization, '0', {name: 'Caja dólares', currency: 'USD'});
+  await createSupplierInvoice(organization, 1, '100', {currency: 'USD'});
+  await renderApp(organization.admin);
+  await openModule('Órdenes de pago');
+  await chooseOption('Vencimientos', 'Molinos del Salado');
+  await chooseOption('Sale de', 'Caja dólares');
+}
+
 test('an approval is refused offline and is not queued', async () => {
   const {device} = await openDraft('accountant');
   device.connectivity.setOnline(false);
@@ -74,12 +86,7 @@ test('editing a draft drops one invoice and pays the other in part', async () =>
 });
 
 test('a due invoice in dollars is drafted from a register in pesos, with a fixed withholding', async () => {
-  const organization = await createTestOrganization();
-  await createTestRegister(organization, '0');
-  await createSupplierInvoice(organization, 1, '100', {currency: 'USD'});
-  await renderApp(organization.admin);
-  await openModule('Órdenes de pago');
-  await chooseOption('Vencimientos', 'Molinos del Salado');
+  await startDollarOrder();
 
   await chooseOption('Sale de', 'Caja principal');
   await fillField('Pesos por dólar', '1.450');
@@ -91,6 +98,33 @@ test('a due invoice in dollars is drafted from a register in pesos, with a fixed
 
   await screen.findByText('A 1.450 pesos por dólar');
   expect(screen.getByText('$ 140.000,00')).toBeVisible();
+});
+
+test('a register in another currency clears the base of a withholding', async () => {
+  await startDollarOrder();
+  await pressButton('Agregar retención');
+  await screen.findByLabelText('Base');
+
+  await chooseOption('Sale de', 'Caja principal');
+
+  await waitFor(() => expect(screen.getByLabelText('Base')).toHaveDisplayValue(''));
+});
+
+test('an invalid tax exchange rate does not block the draft once its field is hidden', async () => {
+  await startDollarOrder();
+  await fillField('Pesos por dólar, para retenciones', '0');
+  await chooseOption('Sale de', 'Caja principal');
+  await fillField('Pesos por dólar', '1.450');
+
+  await pressButton('Guardar borrador');
+
+  expect(await screen.findByText('Borrador')).toBeVisible();
+});
+
+test('an order shows the tax ID of its supplier', async () => {
+  await openDraft('cashier');
+
+  expect(screen.getByText('30-71234567-1')).toBeVisible();
 });
 
 test('choosing another supplier clears the invoices and the register', async () => {

@@ -23,6 +23,10 @@ export function needsExchangeRate(
   return currency === 'USD' && register?.currency === 'ARS';
 }
 
+export function acceptsTaxExchangeRate(register: RegisterChoice | undefined): boolean {
+  return register?.currency === 'USD';
+}
+
 function requireInMode(mode: WithholdingMode, field: yup.StringSchema<string>) {
   return buildTextSchema().when('mode', {is: mode, then: () => field.required()});
 }
@@ -42,6 +46,8 @@ const percentSchema = buildDecimalSchema({maxPlaceCount: 4, sign: 'positive'}).t
   rate => toDecimal(rate).lte(100),
 );
 
+const exchangeRateSchema = buildDecimalSchema({maxPlaceCount: 16, sign: 'positive'});
+
 const withholdingSchema = yup.object({
   kind: buildChoiceSchema<Schemas['WithholdingKind']>(),
   mode: buildChoiceSchema<WithholdingMode>(),
@@ -59,10 +65,13 @@ export const paymentOrderSchema = yup.object({
   register: yup.mixed<RegisterChoice>().required(),
   exchange_rate: buildTextSchema().when(['currency', 'register'], {
     is: needsExchangeRate,
-    then: () => buildDecimalSchema({maxPlaceCount: 16, sign: 'positive'}).required(),
+    then: () => exchangeRateSchema.required(),
   }),
   withholdings: yup.array(withholdingSchema).max(50).defined(),
-  tax_exchange_rate: buildDecimalSchema({maxPlaceCount: 16, sign: 'positive'}),
+  tax_exchange_rate: buildTextSchema().when('register', {
+    is: acceptsTaxExchangeRate,
+    then: () => exchangeRateSchema,
+  }),
   income_tax_overrides: yup.object({
     regime_code: buildTextSchema(),
     base: buildMoneySchema('nonNegative'),
@@ -142,7 +151,7 @@ export function buildOrderFields(
     withholdings: values.withholdings.map(({kind, mode, base, rate, amount}) =>
       mode === 'percent' ? {kind, base, rate} : {kind, amount},
     ),
-    tax_exchange_rate: values.tax_exchange_rate || undefined,
+    tax_exchange_rate: (acceptsTaxExchangeRate(register) && values.tax_exchange_rate) || undefined,
     income_tax_overrides: {
       regime_code: Number(overrides.regime_code) || undefined,
       base: overrides.base || undefined,
