@@ -55,6 +55,17 @@ export function usePriceItems(query: QueryOf<'/price-items'>): ListQuery<PriceIt
   return useApiList('/price-items', {query}, {entities: priceItemSource.entities});
 }
 
+/** Returns a function that fetches the price that a presentation has in the list, if it has one. */
+export function usePriceItemLookup(
+  listId: string,
+): (presentation: Schemas['Presentation']) => Promise<PriceItem | undefined> {
+  const {api} = useWorkspace();
+  return async ({id, product_id}) => {
+    const {items} = await api.get('/price-items', {query: {list_id: listId, product_id}});
+    return items.find(item => item.presentation_id === id);
+  };
+}
+
 export function usePriceHistory(id: string): ListQuery<Schemas['PriceHistoryEntry']> {
   return useApiList('/price-items/{id}/history', {path: {id}}, {entities: ['price_list']});
 }

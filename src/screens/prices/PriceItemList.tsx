@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {type PriceItem, type PriceList, usePriceItems} from '../../api/prices';
+import {type PriceItem, type PriceList, usePriceItemLookup, usePriceItems} from '../../api/prices';
 import {
   ActionBar,
   Button,
@@ -26,22 +26,6 @@ export function PriceItemList({list, canEdit}: {list: PriceList; canEdit: boolea
   const [selection, setSelection] = useState<string[]>();
   const items = usePriceItems({list_id: list.id, search});
 
-  function renderSelectableItem(item: PriceItem, selectedIds: string[]) {
-    const otherIds = selectedIds.filter(id => id !== item.presentation_id);
-    return (
-      <Card>
-        <CheckRow
-          title={item.product_name}
-          subtitle={`${item.presentation_name} · ${formatMoney(item.price, item.currency)}`}
-          isChecked={otherIds.length < selectedIds.length}
-          onChange={isChecked =>
-            setSelection(isChecked ? [...otherIds, item.presentation_id] : otherIds)
-          }
-        />
-      </Card>
-    );
-  }
-
   return (
     <>
       <FilterBand>
@@ -50,6 +34,13 @@ export function PriceItemList({list, canEdit}: {list: PriceList; canEdit: boolea
           label={t('prices.prices')}
           value={t(list.includes_vat ? 'prices.withVat' : 'prices.plusVat')}
         />
+        {list.archived && (
+          <FilterRow
+            icon="archive-outline"
+            label={t('common.status')}
+            value={t('prices.archived')}
+          />
+        )}
         {canEdit && (
           <SelectFilter
             icon="checkbox-multiple-marked-outline"
@@ -75,7 +66,7 @@ export function PriceItemList({list, canEdit}: {list: PriceList; canEdit: boolea
         }}
         renderItem={item =>
           selection ? (
-            renderSelectableItem(item, selection)
+            <SelectablePriceCard item={item} selection={selection} onChange={setSelection} />
           ) : (
             <PriceRow list={list} item={item} canEdit={canEdit} />
           )
@@ -90,6 +81,26 @@ export function PriceItemList({list, canEdit}: {list: PriceList; canEdit: boolea
         />
       )}
     </>
+  );
+}
+
+interface SelectablePriceCardProps {
+  item: PriceItem;
+  selection: string[];
+  onChange(selection: string[]): void;
+}
+
+function SelectablePriceCard({item, selection, onChange}: SelectablePriceCardProps) {
+  const otherIds = selection.filter(id => id !== item.presentation_id);
+  return (
+    <Card>
+      <CheckRow
+        title={item.product_name}
+        subtitle={`${item.presentation_name} · ${formatMoney(item.price, item.currency)}`}
+        isChecked={selection.includes(item.presentation_id)}
+        onChange={isChecked => onChange(isChecked ? [...otherIds, item.presentation_id] : otherIds)}
+      />
+    </Card>
   );
 }
 
@@ -126,15 +137,14 @@ function EditActions({list, search, selection, hasItems}: EditActionsProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const pickPresentation = usePresentationPicker(list.company_id);
+  const findPriceItem = usePriceItemLookup(list.id);
 
   async function addPrice() {
     const picked = await pickPresentation();
     if (picked) {
-      navigation.navigate('PriceForm', {
-        list,
-        productName: picked.product.name,
-        presentation: picked.presentation,
-      });
+      const {product, presentation} = picked;
+      const item = await findPriceItem(presentation);
+      navigation.navigate('PriceForm', {list, productName: product.name, presentation, item});
     }
   }
 

@@ -27,3 +27,31 @@ test('raises only the selected prices, after a preview', async () => {
   expect(await screen.findByText('Bolsa · $ 1.130,00')).toBeVisible();
   expect(screen.getByText('Bolsa · $ 500,00')).toBeVisible();
 });
+
+test('shows the current price when the added product is already on the list', async () => {
+  const organization = await createTestOrganization();
+  await createTestPriceList(organization, {Harina: '1000'});
+  await renderApp(organization.admin);
+  await openModule('Listas de precios');
+  await pressButton('Mayorista');
+
+  await chooseOption('Agregar precio', '0 kg');
+
+  expect(await screen.findByLabelText('Precio')).toHaveDisplayValue('1.000,00');
+});
+
+test('marks an archived list on its screen', async () => {
+  const organization = await createTestOrganization();
+  const {list} = await createTestPriceList(organization, {});
+  await organization.admin.api.patch('/price-lists/{id}', {
+    path: {id: list.id},
+    body: {archived: true},
+  });
+  await renderApp(organization.admin);
+  await openModule('Listas de precios');
+  await chooseOption(/^Estado/, /^Archivad/);
+
+  await pressButton('Mayorista');
+
+  expect(await screen.findByText('Archivada')).toBeVisible();
+});
