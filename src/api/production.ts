@@ -59,12 +59,11 @@ export function useProductionOrderQuery(id: string): RecordQuery<ProductionOrder
   return useApiQuery('/production-orders/{id}', {path: {id}}, {entities: orderEntities});
 }
 
-export function useProductionReportList(orderId: string): ListQuery<ProductionReport> {
-  return useApiList(
-    '/production-reports',
-    {query: {order_id: orderId}},
-    {entities: ['production_report']},
-  );
+/** One order's reports do not follow the active company. */
+export function useProductionReportList(orderId: string | undefined): ListQuery<ProductionReport> {
+  const companyId = useActiveCompanyId();
+  const query = orderId ? {order_id: orderId} : {company_id: companyId};
+  return useApiList('/production-reports', {query}, {entities: ['production_report']});
 }
 
 export function useProductionReportQuery(id: string): RecordQuery<ProductionReport> {

@@ -32,6 +32,17 @@ test('an operator reports production in three taps and follows it to the stock',
   await phone.saveScreenshot('production-report');
 });
 
+test('an operator looks back over finished orders and every report', async ({phone}) => {
+  await phone.signIn('operator');
+  await phone.openModule('Producción');
+  await phone.openTab('Terminadas');
+  await phone.expectText('Todas las fechas');
+  await phone.saveScreenshot('production-finished');
+  await phone.pressButton('Todos los partes');
+  await phone.expectText('Rosa Ledesma');
+  await phone.saveScreenshot('production-reports');
+});
+
 test('an operator plans an order from a recipe and cancels it', async ({phone}) => {
   await phone.signIn('operator');
   await phone.openModule('Producción');
@@ -74,7 +85,7 @@ test('an administrator receives the merchandise of an invoice and voids it', asy
   await phone.pressButton('Anular');
   await phone.fillField('Motivo', 'Llegó húmeda');
   await phone.pressButton('Anular');
-  await phone.expectText('Anulado: Llegó húmeda');
+  await phone.expectText('Se anuló: Llegó húmeda');
 });
 
 test('an administrator copies a price list, raises it and shares it', async ({phone}) => {

@@ -19,7 +19,6 @@ const es = {
   noteHint: 'Por ejemplo, el número de remito.',
   submit: 'Sumar al stock',
   saved: 'Mercadería sumada al stock',
-  voidTitle: 'Anular el ingreso N.º {{number}}',
   voidEffect: 'Se resta del stock todo lo que este ingreso sumó.',
   voided: 'Ingreso anulado',
   errors: {
@@ -50,7 +49,6 @@ const en: typeof es = {
   noteHint: "Such as the delivery note's number.",
   submit: 'Add to stock',
   saved: 'Merchandise added to stock',
-  voidTitle: 'Void receipt No. {{number}}',
   voidEffect: 'Everything that this receipt added is taken from stock.',
   voided: 'Receipt voided',
   errors: {

@@ -61,22 +61,7 @@ export function ProductFormScreen({navigation, route}: ScreenProps<'ProductForm'
       onSubmit={saveProduct}>
       {!product && <CompanyField control={control} name="company_id" />}
       <ProductFields control={control} unit={unit} />
-      {!product && canAdjust && (
-        <FieldRow>
-          <QuantityField
-            control={control}
-            name="opening_stock.qty"
-            label={t('catalog.sources.opening_balance')}
-            unit={unit}
-          />
-          <DateField
-            control={control}
-            name="opening_stock.date"
-            label={t('common.date')}
-            isPostingDate
-          />
-        </FieldRow>
-      )}
+      {!product && canAdjust && <OpeningStockFields control={control} unit={unit} />}
       <PresentationFields control={control} unit={unit} />
       {product && (
         <CheckboxField
@@ -130,6 +115,26 @@ function ProductFields({control, unit}: FieldsProps) {
         />
       </FieldRow>
     </>
+  );
+}
+
+function OpeningStockFields({control, unit}: FieldsProps) {
+  const {t} = useTranslation();
+  return (
+    <FieldRow>
+      <QuantityField
+        control={control}
+        name="opening_stock.qty"
+        label={t('catalog.sources.opening_balance')}
+        unit={unit}
+      />
+      <DateField
+        control={control}
+        name="opening_stock.date"
+        label={t('common.date')}
+        isPostingDate
+      />
+    </FieldRow>
   );
 }
 

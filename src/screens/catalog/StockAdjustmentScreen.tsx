@@ -23,7 +23,9 @@ const modes = ['count', 'add', 'subtract'] as const;
 
 const schema = yup.object({
   mode: buildChoiceSchema<(typeof modes)[number]>(),
-  qty: buildQuantitySchema('nonNegative').required(),
+  qty: buildTextSchema().when('mode', ([mode]) =>
+    buildQuantitySchema(mode === 'count' ? 'nonNegative' : 'positive').required(),
+  ),
   date: buildTextSchema().required(),
   reason: buildTextSchema(2000).required(),
 });

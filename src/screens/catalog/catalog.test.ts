@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {fillField, openModule, pressButton, renderApp} from '../../../test/support/app';
 import {createTestPriceList, createTestProduct} from '../../../test/support/catalog';
@@ -33,6 +33,21 @@ test('shows the difference of a count in the stock history', async () => {
   await pressButton('Movimientos de stock');
 
   expect(await screen.findByText('-7,5 kg')).toBeVisible();
+});
+
+test('refuses to subtract a quantity of zero', async () => {
+  const organization = await createTestOrganization();
+  await createTestProduct(organization, 'Harina');
+  await renderApp(organization.admin);
+  await openModule('Productos');
+  await pressButton('Harina');
+  await pressButton('Ajustar stock');
+  fireEvent.press(await screen.findByRole('radio', {name: 'Restar'}));
+
+  await fillField('Cantidad', '0');
+  await pressButton('Guardar');
+
+  expect(await screen.findByText('Debe ser mayor que cero.')).toBeVisible();
 });
 
 test('keeps the price of a presentation that is renamed', async () => {

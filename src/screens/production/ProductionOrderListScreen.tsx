@@ -13,7 +13,10 @@ import {
   Card,
   CompanyFilter,
   FilterBand,
+  IconButton,
   PagedList,
+  type Period,
+  PeriodFilter,
   QueuedWriteRows,
   Screen,
   SearchBox,
@@ -30,22 +33,30 @@ const tabs = ['open', 'done', 'cancelled'] as const;
 export function ProductionOrderListScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const canManage = useHasPermission('production.manage');
-  const canViewRecipes = useHasPermission('production.view', 'production.manage');
   const [search, setSearch] = useState('');
   const [tab, setTab] = useState<(typeof tabs)[number]>('open');
+  const [period, setPeriod] = useState<Period>({});
   const isOpenTab = tab === 'open';
   const openOrders = useOpenProductionOrders(search);
   const finishedOrders = useProductionOrderList(
-    {search, status: isOpenTab ? undefined : tab},
+    {search, status: isOpenTab ? undefined : tab, ...period},
     !isOpenTab,
   );
   const queuedReports = useQueuedWrites('production_report');
 
   return (
-    <Screen title={t('production.title')}>
+    <Screen
+      title={t('production.title')}
+      actions={
+        <IconButton
+          icon="clipboard-text-clock-outline"
+          label={t('production.allReports')}
+          onPress={() => navigation.navigate('ProductionReportList')}
+        />
+      }>
       <FilterBand>
         <CompanyFilter />
+        {!isOpenTab && <PeriodFilter value={period} onChange={setPeriod} />}
       </FilterBand>
       <StatusTabs
         tabs={tabs.map(value => ({value, label: t(`production.tabs.${value}`)}))}
@@ -65,23 +76,34 @@ export function ProductionOrderListScreen(): ReactElement {
         }}
         renderItem={order => <OrderCard order={order} />}
       />
-      <ActionBar>
-        {canViewRecipes && (
-          <Button
-            variant="outline"
-            label={t('production.recipes')}
-            onPress={() => navigation.navigate('RecipeList')}
-          />
-        )}
-        {canManage && (
-          <Button
-            icon="plus"
-            label={t('production.createOrder')}
-            onPress={() => navigation.navigate('ProductionOrderForm')}
-          />
-        )}
-      </ActionBar>
+      <ListActions />
     </Screen>
+  );
+}
+
+function ListActions() {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const canManage = useHasPermission('production.manage');
+  const canViewRecipes = useHasPermission('production.view', 'production.manage');
+
+  return (
+    <ActionBar>
+      {canViewRecipes && (
+        <Button
+          variant="outline"
+          label={t('production.recipes')}
+          onPress={() => navigation.navigate('RecipeList')}
+        />
+      )}
+      {canManage && (
+        <Button
+          icon="plus"
+          label={t('production.createOrder')}
+          onPress={() => navigation.navigate('ProductionOrderForm')}
+        />
+      )}
+    </ActionBar>
   );
 }
 

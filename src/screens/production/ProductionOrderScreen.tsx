@@ -7,7 +7,6 @@ import {
   openProductionOrderSource,
   type ProductionOrder,
   useProductionOrderQuery,
-  useProductionReportList,
 } from '../../api/production';
 import type {Schemas} from '../../api/types';
 import {
@@ -15,24 +14,20 @@ import {
   Card,
   DetailRow,
   LedgerLines,
-  LedgerRow,
-  PagedList,
   QueryView,
-  QueuedWriteRows,
   Screen,
   ScrollBody,
   SectionTitle,
   StatusTabs,
 } from '../../components';
 import {useReferenceItems} from '../../hooks/useReferenceData';
-import {useQueuedWrites} from '../../hooks/useSyncQueue';
 import type {ScreenProps} from '../../navigation/types';
 import {useRecordLink} from '../../navigation/useRecordLink';
-import {formatDate} from '../../utils/dates';
 import {formatQuantity} from '../../utils/decimals';
 import {OrderActions} from './OrderActions';
 import {OrderProgress} from './OrderProgress';
 import {RecipeLines} from './RecipeLines';
+import {ReportList} from './ReportList';
 
 const tabs = ['ingredients', 'reports'] as const;
 
@@ -52,7 +47,7 @@ export function ProductionOrderScreen({route}: ScreenProps<'ProductionOrder'>): 
           value={tab}
           onChange={setTab}
         />
-        {tab === 'ingredients' ? <OrderDetails order={order} /> : <OrderReports orderId={id} />}
+        {tab === 'ingredients' ? <OrderDetails order={order} /> : <ReportList orderId={id} />}
         <OrderActions order={order} />
       </>
     );
@@ -71,26 +66,32 @@ export function ProductionOrderScreen({route}: ScreenProps<'ProductionOrder'>): 
 
 function OrderDetails({order}: {order: ProductionOrder}) {
   const {t} = useTranslation();
+  const getRecordLink = useRecordLink();
+  const openRecipe = getRecordLink('recipe', order.recipe_id);
 
   return (
     <ScrollBody>
       <Card>
         <OrderProgress order={order} />
         <DetailRow label={t('common.note')} value={order.note} />
+        <DetailRow
+          label={t('production.currentRecipe')}
+          value={openRecipe && t('common.view')}
+          onPress={openRecipe}
+        />
       </Card>
-      {isOpenOrder(order) ? (
+      {isOpenOrder(order) && (
         <>
           <SectionTitle icon="format-list-checks" title={t('production.requiredIngredients')} />
           {order.ingredients.map(ingredient => (
             <IngredientCard key={ingredient.product_id} ingredient={ingredient} />
           ))}
         </>
-      ) : (
-        <RecipeLines
-          yieldText={formatQuantity(order.yield, order.base_unit)}
-          lines={order.ingredients}
-        />
       )}
+      <RecipeLines
+        yieldText={formatQuantity(order.yield, order.base_unit)}
+        lines={order.ingredients}
+      />
     </ScrollBody>
   );
 }
@@ -117,35 +118,5 @@ function IngredientCard({ingredient}: {ingredient: Schemas['ProductionIngredient
         }
       />
     </Card>
-  );
-}
-
-function OrderReports({orderId}: {orderId: string}) {
-  const {t} = useTranslation();
-  const getRecordLink = useRecordLink();
-  const reports = useProductionReportList(orderId);
-  const queuedReports = useQueuedWrites('production_report').filter(
-    write => write.orderingKey === orderId,
-  );
-
-  return (
-    <PagedList
-      query={reports}
-      header={<QueuedWriteRows writes={queuedReports} />}
-      empty={{
-        icon: 'clipboard-edit-outline',
-        title: t('production.emptyReportsTitle'),
-        hint: t('production.emptyReportsHint'),
-      }}
-      renderItem={report => (
-        <LedgerRow
-          title={formatDate(report.date)}
-          amount={formatQuantity(report.qty, report.base_unit)}
-          details={[report.user_name, report.note]}
-          badge={report.status === 'void' && <Badge tone="danger" label={t('catalog.voided')} />}
-          onPress={getRecordLink('production_report', report.id)}
-        />
-      )}
-    />
   );
 }

@@ -11,6 +11,7 @@ import {formatDecimal, formatQuantity} from '../../utils/decimals';
 import {buildQuantitySchema, buildTextSchema, yup} from '../../utils/validation';
 import {QuantityField} from '../catalog/QuantityField';
 import {useStockWarnings} from '../catalog/useStockWarnings';
+import {RejectionNotice} from '../sync/RejectionNotice';
 import {listNegativeIngredients, type PendingReport} from './projectStock';
 
 const schema = yup.object({
@@ -58,6 +59,7 @@ export function ProductionReportFormScreen({
 
   return (
     <FormScreen title={t('production.report')} form={form} onSubmit={saveReport}>
+      <RejectionNotice write={rejectedWrite} />
       <PickerField
         control={control}
         name="order"

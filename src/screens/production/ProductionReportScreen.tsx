@@ -3,47 +3,26 @@ import {useTranslation} from 'react-i18next';
 
 import {useApiMutation} from '../../api/mutations';
 import {type ProductionReport, useProductionReportQuery} from '../../api/production';
-import {
-  ActionBar,
-  AppText,
-  Button,
-  Card,
-  DetailRow,
-  Notice,
-  QueryView,
-  Screen,
-  ScrollBody,
-  useDialogs,
-} from '../../components';
+import {ActionBar, AppText, Card, DetailRow, QueryView, Screen, ScrollBody} from '../../components';
 import {useHasPermission} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/types';
 import {useRecordLink} from '../../navigation/useRecordLink';
 import {formatDate} from '../../utils/dates';
 import {formatQuantity} from '../../utils/decimals';
 import {useStockWarnings} from '../catalog/useStockWarnings';
+import {VoidButton, VoidNotice} from '../treasury/VoidControls';
 
 export function ProductionReportScreen({route}: ScreenProps<'ProductionReport'>): ReactElement {
   const {t} = useTranslation();
-  const dialogs = useDialogs();
   const {showOutcome} = useStockWarnings();
   const {id} = route.params;
   const query = useProductionReportQuery(id);
   const canVoid = useHasPermission('production.void');
   const voidReport = useApiMutation('post', '/production-reports/{id}/void');
 
-  async function confirmVoid(report: ProductionReport) {
-    const reason = await dialogs.askReason({
-      title: t('production.voidReportTitle'),
-      message: t('production.voidReportEffect', {
-        name: report.product_name,
-        qty: formatQuantity(report.qty, report.base_unit),
-      }),
-      confirmLabel: t('common.void'),
-    });
-    if (reason) {
-      const {warnings} = await voidReport({path: {id}, body: {reason, version: report.version}});
-      showOutcome(t('production.reportVoided'), warnings);
-    }
+  async function submitVoid(reason: string, version: number) {
+    const {warnings} = await voidReport({path: {id}, body: {reason, version}});
+    showOutcome(t('production.reportVoided'), warnings);
   }
 
   return (
@@ -54,10 +33,13 @@ export function ProductionReportScreen({route}: ScreenProps<'ProductionReport'>)
             <ReportDetails report={report} />
             <ActionBar>
               {canVoid && report.status === 'posted' && (
-                <Button
-                  variant="dangerOutline"
-                  label={t('common.void')}
-                  onPress={() => confirmVoid(report)}
+                <VoidButton
+                  title={t('production.report')}
+                  effect={t('production.voidReportEffect', {
+                    name: report.product_name,
+                    qty: formatQuantity(report.qty, report.base_unit),
+                  })}
+                  onVoid={reason => submitVoid(reason, report.version)}
                 />
               )}
             </ActionBar>
@@ -74,9 +56,7 @@ function ReportDetails({report}: {report: ProductionReport}) {
 
   return (
     <ScrollBody>
-      {report.void_reason && (
-        <Notice tone="danger" message={t('catalog.voidedBecause', {reason: report.void_reason})} />
-      )}
+      <VoidNotice reason={report.void_reason} />
       <Card>
         <AppText variant="headline">{report.product_name}</AppText>
         <DetailRow

@@ -60,10 +60,6 @@ export function RecipeFormScreen({navigation, route}: ScreenProps<'RecipeForm'>)
   );
   const {control} = form;
   const product: ProductSummary | undefined = useWatch({control, name: 'product'});
-  const hasLines = useWatch({control, name: 'lines'}).length > 0;
-  const activeCompanyId = useActiveCompanyId();
-  // The ingredients tie the recipe to their company.
-  const productPicker = useProductPicker(hasLines ? product?.company_id : activeCompanyId);
 
   async function saveRecipe(values: RecipeValues) {
     const fields = {
@@ -90,12 +86,7 @@ export function RecipeFormScreen({navigation, route}: ScreenProps<'RecipeForm'>)
       {recipe ? (
         <SectionTitle icon="package-variant-closed" title={recipe.product_name} />
       ) : (
-        <PickerField
-          control={control}
-          name="product"
-          label={t('production.output')}
-          {...productPicker}
-        />
+        <OutputField control={control} />
       )}
       <QuantityField
         control={control}
@@ -114,6 +105,18 @@ export function RecipeFormScreen({navigation, route}: ScreenProps<'RecipeForm'>)
         />
       )}
     </FormScreen>
+  );
+}
+
+/** Once there are ingredients, it offers only the products of their company. */
+function OutputField({control}: {control: Control<RecipeValues>}) {
+  const {t} = useTranslation();
+  const activeCompanyId = useActiveCompanyId();
+  const [product, lines] = useWatch({control, name: ['product', 'lines']});
+  const picker = useProductPicker(lines.length > 0 ? product.company_id : activeCompanyId);
+
+  return (
+    <PickerField control={control} name="product" label={t('production.output')} {...picker} />
   );
 }
 

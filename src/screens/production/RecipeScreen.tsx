@@ -14,7 +14,7 @@ import {
   Screen,
   ScrollBody,
 } from '../../components';
-import {useHasPermission} from '../../hooks/useSession';
+import {useCompanyTag, useHasPermission} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/types';
 import {formatQuantity} from '../../utils/decimals';
 import {formatBalances} from '../parties/balances';
@@ -24,6 +24,7 @@ export function RecipeScreen({navigation, route}: ScreenProps<'Recipe'>): ReactE
   const {t} = useTranslation();
   const {id} = route.params;
   const query = useRecipeQuery(id);
+  const getCompanyTag = useCompanyTag();
   const canManage = useHasPermission('production.manage');
 
   return (
@@ -35,6 +36,7 @@ export function RecipeScreen({navigation, route}: ScreenProps<'Recipe'>): ReactE
               <Card>
                 <AppText variant="headline">{recipe.product_name}</AppText>
                 {recipe.archived && <Badge tone="neutral" label={t('production.recipeArchived')} />}
+                <DetailRow label={t('common.company')} value={getCompanyTag(recipe.company_id)} />
                 <RecipeCost recipe={recipe} />
               </Card>
               <RecipeLines

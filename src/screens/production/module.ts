@@ -5,6 +5,7 @@ import {ProductionOrderFormScreen} from './ProductionOrderFormScreen';
 import {ProductionOrderListScreen} from './ProductionOrderListScreen';
 import {ProductionOrderScreen} from './ProductionOrderScreen';
 import {ProductionReportFormScreen} from './ProductionReportFormScreen';
+import {ProductionReportListScreen} from './ProductionReportListScreen';
 import {ProductionReportScreen} from './ProductionReportScreen';
 import {RecipeFormScreen} from './RecipeFormScreen';
 import {RecipeListScreen} from './RecipeListScreen';
@@ -15,6 +16,7 @@ declare module '../../navigation/types' {
     ProductionOrderList: undefined;
     ProductionOrder: {id: string};
     ProductionOrderForm: {recipe: Recipe} | undefined;
+    ProductionReportList: undefined;
     ProductionReport: {id: string};
     ProductionReportForm: {order?: ProductionOrder; rejectedWriteId?: string};
     RecipeList: undefined;
@@ -30,6 +32,7 @@ export const productionModule: AppModule = {
     ProductionOrderList: ProductionOrderListScreen,
     ProductionOrder: ProductionOrderScreen,
     ProductionOrderForm: ProductionOrderFormScreen,
+    ProductionReportList: ProductionReportListScreen,
     ProductionReport: ProductionReportScreen,
     ProductionReportForm: ProductionReportFormScreen,
     RecipeList: RecipeListScreen,

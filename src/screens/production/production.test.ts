@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {
   chooseOption,
@@ -59,7 +59,8 @@ test('shows offline what an order that was never opened lacks', async () => {
   expect(await screen.findByText('Faltan 150 kg')).toBeVisible();
 });
 
-test('moves a rejected report to another order', async () => {
+/** Opens the form of a report that was rejected because its order was cancelled. Order 2 is open. */
+async function editRejectedReport() {
   const {api, order, device} = await openProduction();
   device.connectivity.setOnline(false);
   await submitReport('20');
@@ -67,9 +68,20 @@ test('moves a rejected report to another order', async () => {
   await api.post('/production-orders/{id}/cancel', {path: {id: order.id}, body: {}});
   await api.post('/production-orders', {body: {recipe_id: order.recipe_id, target_qty: '80'}});
   device.connectivity.setOnline(true);
-
   await pressButton('Rechazado');
   await pressButton('Editar');
+  await screen.findByLabelText('Cantidad producida');
+}
+
+test('shows the reason of a rejected report on its form', async () => {
+  await editRejectedReport();
+
+  expect(screen.getByText(/^La orden fue cancelada/)).toBeVisible();
+});
+
+test('moves a rejected report to another order', async () => {
+  await editRejectedReport();
+
   await chooseOption('Orden de producción', 'Pan · Orden N.º 2');
   await pressButton('Guardar');
   await screen.findByText('Todo está sincronizado');
@@ -89,5 +101,48 @@ test('voids a report with a reason', async () => {
   await fillField('Motivo', 'Mal cargado');
   await pressButton('Anular');
 
-  expect(await screen.findByText('Anulado: Mal cargado')).toBeVisible();
+  expect(await screen.findByText('Se anuló: Mal cargado')).toBeVisible();
+});
+
+test('lists the reports of every order', async () => {
+  const {api, order} = await openProduction();
+  const second = await api.post('/production-orders', {
+    body: {recipe_id: order.recipe_id, target_qty: '80'},
+  });
+  await api.post('/production-reports', {body: {order_id: order.id, qty: '20'}});
+  await api.post('/production-reports', {body: {order_id: second.id, qty: '30'}});
+
+  await pressButton('Todos los partes');
+
+  expect(await screen.findByText('20 u')).toBeVisible();
+  expect(screen.getByText('30 u')).toBeVisible();
+});
+
+test('filters the finished orders by their planned date', async () => {
+  const {api, order} = await openProduction();
+  await api.post('/production-reports', {body: {order_id: order.id, qty: '500'}});
+  fireEvent.press(screen.getByRole('tab', {name: 'Terminadas'}));
+  await screen.findByText('500 de 500 u');
+
+  await chooseOption(/^Período/, 'Mes pasado');
+
+  await waitFor(() => expect(screen.queryByText('500 de 500 u')).not.toBeOnTheScreen());
+});
+
+test('opens the recipe of an order', async () => {
+  await openProduction();
+  await pressButton('Ver orden: Pan');
+
+  await pressButton('Receta actual');
+
+  expect(await screen.findByText('Costo por u')).toBeVisible();
+});
+
+test('shows on an open order the recipe as it was when ordered', async () => {
+  const {api, order} = await openProduction();
+  await api.patch('/recipes/{id}', {path: {id: order.recipe_id}, body: {yield: '12'}});
+
+  await pressButton('Ver orden: Pan');
+
+  expect(await screen.findByText('Insumos para 10 u')).toBeVisible();
 });

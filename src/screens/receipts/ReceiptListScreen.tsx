@@ -50,7 +50,9 @@ export function ReceiptListScreen(): ReactElement {
               receipt.invoice_number,
               getCompanyTag(receipt.company_id),
             ]}
-            badge={receipt.status === 'void' && <Badge tone="danger" label={t('catalog.voided')} />}
+            badge={
+              receipt.status === 'void' && <Badge tone="neutral" label={t('catalog.voided')} />
+            }
             onPress={() => navigation.navigate('Receipt', {id: receipt.id})}
           />
         )}

@@ -7,44 +7,34 @@ import {type Receipt, useReceiptQuery} from '../../api/receipts';
 import {
   ActionBar,
   AppText,
-  Button,
   Card,
   DetailRow,
   LedgerLines,
-  Notice,
   QueryView,
   Screen,
   ScrollBody,
   SectionTitle,
   TotalBar,
-  useDialogs,
 } from '../../components';
-import {useHasPermission} from '../../hooks/useSession';
+import {useCompanyTag, useHasPermission} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/types';
 import {useRecordLink} from '../../navigation/useRecordLink';
 import {formatDate} from '../../utils/dates';
 import {formatDecimal, formatMoney, formatQuantity, toDecimal} from '../../utils/decimals';
 import {useStockWarnings} from '../catalog/useStockWarnings';
+import {VoidButton, VoidNotice} from '../treasury/VoidControls';
 
 export function ReceiptScreen({route}: ScreenProps<'Receipt'>): ReactElement {
   const {t} = useTranslation();
-  const dialogs = useDialogs();
   const {showOutcome} = useStockWarnings();
   const {id} = route.params;
   const query = useReceiptQuery(id);
   const canVoid = useHasPermission('receipts.void');
   const voidReceipt = useApiMutation('post', '/receipts/{id}/void');
 
-  async function confirmVoid({number, version}: Receipt) {
-    const reason = await dialogs.askReason({
-      title: t('receipts.voidTitle', {number}),
-      message: t('receipts.voidEffect'),
-      confirmLabel: t('common.void'),
-    });
-    if (reason) {
-      const {warnings} = await voidReceipt({path: {id}, body: {reason, version}});
-      showOutcome(t('receipts.voided'), warnings);
-    }
+  async function submitVoid(reason: string, version: number) {
+    const {warnings} = await voidReceipt({path: {id}, body: {reason, version}});
+    showOutcome(t('receipts.voided'), warnings);
   }
 
   return (
@@ -61,10 +51,10 @@ export function ReceiptScreen({route}: ScreenProps<'Receipt'>): ReactElement {
             )}
             <ActionBar>
               {canVoid && receipt.status === 'posted' && (
-                <Button
-                  variant="dangerOutline"
-                  label={t('common.void')}
-                  onPress={() => confirmVoid(receipt)}
+                <VoidButton
+                  title={t('receipts.receiptNumber', {number: receipt.number})}
+                  effect={t('receipts.voidEffect')}
+                  onVoid={reason => submitVoid(reason, receipt.version)}
                 />
               )}
             </ActionBar>
@@ -78,12 +68,11 @@ export function ReceiptScreen({route}: ScreenProps<'Receipt'>): ReactElement {
 function ReceiptDetails({receipt}: {receipt: Receipt}) {
   const {t} = useTranslation();
   const getRecordLink = useRecordLink();
+  const getCompanyTag = useCompanyTag();
 
   return (
     <ScrollBody>
-      {receipt.void_reason && (
-        <Notice tone="danger" message={t('catalog.voidedBecause', {reason: receipt.void_reason})} />
-      )}
+      <VoidNotice reason={receipt.void_reason} />
       <Card>
         <AppText variant="headline">
           {t('receipts.receiptNumber', {number: receipt.number})}
@@ -99,6 +88,7 @@ function ReceiptDetails({receipt}: {receipt: Receipt}) {
           onPress={getRecordLink('invoice', receipt.invoice_id)}
         />
         <DetailRow label={t('common.date')} value={formatDate(receipt.date)} />
+        <DetailRow label={t('common.company')} value={getCompanyTag(receipt.company_id)} />
         <DetailRow label={t('common.note')} value={receipt.note} />
       </Card>
       <SectionTitle
