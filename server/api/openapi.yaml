@@ -3148,6 +3148,7 @@ paths:
       operationId: updatePaymentOrder
       tags:
         - payables
+      description: An omitted field keeps its value, but a stored amount is required when the request changes its currency.
       x-access:
         - payment_orders.prepare
       requestBody:
