@@ -52,16 +52,25 @@ func SavePrices(ctx context.Context, tx *command.Tx, listID uuid.UUID, prices Pr
 	return err
 }
 
-// reviseList stores prices in a locked list and returns it with a new version, which outdates earlier previews.
+// reviseList stores prices in a locked list and returns it with a new version.
 func reviseList(
 	ctx context.Context, tx *command.Tx, list api.PriceList, prices Prices, summary repriceSummary,
 ) (_ api.PriceList, err error) {
-	if list.Version, err = db.New(tx).IncrementPriceListVersion(ctx, list.ID); err != nil {
-		return list, fmt.Errorf("increment version of price list %s: %w", list.ID, err)
+	if list.Version, err = incrementListVersion(ctx, tx, list.ID); err != nil {
+		return list, err
 	}
 	summary.ChangedCount = len(prices)
 	recordPriceListChange(tx, commonapi.VerbReprice, list, nil, summary)
 	return list, storePrices(ctx, tx, list, prices)
+}
+
+// incrementListVersion makes every earlier reprice preview of listID stale.
+func incrementListVersion(ctx context.Context, tx *command.Tx, listID uuid.UUID) (int, error) {
+	version, err := db.New(tx).IncrementPriceListVersion(ctx, listID)
+	if err != nil {
+		return 0, fmt.Errorf("increment version of price list %s: %w", listID, err)
+	}
+	return version, nil
 }
 
 func setPrice(ctx context.Context, tx *command.Tx, body api.PriceEntry) (api.PriceItem, error) {
@@ -77,6 +86,9 @@ func setPrice(ctx context.Context, tx *command.Tx, body api.PriceEntry) (api.Pri
 		return api.PriceItem{}, err
 	}
 
+	if _, err := incrementListVersion(ctx, tx, list.ID); err != nil {
+		return api.PriceItem{}, err
+	}
 	if err := storePrices(ctx, tx, list, Prices{body.PresentationID: body.Price.Decimal}); err != nil {
 		return api.PriceItem{}, err
 	}
@@ -93,7 +105,7 @@ func removePrice(ctx context.Context, tx *command.Tx, id uuid.UUID) (api.PriceIt
 	if err != nil {
 		return api.PriceItem{}, err
 	}
-	if _, err := lockPriceList(ctx, tx, before.ListID, nil); err != nil {
+	if _, err := incrementListVersion(ctx, tx, before.ListID); err != nil {
 		return api.PriceItem{}, err
 	}
 	if err := db.New(tx).ArchivePriceItem(ctx, id); err != nil {

@@ -1,6 +1,7 @@
 package catalog_test
 
 import (
+	"encoding/json"
 	"net/http"
 	"testing"
 
@@ -27,6 +28,13 @@ func createPricedList(t *testing.T) pricedList {
 	flourItemID := org.SetPrice(t, listID, flour, "1000")
 	org.SetPrice(t, listID, salt, "104")
 	return pricedList{org, listID, "/price-lists/" + listID, "/price-items/" + flourItemID, flour, salt}
+}
+
+// previewIncrease returns the body that applies a previewed increase of 10%.
+func (l pricedList) previewIncrease(t *testing.T) object {
+	body := object{"percent": "10"}
+	preview := l.Admin.Post(t, l.listPath+"/preview-reprice", body).RequireOK(t)
+	return body.With(object{"version": json.Number(preview.GetString("version"))})
 }
 
 func (l pricedList) listPrices(t *testing.T, listID string) []string {
@@ -86,9 +94,10 @@ func TestRepriceList(t *testing.T) {
 
 func TestRepriceList_AppliesOncePerVersion(t *testing.T) {
 	list := createPricedList(t)
+	body := list.previewIncrease(t)
 
 	statuses := apitest.SendConcurrently(2, func(int) apitest.Response {
-		return list.Admin.Post(t, list.listPath+"/reprice", object{"percent": "10", "version": 1})
+		return list.Admin.Post(t, list.listPath+"/reprice", body)
 	})
 
 	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 1}, statuses)
@@ -132,6 +141,34 @@ func TestListPriceItems_ChangedSinceTellsASellerOfAnArchivedProduct(t *testing.T
 	list.Admin.Patch(t, "/products/"+list.salt.ID, object{"archived": true}).RequireOK(t)
 
 	assert.Equal(t, []string{"true"}, seller.Get(t, "/price-items?changed_since="+token).GetStrings("items.#.archived"))
+}
+
+func TestListPriceItems_ChangedSinceHasOnlyTheEditedPrice(t *testing.T) {
+	list := createPricedList(t)
+	token := getSettledSyncToken(t, list.Admin, "/price-items")
+
+	list.SetPrice(t, list.listID, list.salt, "777")
+
+	assert.Equal(t, []string{"777.00"}, list.Admin.Get(t, "/price-items?changed_since="+token).GetStrings("items.#.price"))
+}
+
+func TestListPriceItems_ChangedSinceHasTheNewNameOfTheList(t *testing.T) {
+	list := createPricedList(t)
+	token := getSettledSyncToken(t, list.Admin, "/price-items")
+
+	list.Admin.Patch(t, list.listPath, object{"name": "Gremio"}).RequireOK(t)
+
+	assert.Equal(t, "Gremio", list.Admin.Get(t, "/price-items?changed_since="+token).GetString("items.0.list_name"))
+}
+
+func TestRepriceList_RejectsAPreviewMadeBeforeOnePriceChanged(t *testing.T) {
+	list := createPricedList(t)
+	body := list.previewIncrease(t)
+	list.SetPrice(t, list.listID, list.salt, "777")
+
+	response := list.Admin.Post(t, list.listPath+"/reprice", body)
+
+	response.RequireError(t, http.StatusConflict, "stale_version")
 }
 
 func TestDownloadPriceList_PrintsThePrices(t *testing.T) {

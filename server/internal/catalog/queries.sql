@@ -111,14 +111,11 @@ ORDER BY price_item_details.search_text, price_item_details.id
 LIMIT @row_limit::integer;
 
 -- name: ListChangedPriceItems :many
--- A row repeats fields of its list and its product, so it changes with them.
+-- A row repeats fields of its product, so it changes with it.
 SELECT * FROM price_item_details d
 WHERE d.id IN (
     SELECT i.id FROM price_lists l JOIN price_items i ON i.list_id = l.id
     WHERE l.company_id = ANY(@company_ids::uuid[]) AND i.change_id >= @changed_since::bigint AND i.id > @after_id::uuid
-    UNION
-    SELECT i.id FROM price_lists l JOIN price_items i ON i.list_id = l.id
-    WHERE l.company_id = ANY(@company_ids::uuid[]) AND l.change_id >= @changed_since::bigint AND i.id > @after_id::uuid
     UNION
     SELECT i.id FROM products p JOIN presentations s ON s.product_id = p.id JOIN price_items i ON i.presentation_id = s.id
     WHERE p.company_id = ANY(@company_ids::uuid[]) AND p.change_id >= @changed_since::bigint AND i.id > @after_id::uuid

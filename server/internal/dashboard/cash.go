@@ -92,8 +92,7 @@ func buildRegisterGroup(registers []db.ListRegistersRow, kind api.RegisterGroupK
 
 // GetCashFlow handles GET /dashboard/cash-flow.
 func (s *Service) GetCashFlow(
-	ctx context.Context,
-	request api.GetCashFlowRequestObject,
+	ctx context.Context, request api.GetCashFlowRequestObject,
 ) (api.GetCashFlowResponseObject, error) {
 	params := request.Params
 	_, ids, err := s.listRegisters(ctx, params.CompanyID, params.Currency)

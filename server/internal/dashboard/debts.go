@@ -35,8 +35,7 @@ func (s *Service) GetReceivables(
 
 // GetPayables handles GET /dashboard/payables.
 func (s *Service) GetPayables(
-	ctx context.Context,
-	request api.GetPayablesRequestObject,
+	ctx context.Context, request api.GetPayablesRequestObject,
 ) (api.GetPayablesResponseObject, error) {
 	scope := access.GetScope(ctx)
 	if err := requireViewAll(scope, commonapi.EntityPaymentOrder); err != nil {

@@ -39,8 +39,7 @@ func (s *Service) ListChannels(
 
 // GetChannel handles GET /channels/{id}.
 func (s *Service) GetChannel(
-	ctx context.Context,
-	request api.GetChannelRequestObject,
+	ctx context.Context, request api.GetChannelRequestObject,
 ) (api.GetChannelResponseObject, error) {
 	response, err := s.loadResponse(ctx, request.ID)
 	return api.GetChannel200JSONResponse(response), err

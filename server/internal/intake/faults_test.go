@@ -56,10 +56,8 @@ func TestMailbox_LeavesMessagesUnread(t *testing.T) {
 func TestMailbox_ContinuesPastAMalformedMessage(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, "email")
-	require.NoError(
-		t,
-		f.channel.Simulator.(*emailsim.Mailbox).AppendMail([]byte("From: \xff\x00<\r\nSubject: \xe9\x00\r\n\r\n\x00")),
-	)
+	malformedMail := []byte("From: \xff\x00<\r\nSubject: \xe9\x00\r\n\r\n\x00")
+	require.NoError(t, f.channel.Simulator.(*emailsim.Mailbox).AppendMail(malformedMail))
 
 	f.deliverInvoice(t, "factura.pdf")
 

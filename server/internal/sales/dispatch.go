@@ -22,8 +22,7 @@ import (
 
 // ListDrivers handles GET /drivers.
 func (s *Service) ListDrivers(
-	ctx context.Context,
-	request api.ListDriversRequestObject,
+	ctx context.Context, request api.ListDriversRequestObject,
 ) (api.ListDriversResponseObject, error) {
 	scope, params := access.GetScope(ctx), request.Params
 	page, err := pagination.ParseByName(params.Cursor, params.Limit)

@@ -38,8 +38,7 @@ func (s *Service) UpdateOrder(
 
 // DeleteOrder handles DELETE /orders/{id}.
 func (s *Service) DeleteOrder(
-	ctx context.Context,
-	request api.DeleteOrderRequestObject,
+	ctx context.Context, request api.DeleteOrderRequestObject,
 ) (api.DeleteOrderResponseObject, error) {
 	err := command.Execute(ctx, s.runner, func(tx *command.Tx) error { return deleteOrder(ctx, tx, request.ID) })
 	return api.DeleteOrder204Response{}, err

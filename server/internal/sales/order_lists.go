@@ -24,8 +24,7 @@ const productAmountFormat = "(SELECT sum(l.amount) FROM order_lines l WHERE l.or
 
 // ListOrders handles GET /orders.
 func (s *Service) ListOrders(
-	ctx context.Context,
-	request api.ListOrdersRequestObject,
+	ctx context.Context, request api.ListOrdersRequestObject,
 ) (api.ListOrdersResponseObject, error) {
 	scope := access.GetScope(ctx)
 	query := buildOrderQuery(scope, request.Params)

@@ -86,11 +86,7 @@ func lockOrderAccounts(ctx context.Context, tx *command.Tx, orderIDs ...uuid.UUI
 
 // lockOrder locks the account of the order's customer, and returns the order if it has version and one of statuses.
 func lockOrder(
-	ctx context.Context,
-	tx *command.Tx,
-	id uuid.UUID,
-	version *int,
-	statuses ...api.OrderStatus,
+	ctx context.Context, tx *command.Tx, id uuid.UUID, version *int, statuses ...api.OrderStatus,
 ) (api.Order, error) {
 	if err := lockOrderAccounts(ctx, tx, id); err != nil {
 		return api.Order{}, err

@@ -149,10 +149,7 @@ func getAmountForOrder(ctx context.Context, tx *command.Tx, payment db.InsertPay
 }
 
 func checkPaymentLimit(
-	ctx context.Context,
-	tx *command.Tx,
-	payment db.InsertPaymentParams,
-	balances commonapi.Balances,
+	ctx context.Context, tx *command.Tx, payment db.InsertPaymentParams, balances commonapi.Balances,
 ) error {
 	allowance, err := db.New(tx).GetPaymentAllowance(ctx, db.GetPaymentAllowanceParams{
 		CustomerID: payment.CustomerID, Currency: payment.Currency,

@@ -45,8 +45,7 @@ func (s *Service) ListPayments(
 
 // GetPayment handles GET /payments/{id}.
 func (s *Service) GetPayment(
-	ctx context.Context,
-	request api.GetPaymentRequestObject,
+	ctx context.Context, request api.GetPaymentRequestObject,
 ) (api.GetPaymentResponseObject, error) {
 	payment, err := getVisiblePayment(ctx, s.runner.Pool, request.ID)
 	return api.GetPayment200JSONResponse(payment), err

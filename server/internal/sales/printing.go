@@ -34,8 +34,7 @@ var printedMethodNames = map[commonapi.PaymentMethod]string{
 
 // GetOrderPDF handles GET /orders/{id}/pdf.
 func (s *Service) GetOrderPDF(
-	ctx context.Context,
-	request api.GetOrderPDFRequestObject,
+	ctx context.Context, request api.GetOrderPDFRequestObject,
 ) (api.GetOrderPDFResponseObject, error) {
 	order, err := getVisibleOrder(ctx, s.runner.Pool, request.ID)
 	if err != nil {

@@ -56,12 +56,8 @@ func CalculateIncomeTax(ctx context.Context, tx *command.Tx, payment Payment) (a
 		RegimeCode: regime.Code, IsProfileRegime: regime.Code == *profile.RegimeCode,
 	})
 	if err != nil {
-		return api.IncomeTaxCalculation{}, fmt.Errorf(
-			"sum payments of %s to supplier %s: %w",
-			period,
-			payment.Payee.SupplierID,
-			err,
-		)
+		return api.IncomeTaxCalculation{}, fmt.Errorf("sum payments of %s to supplier %s: %w",
+			period, payment.Payee.SupplierID, err)
 	}
 	return applyRegime(*regime, payment, previous), nil
 }
