@@ -31,9 +31,10 @@ var fieldErrorCodes = map[string]string{
 func init() {
 	validate := validator.New()
 	for format, tag := range map[string]string{
-		"uuid":      "uuid_rfc4122",
-		"email":     "email",
-		"date":      "datetime=2006-01-02",
+		"uuid":  "uuid_rfc4122",
+		"email": "email",
+		// PostgreSQL has no year 0, and would return such a date as "0001-01-01 BC".
+		"date":      "datetime=2006-01-02,startsnotwith=0000",
 		"date-time": "datetime=2006-01-02T15:04:05Z07:00",
 	} {
 		openapi3.DefineStringFormatValidator(format, openapi3.NewCallbackValidator(func(value string) error {
