@@ -18,9 +18,9 @@ const (
 // firmFixture is an organization with the records that each kind of posting needs. Its Admin may not overdraw.
 type firmFixture struct {
 	apitest.Organization
-	registerIDs                                            []string
-	flour, bread                                           apitest.Product
-	supplierID, customerID, priceListID, productionOrderID string
+	registerIDs                                                      []string
+	flour, bread                                                     apitest.Product
+	supplierID, customerID, priceListID, recipeID, productionOrderID string
 }
 
 func createFirm(t *testing.T) firmFixture {
@@ -32,14 +32,17 @@ func createFirm(t *testing.T) firmFixture {
 
 	f.registerIDs = []string{f.CreateRegister(t, "ARS", "0"), f.CreateRegister(t, "ARS", "0"), f.CreateRegister(t, "ARS", "0")}
 	f.supplierID = f.Admin.CreateRecord(t, "/suppliers", apitest.Object{
-		"company_id": f.CompanyID, "name": "Molinos del Salado S.A.", "tax_id": apitest.SupplierTaxID,
+		"company_id": f.CompanyID, "name": "Molinos del Salado S.A.", "tax_id": apitest.SupplierTaxID, "payment_term_days": 30,
 	})
-	f.customerID = f.Admin.CreateRecord(t, "/customers", apitest.Object{"company_id": f.CompanyID, "name": "Almacén"})
+	f.customerID = f.Admin.CreateRecord(t, "/customers", apitest.Object{
+		"company_id": f.CompanyID, "name": "Almacén", "payment_term_days": 30,
+	})
 	f.flour, f.bread = f.CreateProduct(t, "Harina", "0"), f.CreateProduct(t, "Pan", "0")
 	f.priceListID = f.CreatePriceList(t, "Mayorista")
 	f.SetPrice(t, f.priceListID, f.bread, strconv.Itoa(breadPrice))
+	f.recipeID = f.Admin.CreateRecord(t, "/recipes", f.buildRecipe())
 	f.productionOrderID = f.Admin.CreateRecord(t, "/production-orders", apitest.Object{
-		"recipe_id": f.Admin.CreateRecord(t, "/recipes", f.buildRecipe()), "target_qty": "20000",
+		"recipe_id": f.recipeID, "target_qty": "20000",
 	})
 	return f
 }
