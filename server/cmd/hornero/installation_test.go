@@ -41,30 +41,38 @@ func TestMain(m *testing.M) {
 	m.Run()
 }
 
-// installation is a migrated scratch database with the environment that serves it.
+// installation is a scratch database with the environment that serves it.
 type installation struct {
-	databaseName string
-	databaseURL  string
-	environment  []string
+	databaseName  string
+	databaseURL   string
+	fileDirectory string
+	environment   []string
 }
 
 func createInstallation(t testing.TB) *installation {
+	result := createEmptyInstallation(t)
+	require.NoError(t, result.buildCommand("migrate").Run())
+	return result
+}
+
+// createEmptyInstallation leaves the database without a schema.
+func createEmptyInstallation(t testing.TB) *installation {
 	databaseName := "hornero_test_" + strings.ToLower(rand.Text())
 	databaseURL, _, err := testenv.CreateDatabase(t.Context(), databaseName)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, testenv.DropDatabase(context.Background(), databaseName)) })
 
 	ocrConfig := testenv.GetOCRConfig()
-	result := &installation{databaseName: databaseName, databaseURL: databaseURL, environment: []string{
+	result := &installation{databaseName: databaseName, databaseURL: databaseURL, fileDirectory: t.TempDir()}
+	result.environment = []string{
 		"PATH=" + os.Getenv("PATH"),
 		"DATABASE_URL=" + databaseURL,
 		"REDIS_URL=" + testenv.GetRedisURL(),
 		"SECRET_KEY=" + rand.Text() + rand.Text(),
-		"FILE_DIRECTORY=" + t.TempDir(),
+		"FILE_DIRECTORY=" + result.fileDirectory,
 		"ONNXRUNTIME_LIBRARY=" + ocrConfig.LibraryPath,
 		"OCR_MODEL_DIRECTORY=" + ocrConfig.ModelDirectory,
-	}}
-	require.NoError(t, result.buildCommand("migrate").Run())
+	}
 	return result
 }
 
@@ -80,22 +88,28 @@ type serverProcess struct {
 	kill func()
 }
 
-// startServer runs `hornero serve` on address.
-func (i *installation) startServer(t testing.TB, address string, flags ...string) serverProcess {
-	command := i.buildCommand(append([]string{"serve"}, flags...)...)
-	command.Env = append(command.Env, "HTTP_ADDRESS="+address)
+// startProcess runs command until the test ends.
+func startProcess(t testing.TB, command *exec.Cmd) serverProcess {
 	require.NoError(t, command.Start())
 	kill := sync.OnceFunc(func() {
 		require.NoError(t, command.Process.Kill())
 		require.Error(t, command.Wait())
 	})
 	t.Cleanup(kill)
+	return serverProcess{processID: command.Process.Pid, kill: kill}
+}
+
+// startServer runs `hornero serve` on address.
+func (i *installation) startServer(t testing.TB, address string, flags ...string) serverProcess {
+	command := i.buildCommand(append([]string{"serve"}, flags...)...)
+	command.Env = append(command.Env, "HTTP_ADDRESS="+address)
+	process := startProcess(t, command)
 
 	apitest.WaitUntil(t, func() bool {
 		response, err := http.Get("http://" + address + "/readyz")
 		return err == nil && response.Body.Close() == nil
 	})
-	return serverProcess{processID: command.Process.Pid, kill: kill}
+	return process
 }
 
 func (i *installation) createOrganization(t testing.TB, address string) apitest.Organization {
