@@ -82,6 +82,12 @@ func TestUnattachedFile_BelongsOnlyToItsUploader(t *testing.T) {
 	org.Admin.Post(t, "/documents", apitest.Object{"company_id": org.CompanyID, "file_key": key}).RequireNotFound(t)
 }
 
+func TestImport_RefusesAFileThatIsNotASpreadsheet(t *testing.T) {
+	response := apitest.CreateOrganization(t).PreviewImport(t, "products", string(pdfContent))
+
+	response.RequireError(t, http.StatusUnprocessableEntity, "spreadsheet_unreadable")
+}
+
 func TestS3Store_ServesTheUploadedBytes(t *testing.T) {
 	backend := s3mem.New()
 	require.NoError(t, backend.CreateBucket("files"))

@@ -29,13 +29,14 @@ const maxNameLength = 200
 
 // The content types that Attach can be told to accept.
 var (
-	ImageTypes       = []string{"image/jpeg", "image/png", "image/webp"}
-	DocumentTypes    = append([]string{"application/pdf"}, ImageTypes...)
-	SpreadsheetTypes = []string{
-		"application/vnd.openxmlformats-officedocument.spreadsheetml.sheet", "application/zip",
-		"text/csv", "text/tab-separated-values", "text/plain",
-	}
+	ImageTypes    = []string{"image/jpeg", "image/png", "image/webp"}
+	DocumentTypes = append([]string{"application/pdf"}, ImageTypes...)
 )
+
+var spreadsheetTypes = []string{
+	"application/vnd.openxmlformats-officedocument.spreadsheetml.sheet", "application/zip",
+	"text/csv", "text/tab-separated-values", "text/plain",
+}
 
 // File is the metadata of a stored file.
 type File = db.File
@@ -102,6 +103,19 @@ func (s *Service) ReadContent(ctx context.Context, key uuid.UUID) ([]byte, error
 	return data, nil
 }
 
+// ReadSpreadsheet returns the name and the bytes of an XLSX, CSV or ZIP file that the caller may read.
+func (s *Service) ReadSpreadsheet(ctx context.Context, key uuid.UUID) (name string, data []byte, err error) {
+	file, err := s.GetReadableFile(ctx, key)
+	if err != nil {
+		return "", nil, err
+	}
+	if !slices.Contains(spreadsheetTypes, file.ContentType) {
+		return "", nil, apperror.Invalid("spreadsheet_unreadable", "file has type %s, expected XLSX, CSV or ZIP", file.ContentType)
+	}
+	data, err = s.ReadContent(ctx, key)
+	return file.Name, data, err
+}
+
 // Attachment names a file of a request and the record that takes it.
 type Attachment struct {
 	Key uuid.UUID
@@ -146,7 +160,7 @@ func validateContent(data []byte) (contentType string, err error) {
 		return "", apperror.InvalidField("file", "file_empty", "file has 0 bytes")
 	case len(data) > MaxSize:
 		return "", apperror.New(http.StatusRequestEntityTooLarge, "file_too_large", "file exceeds the limit of 20 MB")
-	case !slices.Contains(DocumentTypes, contentType) && !slices.Contains(SpreadsheetTypes, contentType):
+	case !slices.Contains(DocumentTypes, contentType) && !slices.Contains(spreadsheetTypes, contentType):
 		return "", apperror.InvalidField("file", "file_type_unsupported", "file has unsupported type %s", contentType)
 	}
 	return contentType, nil

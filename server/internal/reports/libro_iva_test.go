@@ -122,10 +122,8 @@ func TestSicore_WritesEveryFieldOfAWithholding(t *testing.T) {
 
 func TestSicore_ConvertsDollarsToPesos(t *testing.T) {
 	agent := apitest.CreateWithholdingAgent(t, "unregistered", 78)
-	agent.PayOrder(
-		t,
-		object{"register_id": agent.CreateRegister(t, "USD", "100"), "on_account": "100", "tax_exchange_rate": "1450"},
-	)
+	registerID := agent.CreateRegister(t, "USD", "100")
+	agent.PayOrder(t, object{"register_id": registerID, "on_account": "100", "tax_exchange_rate": "1450"})
 
 	record := string(getMarchReport(t, agent.Organization, "sicore?").Body)
 

@@ -18,8 +18,7 @@ type listExport[Item any] struct {
 
 // buildFile writes every item that loadPage lists.
 func (e listExport[Item]) buildFile(
-	requested *spreadsheetsapi.SpreadsheetLanguage,
-	loadPage pageLoader[Item],
+	requested *spreadsheetsapi.SpreadsheetLanguage, loadPage pageLoader[Item],
 ) (download, error) {
 	language := string(optional.GetOr(requested, spreadsheetsapi.SpreadsheetLanguageEs))
 	sheet := buildListSheet(e.title, e.columns, loadPage, func(item Item) []any { return e.buildRow(item, language) })

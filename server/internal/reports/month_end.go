@@ -60,8 +60,7 @@ var monthEndEntries = append([]archiveEntry{
 
 // GetMonthEnd handles GET /reports/month-end.
 func (s *Service) GetMonthEnd(
-	ctx context.Context,
-	request api.GetMonthEndRequestObject,
+	ctx context.Context, request api.GetMonthEndRequestObject,
 ) (api.GetMonthEndResponseObject, error) {
 	month, err := s.openMonth(ctx, request.Params.CompanyID, request.Params.Period)
 	if err != nil {
@@ -89,10 +88,7 @@ func (s *Service) openMonth(ctx context.Context, companyID uuid.UUID, periodText
 
 // exportMonth runs write on one snapshot of the database, so that the files of an archive agree with each other.
 func (s *Service) exportMonth(
-	ctx context.Context,
-	companyID uuid.UUID,
-	periodText string,
-	write monthWriter,
+	ctx context.Context, companyID uuid.UUID, periodText string, write monthWriter,
 ) (download, error) {
 	month, err := s.openMonth(ctx, companyID, periodText)
 	if err != nil {

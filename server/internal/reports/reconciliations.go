@@ -4,7 +4,6 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 
@@ -13,10 +12,8 @@ import (
 	api "hornero/api/reportsapi"
 	"hornero/internal/access"
 	"hornero/internal/command"
-	"hornero/internal/files"
 	"hornero/internal/money"
 	"hornero/internal/organizations"
-	"hornero/internal/platform/apperror"
 	"hornero/internal/platform/optional"
 	"hornero/internal/platform/pagination"
 	"hornero/internal/platform/postgres"
@@ -119,19 +116,12 @@ func (s *Service) readVouchers(
 	if err != nil {
 		return "", nil, err
 	}
-	file, err := s.files.GetReadableFile(ctx, body.FileKey)
-	if err != nil {
-		return "", nil, err
-	}
-	if !slices.Contains(files.SpreadsheetTypes, file.ContentType) {
-		return "", nil, apperror.Invalid("spreadsheet_unreadable", "file has type %s, expected CSV, ZIP or XLSX", file.ContentType)
-	}
-	data, err := s.files.ReadContent(ctx, file.Key)
+	fileName, data, err := s.files.ReadSpreadsheet(ctx, body.FileKey)
 	if err != nil {
 		return "", nil, err
 	}
 	vouchers, err = received.ReadVouchers(data, company.TaxID)
-	return file.Name, vouchers, err
+	return fileName, vouchers, err
 }
 
 // storeReconciliation takes vouchers in order of date.

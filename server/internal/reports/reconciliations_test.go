@@ -17,12 +17,8 @@ const receivedHeader = "Fecha de Emisión;Tipo de Comprobante;Punto de Venta;Nú
 
 // buildRow returns the row of apitest's invoice with another code, number or total.
 func buildRow(code, number int, total string) string {
-	return fmt.Sprintf(
-		"2026-03-01;%d;3;%d;76091234567890;30712345671;MOLINOS SA;1;PES;100000,00;21000,00;%s",
-		code,
-		number,
-		total,
-	)
+	const format = "2026-03-01;%d;3;%d;76091234567890;30712345671;MOLINOS SA;1;PES;100000,00;21000,00;%s"
+	return fmt.Sprintf(format, code, number, total)
 }
 
 func importRows(t testing.TB, org apitest.Organization, rows ...string) apitest.Response {

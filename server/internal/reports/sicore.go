@@ -30,8 +30,7 @@ type sicoreRow = db.ListSicoreWithholdingsRow
 
 // ExportSicore handles GET /reports/sicore.
 func (s *Service) ExportSicore(
-	ctx context.Context,
-	request api.ExportSicoreRequestObject,
+	ctx context.Context, request api.ExportSicoreRequestObject,
 ) (api.ExportSicoreResponseObject, error) {
 	file, err := s.exportMonth(ctx, request.Params.CompanyID, request.Params.Period, taxMonth.writeSicoreFile)
 	return api.ExportSicore200ApplicationOctetStreamResponse(file), err

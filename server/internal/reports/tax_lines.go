@@ -56,8 +56,7 @@ var taxLineColumns = []*spreadsheet.Column{
 
 // ListTaxLines handles GET /reports/tax-lines.
 func (s *Service) ListTaxLines(
-	ctx context.Context,
-	request api.ListTaxLinesRequestObject,
+	ctx context.Context, request api.ListTaxLinesRequestObject,
 ) (api.ListTaxLinesResponseObject, error) {
 	month, err := s.openMonth(ctx, request.Params.CompanyID, request.Params.Period)
 	if err != nil {

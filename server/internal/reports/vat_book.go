@@ -70,18 +70,14 @@ func (m taxMonth) listInvoices(ctx context.Context, cursor *string, limit *int) 
 
 func keepRow[Row any](row Row) Row { return row }
 
-func (m taxMonth) visitInvoices(ctx context.Context, visit func(db.BookedInvoice) error) error {
-	return visitItems(func(cursor *string, limit *int) (page[db.BookedInvoice], error) {
-		return m.listInvoices(ctx, cursor, limit)
-	}, visit)
-}
-
-// exportInvoices is visitInvoices for a file, which must not count an invoice without an exchange rate as zero.
+// exportInvoices calls write with each invoice. It fails when one lacks an exchange rate, which would count as zero.
 func (m taxMonth) exportInvoices(ctx context.Context, write func(db.BookedInvoice) error) error {
 	if err := taxes.RequireExchangeRates(ctx, m.querier, m.companyID, m.period); err != nil {
 		return err
 	}
-	return m.visitInvoices(ctx, write)
+	return visitItems(func(cursor *string, limit *int) (page[db.BookedInvoice], error) {
+		return m.listInvoices(ctx, cursor, limit)
+	}, write)
 }
 
 func mapBookEntry(invoice db.BookedInvoice) api.VATBookEntry {

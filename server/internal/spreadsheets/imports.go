@@ -3,13 +3,11 @@ package spreadsheets
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"hornero/api/commonapi"
 	api "hornero/api/spreadsheetsapi"
 	"hornero/internal/access"
 	"hornero/internal/command"
-	"hornero/internal/files"
 	"hornero/internal/platform/apperror"
 	"hornero/internal/platform/postgres"
 	"hornero/internal/platform/spreadsheet"
@@ -39,7 +37,7 @@ type importSummary struct {
 func (s *Service) PreviewImport(
 	ctx context.Context, request api.PreviewImportRequestObject,
 ) (api.PreviewImportResponseObject, error) {
-	_, table, err := s.readFile(ctx, *request.Body)
+	_, table, err := s.readTable(ctx, *request.Body)
 	if err != nil {
 		return nil, err
 	}
@@ -54,40 +52,35 @@ func (s *Service) PreviewImport(
 func (s *Service) ImportSpreadsheet(
 	ctx context.Context, request api.ImportSpreadsheetRequestObject,
 ) (api.ImportSpreadsheetResponseObject, error) {
-	file, table, err := s.readFile(ctx, *request.Body)
+	fileName, table, err := s.readTable(ctx, *request.Body)
 	if err != nil {
 		return nil, err
 	}
 	// A large import outlives the client's timeout, and its retry then receives the stored response.
 	ctx = context.WithoutCancel(ctx)
 	result, err := command.Run(ctx, s.runner, func(tx *command.Tx) (api.ImportResult, error) {
-		return importTable(ctx, tx, *request.Body, file.Name, table)
+		return importTable(ctx, tx, *request.Body, fileName, table)
 	})
 	return api.ImportSpreadsheet201JSONResponse(result), err
 }
 
-func (s *Service) readFile(ctx context.Context, body api.ImportRequest) (files.File, *spreadsheet.Table, error) {
+func (s *Service) readTable(
+	ctx context.Context, body api.ImportRequest,
+) (fileName string, table *spreadsheet.Table, err error) {
 	kind, scope := listKinds[body.Kind], access.GetScope(ctx)
 	if err := scope.RequirePermission(kind.managePermission); err != nil {
-		return files.File{}, nil, err
+		return "", nil, err
 	}
 	if err := scope.RequireCompany(body.CompanyID); err != nil {
-		return files.File{}, nil, err
+		return "", nil, err
 	}
 
-	file, err := s.files.GetReadableFile(ctx, body.FileKey)
+	fileName, data, err := s.files.ReadSpreadsheet(ctx, body.FileKey)
 	if err != nil {
-		return file, nil, err
+		return "", nil, err
 	}
-	if !slices.Contains(files.SpreadsheetTypes, file.ContentType) {
-		return file, nil, apperror.Invalid("spreadsheet_unreadable", "file has type %s, expected XLSX or CSV", file.ContentType)
-	}
-	data, err := s.files.ReadContent(ctx, file.Key)
-	if err != nil {
-		return file, nil, err
-	}
-	table, err := spreadsheet.ReadTable(data, kind.layout)
-	return file, table, err
+	table, err = spreadsheet.ReadTable(data, kind.layout)
+	return fileName, table, err
 }
 
 func importTable(

@@ -12,6 +12,12 @@ import (
 	"hornero/internal/platform/apperror"
 )
 
+const (
+	// maxEntryCount does not apply to a workbook, which has several entries per sheet.
+	maxEntryCount   = 200
+	maxUnpackedSize = 100 << 20
+)
+
 // workbookManifest is the entry that makes a ZIP file an Office document.
 const workbookManifest = "[Content_Types].xml"
 
@@ -26,6 +32,9 @@ func unpackTableFile(data []byte) ([]byte, error) {
 	}
 	if slices.ContainsFunc(archive.File, func(entry *zip.File) bool { return entry.Name == workbookManifest }) {
 		return data, nil
+	}
+	if len(archive.File) > maxEntryCount {
+		return nil, newTooLargeError()
 	}
 
 	entries := slices.DeleteFunc(archive.File, func(entry *zip.File) bool { return !isTableFile(entry.Name) })
@@ -46,6 +55,22 @@ func unpackTableFile(data []byte) ([]byte, error) {
 		return nil, newUnreadableError(err)
 	}
 	return data, nil
+}
+
+// openArchive refuses a ZIP file whose entries declare more than maxUnpackedSize bytes.
+func openArchive(data []byte) (*zip.Reader, error) {
+	archive, err := zip.NewReader(bytes.NewReader(data), int64(len(data)))
+	if err != nil {
+		return nil, newUnreadableError(err)
+	}
+	remainingSize := uint64(maxUnpackedSize)
+	for _, entry := range archive.File {
+		if entry.UncompressedSize64 > remainingSize {
+			return nil, newTooLargeError()
+		}
+		remainingSize -= entry.UncompressedSize64
+	}
+	return archive, nil
 }
 
 // isTableFile leaves out the "._" metadata entries that macOS adds.

@@ -9,6 +9,7 @@ import (
 	"slices"
 	"strings"
 	"testing"
+	"testing/fstest"
 	"time"
 
 	"github.com/shopspring/decimal"
@@ -173,11 +174,45 @@ func TestReadTable_NamesWhyAFileIsUnusable(t *testing.T) {
 		"header_not_found":       "a;b\n1;2",
 		"duplicate_column":       "Name;Quantity;quantity\nPan;1;2",
 		"unclosed_quote":         "Name;Quantity\n\"Pan;1\nSal;2",
-		"spreadsheet_too_large":  "Name\n" + strings.Repeat("Pan\n", spreadsheet.MaxRowCount+1),
 		"several_sheets":         workbook,
 		"spreadsheet_unreadable": workbook[:len(workbook)/2],
 	} {
 		t.Run(expected, func(t *testing.T) { assert.Equal(t, expected, readErrorCode(content)) })
+	}
+}
+
+// buildArchive returns a ZIP file with one CSV file and fillerCount other entries of fillerSize bytes.
+func buildArchive(t *testing.T, fillerCount, fillerSize int) string {
+	entries := fstest.MapFS{"clientes.csv": {Data: []byte("Name\nPan")}}
+	for index := range fillerCount {
+		entries[fmt.Sprint(index)] = &fstest.MapFile{Data: make([]byte, fillerSize)}
+	}
+	var output strings.Builder
+	writer := zip.NewWriter(&output)
+	require.NoError(t, errors.Join(writer.AddFS(entries), writer.Close()))
+	return output.String()
+}
+
+func TestReadTable_AcceptsAFileAtALimit(t *testing.T) {
+	for name, content := range map[string]string{
+		"rows":        "Name\n" + strings.Repeat("Pan\n", 50_000),
+		"columns":     "Name" + strings.Repeat(";x", 199),
+		"ZIP entries": buildArchive(t, 199, 0),
+	} {
+		_, err := spreadsheet.ReadTable([]byte(content), layout)
+
+		assert.NoError(t, err, name)
+	}
+}
+
+func TestReadTable_RefusesAFilePastALimit(t *testing.T) {
+	for name, content := range map[string]string{
+		"rows":          "Name\n" + strings.Repeat("Pan\n", 50_001),
+		"columns":       "Name" + strings.Repeat(";x", 200),
+		"ZIP entries":   buildArchive(t, 200, 0),
+		"unpacked size": buildArchive(t, 1, 100<<20),
+	} {
+		assert.Equal(t, "spreadsheet_too_large", readErrorCode(content), name)
 	}
 }
 

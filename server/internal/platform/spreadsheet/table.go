@@ -159,5 +159,6 @@ func isPadding(character rune) bool {
 
 func newTooLargeError() error {
 	return apperror.Invalid("spreadsheet_too_large",
-		"file exceeds the limit of %d rows, %d columns or 100 MB unpacked", MaxRowCount, maxColumnCount)
+		"file exceeds the limit of %d rows, %d columns, %d ZIP entries or 100 MB unpacked",
+		MaxRowCount, maxColumnCount, maxEntryCount)
 }

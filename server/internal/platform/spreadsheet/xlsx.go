@@ -17,11 +17,8 @@ import (
 	"hornero/internal/platform/optional"
 )
 
-const (
-	maxUnpackedSize = 100 << 20
-	// significantDigitCount is the precision of a workbook's numbers.
-	significantDigitCount = 15
-)
+// significantDigitCount is the precision of a workbook's numbers.
+const significantDigitCount = 15
 
 var rawNumberPattern = regexp.MustCompile(`^-?\d+(\.\d+)?([eE][+-]?\d{1,3})?$`)
 
@@ -45,21 +42,6 @@ func readWorkbook(data []byte, layout Layout) (*Table, error) {
 		return nil, newUnreadableError(err)
 	}
 	return table, err
-}
-
-func openArchive(data []byte) (*zip.Reader, error) {
-	archive, err := zip.NewReader(bytes.NewReader(data), int64(len(data)))
-	if err != nil {
-		return nil, newUnreadableError(err)
-	}
-	remainingSize := uint64(maxUnpackedSize)
-	for _, entry := range archive.File {
-		if entry.UncompressedSize64 > remainingSize {
-			return nil, newTooLargeError()
-		}
-		remainingSize -= entry.UncompressedSize64
-	}
-	return archive, nil
 }
 
 // checkSheetSyntax finds malformed XML, at which excelize.Rows ends early with no error.
