@@ -1,12 +1,9 @@
-import {setTimeout as sleep} from 'node:timers/promises';
-
 import type {Schemas} from '../../src/api/types';
 import {shiftMonth} from '../../src/screens/hr/months';
 import {type Member, uploadSample} from '../server/accounts';
+import {waitUntil} from '../server/waitUntil';
 import {type Demo, getPastDate} from './organizations';
 import {findRegisterId} from './treasury';
-
-const SPLIT_TIMEOUT_MS = 30_000;
 
 interface DemoEmployee extends Omit<Schemas['EmployeeCreation'], 'company_id'> {
   roleKey?: Schemas['RoleKey'];
@@ -183,13 +180,10 @@ async function uploadPayroll(
   });
   const path = {id};
 
-  const deadline = Date.now() + SPLIT_TIMEOUT_MS;
-  while ((await api.get('/pay-stub-uploads/{id}', {path})).status === 'processing') {
-    if (Date.now() > deadline) {
-      throw new Error(`${fileName} was not split in ${SPLIT_TIMEOUT_MS} ms.`);
-    }
-    await sleep(50);
-  }
+  await waitUntil(`${fileName} is split`, async () => {
+    const {status} = await api.get('/pay-stub-uploads/{id}', {path});
+    return status !== 'processing';
+  });
 
   const pages = await api.get('/pay-stub-uploads/{id}/pages', {
     path,

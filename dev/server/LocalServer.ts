@@ -18,7 +18,12 @@ export function getFileDirectory(databaseName: string): string {
   return path.join(workDirectory, 'files', databaseName);
 }
 
-const prerequisites = {go: 'Go', cc: 'A C compiler', make: 'make', pdftotext: 'Poppler (poppler-utils)'};
+const prerequisites = {
+  go: 'Go',
+  cc: 'A C compiler',
+  make: 'make',
+  pdftotext: 'Poppler (poppler-utils)',
+};
 
 /** Compiles the server's dev entry point and writes the sample files. */
 export function buildServer(): void {
@@ -29,7 +34,10 @@ export function buildServer(): void {
   }
   console.log('Compiling the server. The first time takes a few minutes.');
   execFileSync('make', ['--silent', 'deps'], {cwd: 'server', stdio: 'inherit'});
-  execFileSync('go', ['build', '-buildvcs=false', '-o', binaryPath, './dev'], {cwd: 'server', stdio: 'inherit'});
+  execFileSync('go', ['build', '-buildvcs=false', '-o', binaryPath, './dev'], {
+    cwd: 'server',
+    stdio: 'inherit',
+  });
   execFileSync(binaryPath, ['write-samples', sampleDirectory]);
 }
 
@@ -49,7 +57,9 @@ export class LocalServer {
 
   /** Creates and migrates the database. isNew is false when it already existed. */
   static prepare(databaseName: string, port: number): {server: LocalServer; isNew: boolean} {
-    const {isNew, environment} = JSON.parse(new LocalServer({}).runCommand('create-database', databaseName));
+    const {isNew, environment} = JSON.parse(
+      new LocalServer({}).runCommand('create-database', databaseName),
+    );
     const server = new LocalServer({
       ...environment,
       HTTP_ADDRESS: `127.0.0.1:${port}`,
@@ -72,7 +82,10 @@ export class LocalServer {
 
   /** Runs a subcommand and returns its output. */
   runCommand(...args: string[]): string {
-    const result = spawnSync(binaryPath, args, {env: {...process.env, ...this.environment}, encoding: 'utf8'});
+    const result = spawnSync(binaryPath, args, {
+      env: {...process.env, ...this.environment},
+      encoding: 'utf8',
+    });
     if (result.status !== 0) {
       throw new Error(result.stderr.trim().replace(/\s*\n\s*/g, ' '));
     }
@@ -80,10 +93,14 @@ export class LocalServer {
   }
 
   async start(): Promise<void> {
-    this.process = spawn(binaryPath, ['serve'], {env: {...process.env, ...this.environment}, stdio: 'inherit'});
+    this.process = spawn(binaryPath, ['serve'], {
+      env: {...process.env, ...this.environment},
+      stdio: 'inherit',
+    });
     while (!(await fetch(`${this.url}/readyz`).catch(() => null))?.ok) {
-      if (this.process.exitCode !== null) {
-        throw new Error(`The server exited with status ${this.process.exitCode}.`);
+      const exitStatus = this.process.exitCode ?? this.process.signalCode;
+      if (exitStatus !== null) {
+        throw new Error(`The server exited with status ${exitStatus}.`);
       }
       await sleep(50);
     }

@@ -28,7 +28,12 @@ export interface Organization {
 
 export async function createOrganization(
   server: LocalServer,
-  {name, companyName, taxId, admin}: {name: string; companyName: string; taxId: string; admin: Person},
+  {
+    name,
+    companyName,
+    taxId,
+    admin,
+  }: {name: string; companyName: string; taxId: string; admin: Person},
 ): Promise<Organization> {
   const created = JSON.parse(
     server.runCommand(
@@ -41,7 +46,10 @@ export async function createOrganization(
     ),
   );
   const organization = {id: created.org_id, companyId: created.company_id, apiUrl: server.url};
-  return {...organization, admin: await acceptInvitation(organization, admin, created.invitation_code)};
+  return {
+    ...organization,
+    admin: await acceptInvitation(organization, admin, created.invitation_code),
+  };
 }
 
 export async function addMember(
@@ -70,12 +78,20 @@ export async function uploadSample(api: ApiClient, fileName: string): Promise<st
   return (await api.uploadFile(form)).file_key;
 }
 
-async function acceptInvitation(organization: {id: string; apiUrl: string}, person: Person, code: string): Promise<Member> {
+async function acceptInvitation(
+  organization: {id: string; apiUrl: string},
+  person: Person,
+  code: string,
+): Promise<Member> {
   const api = new ApiClient(createHttpTransport(organization.apiUrl));
-  const login = await api.post('/auth/accept-invitation', {body: {email: person.email, code, password: TEST_PASSWORD}});
+  const login = await api.post('/auth/accept-invitation', {
+    body: {email: person.email, code, password: TEST_PASSWORD},
+  });
   return {
     ...person,
     id: login.user.id,
-    api: api.withHeader('Authorization', `Bearer ${login.access_token}`).withOrganization(organization.id),
+    api: api
+      .withHeader('Authorization', `Bearer ${login.access_token}`)
+      .withOrganization(organization.id),
   };
 }

@@ -1,16 +1,14 @@
 import {randomInt} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
-import {setTimeout as sleep} from 'node:timers/promises';
 
 import type {ApiClient} from '../../src/api/client';
 import type {Schemas} from '../../src/api/types';
 import type {Member, Organization} from './accounts';
+import {waitUntil} from './waitUntil';
 
 type Channel = Schemas['Channel'];
 type Connection = Pick<Schemas['ChannelCreation'], 'settings' | 'credentials'>;
-
-const LINK_TIMEOUT_MS = 30_000;
 
 /** What a person sends to a channel. senderId is a mail address or, for a chat, a number. */
 export interface InboundMessage {
@@ -42,14 +40,20 @@ export function buildConnections(id = generateNumericId(), name = `cuenta${id}`)
     },
     whatsapp: {
       settings: {phone_number_id: id, business_account_id: id},
-      credentials: {access_token: `simulated-access-token-${id}`, app_secret: 'simulated-app-secret'},
+      credentials: {
+        access_token: `simulated-access-token-${id}`,
+        app_secret: 'simulated-app-secret',
+      },
     },
     telegram: {
       // The simulator forgets a webhook when the dev server restarts.
       settings: {uses_polling: true},
       credentials: {bot_token: `${id}:${name}_bot-simulated-secret`},
     },
-    marketplace: {settings: {client_id: id}, credentials: {client_secret: 'simulated-client-secret'}},
+    marketplace: {
+      settings: {client_id: id},
+      credentials: {client_secret: 'simulated-client-secret'},
+    },
   } satisfies Record<Schemas['ChannelKind'], Connection>;
 }
 
@@ -59,7 +63,9 @@ export async function connectChannel(
   kind: Schemas['ChannelKind'],
   connection: Connection = buildConnections()[kind],
 ): Promise<Channel> {
-  const channel = await admin.api.post('/channels', {body: {company_id: companyId, kind, ...connection}});
+  const channel = await admin.api.post('/channels', {
+    body: {company_id: companyId, kind, ...connection},
+  });
   return kind === 'marketplace' ? authorizeChannel(admin.api, channel.id) : channel;
 }
 
@@ -74,7 +80,10 @@ export class ChannelSimulators {
   constructor(private readonly fileDirectory: string) {}
 
   async deliverMessage(channel: Channel, {filePath, ...message}: InboundMessage): Promise<void> {
-    const file = filePath && {fileName: path.basename(filePath), data: readFileSync(filePath, 'base64')};
+    const file = filePath && {
+      fileName: path.basename(filePath),
+      data: readFileSync(filePath, 'base64'),
+    };
     await this.runAction('deliverMessage', {channel, message: {...message, ...file}});
   }
 
@@ -99,19 +108,19 @@ export class ChannelSimulators {
     const chatId = generateNumericId();
     await this.deliverMessage(channel, {senderId: chatId, senderName: member.fullName, text: code});
 
-    const deadline = Date.now() + LINK_TIMEOUT_MS;
-    while ((await this.listMessages(channel, chatId)).length === 0) {
-      if (Date.now() > deadline) {
-        throw new Error(`The bot did not answer the link code in ${LINK_TIMEOUT_MS} ms.`);
-      }
-      await sleep(50);
-    }
+    await waitUntil('the bot answers the link code', async () => {
+      const messages = await this.listMessages(channel, chatId);
+      return messages.length > 0;
+    });
     return chatId;
   }
 
   private async runAction<Result>(action: string, parameters: object): Promise<Result> {
     const url = readFileSync(path.join(this.fileDirectory, 'simulators.url'), 'utf8');
-    const response = await fetch(url, {method: 'POST', body: JSON.stringify({action, ...parameters})});
+    const response = await fetch(url, {
+      method: 'POST',
+      body: JSON.stringify({action, ...parameters}),
+    });
     if (!response.ok) {
       throw new Error(`Simulator action ${action} failed: ${await response.text()}`);
     }

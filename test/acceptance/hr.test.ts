@@ -2,9 +2,9 @@ import {screen, waitFor, within} from '@testing-library/react-native';
 
 import {signLatestStub} from '../../dev/demo/hr';
 import {noticeKinds} from '../../src/screens/hr/noticeSchema';
-import {chooseOption, pressButton, renderApp} from '../support/app';
+import {chooseOption, pressButton, renderApp, selectTab} from '../support/app';
 import {connectChannel, linkChat} from '../support/channels';
-import {createTestEmployee, openAsOfficer, readPdfText, selectTab} from '../support/hr';
+import {createTestEmployee, openAsOfficer, readPdfText} from '../support/hr';
 import {
   createSecondCompany,
   createTestMember,

@@ -59,6 +59,12 @@ export async function openModule(title: string) {
   fireEvent.press(await screen.findByLabelText(new RegExp(`^${title}(, pendientes: \\d+)?$`)));
 }
 
+/** Presses a tab of the open screen. */
+export async function selectTab(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('tab', {name}));
+}
+
+/** Presses a tab of the bottom bar. */
 export async function openTab(title: string) {
   fireEvent.press(await screen.findByLabelText(new RegExp(`^${title}, tab`)));
 }

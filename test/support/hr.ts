@@ -1,7 +1,5 @@
 import {execFileSync} from 'node:child_process';
 
-import {fireEvent, screen} from '@testing-library/react-native';
-
 import {type Organization, uploadSample} from '../../dev/server/accounts';
 import type {Schemas} from '../../src/api/types';
 import {openModule, renderApp} from './app';
@@ -49,10 +47,6 @@ export async function openAsOfficer(
   const device = await renderApp(await createTestMember(organization, 'hr_officer', companyIds));
   await openModule(tileTitle);
   return device;
-}
-
-export async function selectTab(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('tab', {name}));
 }
 
 export function readPdfText(data: Buffer) {

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import type {Member} from '../../dev/server/accounts';
 import type {Schemas} from '../../src/api/types';
@@ -72,8 +72,4 @@ export async function startOrder() {
 export async function disconnectSeller(device: FakeDevice) {
   await waitForReferenceData(device, 'customer', 'price_list', 'price_item');
   device.connectivity.setOnline(false);
-}
-
-export async function selectTab(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('tab', {name}));
 }

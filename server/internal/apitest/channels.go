@@ -79,12 +79,8 @@ func (o Organization) ConnectChannel(t testing.TB, kind string) Channel {
 // CreateChannel posts body, authorizes a marketplace account, and stops the channel's polls when the test ends.
 func (o Organization) CreateChannel(t testing.TB, body Object) Channel {
 	t.Helper()
-	require.Equal(
-		t,
-		GetSimulators().Telegram.URL,
-		sharedServer.Options.Intake.TelegramURL,
-		"pass UseChannelSimulators to RunTests",
-	)
+	require.Equal(t, GetSimulators().Telegram.URL, sharedServer.Options.Intake.TelegramURL,
+		"pass UseChannelSimulators to RunTests")
 	channel := Channel{Path: "/channels/" + o.Admin.CreateRecord(t, "/channels", body)}
 	if body["kind"] == "marketplace" {
 		authorizationURL := o.Admin.Post(t, channel.Path+"/authorize", nil).RequireOK(t).GetString("url")

@@ -102,6 +102,13 @@ func (c Client) CreateFile(t testing.TB, name string, data []byte) string {
 	return c.UploadFile(t, name, data).RequireStatus(t, http.StatusCreated).GetString("file_key")
 }
 
+// DownloadFile returns the bytes behind the signed URL of a stored file.
+func (c Client) DownloadFile(t testing.TB, key string) []byte {
+	t.Helper()
+	signedURL := c.Get(t, "/files/"+key).RequireOK(t).GetString("url")
+	return c.Get(t, strings.TrimPrefix(signedURL, c.BaseURL)).RequireOK(t).Body
+}
+
 // Send sends body unchanged, and checks a JSON response against the OpenAPI file.
 func (c Client) Send(t testing.TB, method, path string, body []byte) Response {
 	t.Helper()

@@ -3,7 +3,6 @@ package apitest
 import (
 	"fmt"
 	"strconv"
-	"strings"
 	"testing"
 )
 
@@ -25,11 +24,4 @@ func (o Organization) CreateEmployee(t testing.TB, dni int) string {
 func (o Organization) CreateLinkedEmployee(t testing.TB, dni int, user Client) string {
 	t.Helper()
 	return o.Admin.CreateRecord(t, "/employees", o.BuildEmployee(dni).With(Object{"user_id": user.UserID}))
-}
-
-// DownloadFile returns the bytes behind the signed URL of a stored file.
-func (c Client) DownloadFile(t testing.TB, key string) []byte {
-	t.Helper()
-	signedURL := c.Get(t, "/files/"+key).RequireOK(t).GetString("url")
-	return c.Get(t, strings.TrimPrefix(signedURL, c.BaseURL)).RequireOK(t).Body
 }

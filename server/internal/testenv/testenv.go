@@ -14,6 +14,7 @@ import (
 	"github.com/redis/go-redis/v9"
 
 	"hornero/internal/extraction/ocr"
+	"hornero/internal/platform/jobs"
 )
 
 // GetRedisURL returns REDIS_URL or the local default.
@@ -79,10 +80,19 @@ func DropDatabase(ctx context.Context, name string) error {
 // DeleteQueues deletes all that Redis holds for the database name.
 func DeleteQueues(ctx context.Context, name string) error {
 	return withConnections(ctx, func(_ *pgx.Conn, client *redis.Client) error {
-		for _, key := range client.Keys(ctx, "asynq:{"+name+":*").Val() {
-			client.Del(ctx, key)
+		keys, err := client.Keys(ctx, "asynq:{"+name+":*").Result()
+		if err != nil {
+			return err
 		}
-		return client.SRem(ctx, "asynq:queues", name+":default", name+":extraction").Err()
+		pipeline := client.Pipeline()
+		for _, key := range keys {
+			pipeline.Del(ctx, key)
+		}
+		for _, queue := range []jobs.Queue{jobs.QueueDefault, jobs.QueueExtraction, jobs.QueuePolling} {
+			pipeline.SRem(ctx, "asynq:queues", name+":"+string(queue))
+		}
+		_, err = pipeline.Exec(ctx)
+		return err
 	})
 }
 

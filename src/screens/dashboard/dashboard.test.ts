@@ -1,9 +1,9 @@
 import {fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 
-import {chooseOption, openModule, renderApp} from '../../../test/support/app';
+import {chooseOption, openModule, renderApp, selectTab} from '../../../test/support/app';
 import {createTestProductionOrder} from '../../../test/support/catalog';
 import {createTestMember, createTestOrganization} from '../../../test/support/organization';
-import {createSalesFixture, createTestOrder, selectTab} from '../../../test/support/sales';
+import {createSalesFixture, createTestOrder} from '../../../test/support/sales';
 import {createSupplierInvoice, createTestRegister} from '../../../test/support/treasury';
 
 async function openDashboard(member: {email: string}) {

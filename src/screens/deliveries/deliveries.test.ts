@@ -11,6 +11,7 @@ import {
   openModule,
   pressButton,
   renderApp,
+  selectTab,
 } from '../../../test/support/app';
 import {FaultyProxy} from '../../../test/support/FaultyProxy';
 import {createTestMember} from '../../../test/support/organization';
@@ -20,7 +21,6 @@ import {
   createTestOrder,
   createTestRoute,
   listOrders,
-  selectTab,
 } from '../../../test/support/sales';
 
 test('several orders are dispatched to a driver at once', async () => {

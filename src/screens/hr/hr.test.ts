@@ -2,8 +2,8 @@ import {screen, waitFor} from '@testing-library/react-native';
 
 import {getPastDate} from '../../../dev/demo/organizations';
 import {uploadSample} from '../../../dev/server/accounts';
-import {chooseOption, fillField, pickDate, pressButton} from '../../../test/support/app';
-import {createTestEmployee, openAsOfficer, selectTab} from '../../../test/support/hr';
+import {chooseOption, fillField, pickDate, pressButton, selectTab} from '../../../test/support/app';
+import {createTestEmployee, openAsOfficer} from '../../../test/support/hr';
 import {createTestOrganization} from '../../../test/support/organization';
 import {createTestRegister, getRegisterBalance} from '../../../test/support/treasury';
 

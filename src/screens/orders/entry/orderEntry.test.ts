@@ -7,6 +7,7 @@ import {
   pressButton,
   renderApp,
   restartApp,
+  selectTab,
 } from '../../../../test/support/app';
 import {createTestMember} from '../../../../test/support/organization';
 import {waitForReferenceData} from '../../../../test/support/referenceData';
@@ -15,7 +16,6 @@ import {
   createTestOrder,
   disconnectSeller,
   listOrders,
-  selectTab,
   startOrder,
 } from '../../../../test/support/sales';
 import * as stepperRowModule from '../StepperRow';
