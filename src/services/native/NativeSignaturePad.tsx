@@ -3,7 +3,7 @@ import SignatureCanvas, {type SignatureViewRef} from 'react-native-signature-can
 
 import {colors} from '../../constants/theme';
 import type {SignaturePadProps} from '../types';
-import {writeTemporaryFile} from './fileStorage';
+import {writeTemporaryFile} from './temporaryFiles';
 
 const canvasOnlyStyle = `
   .m-signature-pad {box-shadow: none; border: none; height: 100%}

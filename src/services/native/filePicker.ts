@@ -20,8 +20,8 @@ const photoOptions = {
   mediaType: 'photo',
   maxWidth: 4000,
   maxHeight: 4000,
+  // The server does not read HEIC. A quality below 1 makes both platforms re-encode it as JPEG.
   quality: 0.8,
-  // The server does not read HEIC.
   assetRepresentationMode: 'compatible',
 } as const;
 

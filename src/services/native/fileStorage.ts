@@ -1,6 +1,5 @@
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import {v4 as generateUuid} from 'uuid';
 
 import type {FileStorage} from '../types';
 
@@ -26,18 +25,6 @@ export const fileStorage: FileStorage = {
     return form;
   },
 };
-
-/** Writes a file that the system may clear later, and returns its URI. */
-export async function writeTemporaryFile(name: string, base64Data: string): Promise<string> {
-  const directory = `${fs.dirs.CacheDir}/${generateUuid()}`;
-  const safeName = name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[^\w.-]+/g, '-');
-  await fs.mkdir(directory);
-  await fs.writeFile(`${directory}/${safeName}`, base64Data, 'base64');
-  return `file://${directory}/${safeName}`;
-}
 
 /** Keeps the database and the attachments out of iCloud. Android's manifest disables backup. */
 export function excludeStorageFromBackup(): void {

@@ -14,6 +14,7 @@ import {NativeNotifier} from './NativeNotifier';
 import {NativePdfView} from './NativePdfView';
 import {NativeSignaturePad} from './NativeSignaturePad';
 import {shareSheet} from './shareSheet';
+import {deleteExpiredFiles} from './temporaryFiles';
 import {tokenStore} from './tokenStore';
 
 export function createNativeServices(apiUrl: string): Services {
@@ -23,6 +24,8 @@ export function createNativeServices(apiUrl: string): Services {
   // By default NetInfo probes a Google address, and the app talks only to its own server.
   NetInfo.configure({reachabilityShouldRun: () => false});
   excludeStorageFromBackup();
+  // A failure must not stop the app, and the next launch retries.
+  deleteExpiredFiles().catch(() => undefined);
 
   return {
     apiUrl,

@@ -2,7 +2,7 @@ import {fromByteArray} from 'base64-js';
 import Share from 'react-native-share';
 
 import type {ShareSheet} from '../types';
-import {writeTemporaryFile} from './fileStorage';
+import {writeTemporaryFile} from './temporaryFiles';
 
 export const shareSheet: ShareSheet = {
   async shareFile({name, contentType, data}) {

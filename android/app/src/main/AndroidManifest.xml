@@ -28,6 +28,7 @@
     android:icon="@mipmap/ic_launcher"
     android:localeConfig="@xml/locale_config"
     android:allowBackup="false"
+    android:dataExtractionRules="@xml/data_extraction_rules"
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="${usesCleartextTraffic}"
     android:supportsRtl="true">
