@@ -3,7 +3,7 @@ const missingHermesApis = ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'D
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['android', 'ios', 'server', 'src/api/schema.d.ts'],
+  ignorePatterns: ['android', 'ios', '/server', 'src/api/schema.d.ts'],
   rules: {
     // Navigator options and list props take render functions.
     'react/no-unstable-nested-components': ['warn', {allowAsProps: true}],

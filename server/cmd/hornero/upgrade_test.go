@@ -14,8 +14,7 @@ import (
 func upgradeReleasedDatabase(t *testing.T) *installation {
 	dump, err := os.ReadFile("testdata/schema_15.sql")
 	require.NoError(t, err)
-	installation := createInstallation(t)
-	installation.executeSQL(t, "DROP SCHEMA public CASCADE; CREATE SCHEMA public")
+	installation := createEmptyInstallation(t)
 	installation.executeSQL(t, string(dump))
 
 	require.NoError(t, installation.buildCommand("migrate").Run())
