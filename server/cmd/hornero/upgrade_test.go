@@ -49,6 +49,7 @@ func TestMigrate_KeepsTheRecordsOfAReleaseReadable(t *testing.T) {
 		{"/orders", "open_amount", "10000.00"},
 		{"/payments", "allocations.0.amount", "20000.00"},
 		{"/products/" + flourID + "/stock-movements?date_to=2026-02-28", "running_stock", "90"},
+		{"/products?low_stock=true", "name", "Harina"},
 		{"/hr-notices", "text", "Trámite"},
 	} {
 		actual := admin.Get(t, check.path).RequireOK(t).GetString("items.0." + check.field)

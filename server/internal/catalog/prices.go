@@ -49,7 +49,7 @@ func (s *Service) listPriceItemRows(
 			CompanyIDs: companyIDs, ChangedSince: *params.ChangedSince, AfterID: page.After.ID, RowLimit: page.RowLimit,
 		})
 	}
-	return db.New(s.runner.Pool).ListPriceItems(ctx, db.ListPriceItemsParams{
+	ids, err := db.New(s.runner.Pool).ListPriceItemIDs(ctx, db.ListPriceItemIDsParams{
 		CompanyIDs: companyIDs,
 		ListID:     params.ListID,
 		ProductID:  params.ProductID,
@@ -58,6 +58,10 @@ func (s *Service) listPriceItemRows(
 		AfterID:    page.After.ID,
 		RowLimit:   page.RowLimit,
 	})
+	if err != nil {
+		return nil, err
+	}
+	return db.New(s.runner.Pool).ListPriceItems(ctx, db.ListPriceItemsParams{IDs: ids, RowLimit: page.RowLimit})
 }
 
 // ListPriceHistory handles GET /price-items/{id}/history.

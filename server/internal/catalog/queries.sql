@@ -1,16 +1,19 @@
 -- name: ListProducts :many
-SELECT product_details.*
-FROM unnest(@company_ids::uuid[]) AS scope (company_id)
-CROSS JOIN LATERAL (
-    SELECT * FROM product_details p
-    WHERE p.company_id = scope.company_id AND p.archived = @archived::boolean
-        AND (NOT @low_stock::boolean OR p.stock < p.min_stock)
-        AND (p.search_text, p.id) > (@after_name::text, @after_id::uuid)
-        AND (sqlc.narg(search)::text IS NULL OR p.search_text LIKE normalize_search(sqlc.narg(search)))
-    ORDER BY p.search_text, p.id
-    LIMIT @row_limit::integer
-) product_details
-ORDER BY product_details.search_text, product_details.id
+-- The page is chosen from indexes alone, and only its rows are read.
+SELECT * FROM product_details d
+WHERE d.id = ANY(ARRAY(
+    SELECT page.id FROM unnest(@company_ids::uuid[]) AS scope (company_id)
+    CROSS JOIN LATERAL (
+        SELECT p.id FROM products p LEFT JOIN stock_levels s ON s.product_id = p.id
+        WHERE p.company_id = scope.company_id AND p.archived = @archived::boolean
+            AND (NOT @low_stock::boolean OR s.is_low)
+            AND (p.search_text, p.id) > (@after_name::text, @after_id::uuid)
+            AND (sqlc.narg(search)::text IS NULL OR p.search_text LIKE normalize_search(sqlc.narg(search)))
+        ORDER BY p.search_text, p.id
+        LIMIT @row_limit::integer
+    ) page
+))
+ORDER BY d.search_text, d.id
 LIMIT @row_limit::integer;
 
 -- name: ListChangedProducts :many
@@ -94,21 +97,27 @@ RETURNING *;
 -- name: IncrementPriceListVersion :one
 UPDATE price_lists SET version = version + 1 WHERE id = @id RETURNING version;
 
--- name: ListPriceItems :many
-SELECT price_item_details.*
-FROM unnest(@company_ids::uuid[]) AS scope (company_id)
+-- name: ListPriceItemIDs :many
+-- Returns up to row_limit ids per company. It reads no product, only the index of their names.
+SELECT page.id FROM unnest(@company_ids::uuid[]) AS scope (company_id)
 CROSS JOIN LATERAL (
-    SELECT * FROM price_item_details d
-    WHERE d.company_id = scope.company_id AND NOT d.archived
-        AND (sqlc.narg(list_id)::uuid IS NULL OR d.list_id = sqlc.narg(list_id))
-        AND (sqlc.narg(product_id)::uuid IS NULL OR d.product_id = sqlc.narg(product_id))
-        AND d.search_text >= @after_name::text AND (d.search_text, d.id) > (@after_name::text, @after_id::uuid)
-        AND (sqlc.narg(search)::text IS NULL OR d.search_text LIKE normalize_search(sqlc.narg(search)))
-    ORDER BY d.search_text, d.id
+    SELECT i.id FROM products p
+    JOIN presentations s ON s.product_id = p.id
+    JOIN price_items i ON i.presentation_id = s.id
+    WHERE p.company_id = scope.company_id AND NOT p.archived AND NOT s.archived AND NOT i.archived
+        AND (sqlc.narg(list_id)::uuid IS NULL OR i.list_id = sqlc.narg(list_id))
+        AND (sqlc.narg(product_id)::uuid IS NULL OR p.id = sqlc.narg(product_id))
+        AND p.search_text >= @after_name::text AND (p.search_text, i.id) > (@after_name::text, @after_id::uuid)
+        AND (sqlc.narg(search)::text IS NULL OR p.search_text LIKE normalize_search(sqlc.narg(search)))
+    ORDER BY p.search_text, i.id
     LIMIT @row_limit::integer
-) price_item_details
-ORDER BY price_item_details.search_text, price_item_details.id
-LIMIT @row_limit::integer;
+) page;
+
+-- name: ListPriceItems :many
+-- The subqueries hide their values from the planner, which then keeps one generic plan.
+SELECT * FROM price_item_details WHERE id = ANY(ARRAY(SELECT unnest(@ids::uuid[])))
+ORDER BY search_text, id
+LIMIT (SELECT @row_limit::integer);
 
 -- name: ListChangedPriceItems :many
 -- A row repeats fields of its product, so it changes with it.

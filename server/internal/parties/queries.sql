@@ -1,15 +1,18 @@
 -- name: ListParties :many
+-- The page is chosen from indexes alone, and only its rows are read.
 SELECT sqlc.embed(parties), a.ars_balance, a.usd_balance
-FROM unnest(@company_ids::uuid[]) AS scope (company_id)
-CROSS JOIN LATERAL (
-    SELECT * FROM parties p
-    WHERE p.company_id = scope.company_id AND p.kind = @kind AND p.archived = @archived::boolean
-        AND (p.search_text, p.id) > (@after_name::text, @after_id::uuid)
-        AND (sqlc.narg(search)::text IS NULL OR p.search_text LIKE normalize_search(sqlc.narg(search)))
-    ORDER BY p.search_text, p.id
-    LIMIT @row_limit::integer
-) parties
-JOIN accounts a ON a.party_id = parties.id
+FROM parties JOIN accounts a ON a.party_id = parties.id
+WHERE parties.id = ANY(ARRAY(
+    SELECT page.id FROM unnest(@company_ids::uuid[]) AS scope (company_id)
+    CROSS JOIN LATERAL (
+        SELECT p.id FROM parties p
+        WHERE p.company_id = scope.company_id AND p.kind = @kind AND p.archived = @archived::boolean
+            AND (p.search_text, p.id) > (@after_name::text, @after_id::uuid)
+            AND (sqlc.narg(search)::text IS NULL OR p.search_text LIKE normalize_search(sqlc.narg(search)))
+        ORDER BY p.search_text, p.id
+        LIMIT @row_limit::integer
+    ) page
+))
 ORDER BY parties.search_text, parties.id
 LIMIT @row_limit::integer;
 

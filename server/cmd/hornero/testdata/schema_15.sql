@@ -1583,7 +1583,7 @@ INSERT INTO public.production_reports VALUES
 	('01a2f528-296d-774d-ab19-f81c1d04b255', '01a2f528-21e8-7cc2-b59c-586e12d205af', '01a2f528-294b-7bfd-95d7-be195286110a', 'Marta Quiroga', '2026-02-03', 20.000000, '', 'posted', NULL, 1),
 	('01a2f528-2981-7ad4-89e8-53a9d70ec5e8', '01a2f528-21e8-7cc2-b59c-586e12d205af', '01a2f528-294b-7bfd-95d7-be195286110a', 'Marta Quiroga', '2026-03-03', 20.000000, '', 'posted', NULL, 1);
 INSERT INTO public.products VALUES
-	('01a2f528-28d0-7efd-9e45-8cc8d0b2e8dc', '01a2f528-21e8-7cc2-b59c-586e12d205af', 'Harina', 'HAR', 'kg', 21.0000, 0.000000, false, 1, 6729, DEFAULT),
+	('01a2f528-28d0-7efd-9e45-8cc8d0b2e8dc', '01a2f528-21e8-7cc2-b59c-586e12d205af', 'Harina', 'HAR', 'kg', 21.0000, 90.000000, false, 1, 6729, DEFAULT),
 	('01a2f528-28ef-7254-8b5d-d1e7699537fb', '01a2f528-21e8-7cc2-b59c-586e12d205af', 'Pan', 'PAN', 'un', 21.0000, 0.000000, false, 1, 6730, DEFAULT);
 INSERT INTO public.receipt_lines VALUES
 	('01a2f528-21e8-7cc2-b59c-586e12d205af', '01a2f528-28ff-75d5-bc65-e97a0f55895d', 0, '2026-01-10', '01a2f528-28d0-7efd-9e45-8cc8d0b2e8dc', '01a2f528-28d0-7f0c-b05f-96c277a4d3f7', 'Unidad', 1.000000, 100.000000, NULL);
