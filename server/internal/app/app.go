@@ -82,6 +82,7 @@ func New(ctx context.Context, config Config, options Options) (*App, error) {
 
 // Close releases the connections.
 func (a *App) Close() {
+	a.Runner.Bus.Flush()
 	a.hub.Close()
 	a.Pool.Close()
 	a.redisClient.Close()

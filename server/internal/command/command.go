@@ -4,7 +4,6 @@ package command
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"time"
@@ -20,8 +19,8 @@ import (
 	"hornero/internal/platform/postgres"
 )
 
-// announceTimeout bounds how long an unreachable Redis delays a response.
-const announceTimeout = 100 * time.Millisecond
+// deliveryTimeout bounds how long an unreachable Redis delays a response.
+const deliveryTimeout = 100 * time.Millisecond
 
 // Runner holds what every module needs to read and write.
 type Runner struct {
@@ -52,7 +51,8 @@ func Run[Result any](ctx context.Context, runner *Runner, operation func(tx *Tx)
 		return replayResponse[Result](ctx, runner, err)
 	}
 
-	runner.announceCommit(ctx, tx)
+	runner.Bus.Publish(tx.liveEvents)
+	runner.deliverJobs(ctx, tx.jobs)
 	return result, nil
 }
 
@@ -75,12 +75,15 @@ func (r *Runner) WithSystemScope(ctx context.Context, orgID uuid.UUID) (context.
 	return access.WithScope(ctx, access.Scope{OrgID: orgID, CompanyIDs: row.CompanyIDs, Location: location}), nil
 }
 
-// announceCommit only logs a failure: workers poll for jobs, and apps refetch when they reconnect.
-func (r *Runner) announceCommit(ctx context.Context, tx *Tx) {
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), announceTimeout)
+// deliverJobs only logs a failure, because workers also poll for jobs.
+func (r *Runner) deliverJobs(ctx context.Context, references []jobs.Reference) {
+	if len(references) == 0 {
+		return
+	}
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), deliveryTimeout)
 	defer cancel()
 
-	if err := errors.Join(r.Dispatcher.Deliver(ctx, tx.jobs...), r.Bus.Publish(ctx, tx.liveEvents)); err != nil {
-		slog.Warn("announce commit", "error", err)
+	if err := r.Dispatcher.Deliver(ctx, references...); err != nil {
+		slog.Warn("deliver jobs", "error", err)
 	}
 }

@@ -46,24 +46,27 @@ func (s *Service) DeleteOrder(
 
 // createOrder builds its response from what it has read, without reloading the order.
 func createOrder(ctx context.Context, tx *command.Tx, body api.OrderCreation) (api.Order, error) {
-	terms, err := loadTerms(ctx, tx, body.CustomerID, body.PriceListID)
+	offers, err := loadOffers(ctx, tx, body.CustomerID, body.PriceListID, body.Lines)
 	if err != nil {
 		return api.Order{}, err
 	}
+	terms := offers[0]
 	order := api.Order{
 		ID: postgres.NewID(), CompanyID: terms.CompanyID, Status: api.OrderStatusDraft, Version: 1,
-		CustomerID: body.CustomerID, CustomerName: terms.Name, CustomerTaxID: terms.TaxID,
+		CustomerID: body.CustomerID, CustomerName: terms.CustomerName, CustomerTaxID: terms.TaxID,
 		CustomerAddress: terms.Address, CustomerPhone: terms.Phone, DiscountPercent: terms.DiscountPercent,
 		SalespersonID: tx.Scope.UserID, SalespersonName: tx.Scope.UserName,
 		CreatedBy: tx.Scope.UserID, CreatedByName: tx.Scope.UserName, CreatedAt: tx.Now.UTC(),
 		Date: body.DeliveryDate, DeliveryDate: body.DeliveryDate, Note: optional.GetOr(body.Note, ""),
 		Timeline: []api.OrderEvent{}, Allocations: []api.OrderAllocation{},
 	}
-	setPriceList(&order, body.PriceListID, terms)
+	if err := setPriceList(&order, body.PriceListID, terms); err != nil {
+		return api.Order{}, err
+	}
 	if err := setSalesperson(ctx, tx, &order, body.SalespersonID); err != nil {
 		return api.Order{}, err
 	}
-	if err := setLines(ctx, tx, &order, body.Lines); err != nil {
+	if err := setLines(ctx, tx, &order, body.Lines, offers); err != nil {
 		return api.Order{}, err
 	}
 	if optional.GetOr(body.Confirm, false) {
@@ -142,14 +145,17 @@ func updateOrder(ctx context.Context, tx *command.Tx, id uuid.UUID, body api.Ord
 
 func reviseLines(ctx context.Context, tx *command.Tx, order *api.Order, body api.OrderUpdate) error {
 	entries := optional.GetOr(body.Lines, listQuantities(*order))
-	if listID := optional.GetOr(body.PriceListID, order.PriceListID); listID != order.PriceListID {
-		terms, err := loadTerms(ctx, tx, order.CustomerID, listID)
-		if err != nil {
+	listID := optional.GetOr(body.PriceListID, order.PriceListID)
+	offers, err := loadOffers(ctx, tx, order.CustomerID, listID, entries)
+	if err != nil {
+		return err
+	}
+	if listID != order.PriceListID {
+		if err := setPriceList(order, listID, offers[0]); err != nil {
 			return err
 		}
-		setPriceList(order, listID, terms)
 	}
-	return setLines(ctx, tx, order, entries)
+	return setLines(ctx, tx, order, entries, offers)
 }
 
 func deleteOrder(ctx context.Context, tx *command.Tx, id uuid.UUID) error {
@@ -171,31 +177,6 @@ func deleteOrder(ctx context.Context, tx *command.Tx, id uuid.UUID) error {
 	change.Before = omitTimeline(order)
 	tx.RecordChange(change)
 	return nil
-}
-
-func loadTerms(ctx context.Context, tx *command.Tx, customerID, listID uuid.UUID) (db.GetOrderTermsRow, error) {
-	terms, err := db.New(tx).GetOrderTerms(ctx, db.GetOrderTermsParams{
-		CustomerID: customerID, PriceListID: listID, CompanyIDs: tx.Scope.CompanyIDs,
-	})
-	switch {
-	case err != nil:
-		return terms, postgres.WrapLookupError(err, commonapi.EntityCustomer, customerID)
-	case terms.ListName == nil:
-		return terms, apperror.NotFound(commonapi.EntityPriceList, listID)
-	case terms.Archived:
-		return terms, apperror.InvalidField("customer_id", "customer_archived", "customer %s is archived", customerID)
-	case *terms.ListArchived:
-		return terms, apperror.InvalidField("price_list_id", "price_list_archived", "price list %s is archived", listID)
-	default:
-		return terms, nil
-	}
-}
-
-// setPriceList also drops the lines of order, whose prices belong to the previous list.
-func setPriceList(order *api.Order, listID uuid.UUID, terms db.GetOrderTermsRow) {
-	order.PriceListID, order.PriceListName = listID, *terms.ListName
-	order.Currency, order.IncludesVAT = commonapi.Currency(*terms.Currency), *terms.IncludesVAT
-	order.Lines = nil
 }
 
 func setSalesperson(ctx context.Context, tx *command.Tx, order *api.Order, userID *uuid.UUID) error {

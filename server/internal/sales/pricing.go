@@ -21,13 +21,44 @@ import (
 
 var oneHundred = decimal.NewFromInt(100)
 
-// setLines replaces the lines of order with entries. A presentation that order already has keeps its stored price.
-func setLines(ctx context.Context, tx *command.Tx, order *api.Order, entries []api.OrderLineEntry) error {
-	presentations, err := loadPresentations(ctx, tx, *order, entries)
-	if err != nil {
-		return err
-	}
+// offer is what one presentation costs a customer in a price list, with the terms of that customer and list.
+type offer = db.ListOffersRow
 
+// loadOffers returns at least one offer. Entries whose presentation is not in the customer's company have none.
+func loadOffers(
+	ctx context.Context, tx *command.Tx, customerID, listID uuid.UUID, entries []api.OrderLineEntry,
+) ([]offer, error) {
+	params := db.ListOffersParams{CustomerID: customerID, PriceListID: listID, CompanyIDs: tx.Scope.CompanyIDs}
+	for _, entry := range entries {
+		params.PresentationIDs = append(params.PresentationIDs, entry.PresentationID)
+	}
+	offers, err := db.New(tx).ListOffers(ctx, params)
+	if err != nil {
+		return nil, fmt.Errorf("load prices of list %s: %w", listID, err)
+	}
+	if len(offers) == 0 {
+		return nil, apperror.New(http.StatusNotFound, "not_found",
+			"customer %s, price_list %s or the presentations of lines not found", customerID, listID)
+	}
+	return offers, nil
+}
+
+// setPriceList also drops the lines of order, whose prices belong to the previous list.
+func setPriceList(order *api.Order, listID uuid.UUID, terms offer) error {
+	if terms.IsCustomerArchived {
+		return apperror.InvalidField("customer_id", "customer_archived", "customer %s is archived", order.CustomerID)
+	}
+	if terms.IsListArchived {
+		return apperror.InvalidField("price_list_id", "price_list_archived", "price list %s is archived", listID)
+	}
+	order.PriceListID, order.PriceListName = listID, terms.ListName
+	order.Currency, order.IncludesVAT = commonapi.Currency(terms.Currency), terms.IncludesVAT
+	order.Lines = nil
+	return nil
+}
+
+// setLines replaces the lines of order with entries. A presentation that order already has keeps its stored price.
+func setLines(ctx context.Context, tx *command.Tx, order *api.Order, entries []api.OrderLineEntry, offers []offer) error {
 	lines := make([]api.OrderLine, 0, len(entries))
 	unlistedPrices := catalog.Prices{}
 	for index, entry := range entries {
@@ -41,9 +72,10 @@ func setLines(ctx context.Context, tx *command.Tx, order *api.Order, entries []a
 		}
 
 		var line api.OrderLine
+		var err error
 		if stored := findLine(order.Lines, entry.PresentationID); stored != nil {
 			line, err = reviseLine(tx, *stored, entry)
-		} else if line, err = buildLine(presentations, entry, index); line.PriceKind == api.OrderPriceKindManual {
+		} else if line, err = buildLine(offers, entry, index); line.PriceKind == api.OrderPriceKindManual {
 			unlistedPrices[line.PresentationID] = line.UnitPrice.Decimal
 		}
 		if err != nil {
@@ -63,40 +95,21 @@ func setLines(ctx context.Context, tx *command.Tx, order *api.Order, entries []a
 	return nil
 }
 
-func loadPresentations(
-	ctx context.Context, tx *command.Tx, order api.Order, entries []api.OrderLineEntry,
-) (map[uuid.UUID]db.ListPresentationPricesRow, error) {
-	params := db.ListPresentationPricesParams{CompanyID: order.CompanyID, PriceListID: order.PriceListID}
-	for _, entry := range entries {
-		params.PresentationIDs = append(params.PresentationIDs, entry.PresentationID)
-	}
-	rows, err := db.New(tx).ListPresentationPrices(ctx, params)
-	if err != nil {
-		return nil, fmt.Errorf("load prices of list %s: %w", order.PriceListID, err)
-	}
-	presentations := make(map[uuid.UUID]db.ListPresentationPricesRow, len(rows))
-	for _, row := range rows {
-		presentations[row.ID] = row
-	}
-	return presentations, nil
-}
-
 // buildLine returns a new line. A unit_price other than the list's makes it manual, which the caller must authorize.
-func buildLine(
-	presentations map[uuid.UUID]db.ListPresentationPricesRow, entry api.OrderLineEntry, index int,
-) (api.OrderLine, error) {
-	row, isFound := presentations[entry.PresentationID]
-	if !isFound {
+func buildLine(offers []offer, entry api.OrderLineEntry, index int) (api.OrderLine, error) {
+	offerIndex := slices.IndexFunc(offers, func(row offer) bool { return row.PresentationID == entry.PresentationID })
+	if offerIndex < 0 {
 		return api.OrderLine{}, apperror.NotFound("presentation", entry.PresentationID)
 	}
-	if row.Archived || (row.Price == nil && entry.UnitPrice == nil) {
+	row := offers[offerIndex]
+	if row.IsPresentationArchived || (row.Price == nil && entry.UnitPrice == nil) {
 		return api.OrderLine{}, apperror.InvalidField(fmt.Sprintf("lines.%d.presentation_id", index), "product_not_for_sale",
-			"presentation %s is archived or has no price in the list", row.ID).WithDetail("product", row.ProductName)
+			"presentation %s is archived or has no price in the list", row.PresentationID).WithDetail("product", row.ProductName)
 	}
 
 	line := api.OrderLine{
 		ProductID: row.ProductID, ProductName: row.ProductName, BaseUnit: row.BaseUnit, VATRate: row.VATRate,
-		PresentationID: row.ID, PresentationName: row.Name, Factor: row.Factor, Qty: entry.Qty,
+		PresentationID: row.PresentationID, PresentationName: row.PresentationName, Factor: row.Factor, Qty: entry.Qty,
 		UnitPrice: money.NewAmount(optional.GetOr(row.Price, decimal.Zero)), PriceKind: api.OrderPriceKindList,
 	}
 	if row.Price == nil || hasOtherPrice(entry, line) {

@@ -1,17 +1,22 @@
--- name: GetOrderTerms :one
-SELECT c.company_id, c.name, c.tax_id, c.address, c.phone, c.discount_percent, c.archived,
-    l.name AS list_name, l.currency, l.includes_vat, l.archived AS list_archived
-FROM parties c LEFT JOIN price_lists l ON l.company_id = c.company_id AND l.id = @price_list_id
-WHERE c.id = @customer_id AND c.kind = 'customer' AND array_position(@company_ids::uuid[], c.company_id) IS NOT NULL;
-
--- name: ListPresentationPrices :many
+-- name: ListOffers :many
+-- Each row has one presentation, and repeats the terms of the customer and the list to save a round trip.
 -- The subquery hides the array's length from the planner, which then keeps one generic plan.
-SELECT s.id, s.name, s.factor, s.product_id, p.name AS product_name, p.base_unit, p.vat_rate, i.price,
-    (s.archived OR p.archived)::boolean AS archived
-FROM presentations s
-JOIN products p ON p.id = s.product_id
-LEFT JOIN price_items i ON i.presentation_id = s.id AND i.list_id = @price_list_id AND NOT i.archived
-WHERE s.company_id = @company_id AND s.id = ANY(ARRAY(SELECT unnest(@presentation_ids::uuid[])));
+SELECT c.company_id, c.name AS customer_name, c.tax_id, c.address, c.phone, c.discount_percent,
+    c.archived AS is_customer_archived, l.name AS list_name, l.currency, l.includes_vat, l.archived AS is_list_archived,
+    item.*
+FROM parties c
+JOIN price_lists l ON l.company_id = c.company_id AND l.id = @price_list_id
+CROSS JOIN unnest((SELECT @presentation_ids::uuid[])) AS requested (id)
+CROSS JOIN LATERAL (
+    SELECT s.id AS presentation_id, s.name AS presentation_name, s.factor, s.product_id, p.name AS product_name,
+        p.base_unit, p.vat_rate, i.price, (s.archived OR p.archived)::boolean AS is_presentation_archived
+    FROM presentations s
+    JOIN products p ON p.id = s.product_id
+    LEFT JOIN price_items i ON i.presentation_id = s.id AND i.list_id = l.id AND NOT i.archived
+    WHERE s.id = requested.id AND s.company_id = c.company_id
+    LIMIT 1
+) item
+WHERE c.id = @customer_id AND c.kind = 'customer' AND array_position(@company_ids::uuid[], c.company_id) IS NOT NULL;
 
 -- name: GetMember :one
 SELECT m.full_name, m.company_ids, r.permissions
