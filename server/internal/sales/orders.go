@@ -77,8 +77,8 @@ func listOrderOwners(order api.Order) []uuid.UUID {
 }
 
 func lockOrderAccounts(ctx context.Context, tx *command.Tx, orderIDs ...uuid.UUID) error {
-	err := db.New(tx.Deferred()).LockOrderAccounts(ctx, db.LockOrderAccountsParams{IDs: orderIDs, CompanyIDs: tx.Scope.CompanyIDs})
-	if err != nil {
+	params := db.LockOrderAccountsParams{IDs: orderIDs, CompanyIDs: tx.Scope.CompanyIDs}
+	if err := db.New(tx.Deferred()).LockOrderAccounts(ctx, params); err != nil {
 		return fmt.Errorf("lock customer accounts of %d orders: %w", len(orderIDs), err)
 	}
 	return nil
