@@ -12,6 +12,8 @@ import (
 	api "hornero/api/salesapi"
 	"hornero/internal/command"
 	"hornero/internal/ledger/account"
+	"hornero/internal/platform/calendar"
+	"hornero/internal/platform/postgres"
 	"hornero/internal/sales/db"
 )
 
@@ -31,27 +33,28 @@ func ApplyCredit(ctx context.Context, tx *command.Tx, customer account.Holder, c
 	if err != nil {
 		return err
 	}
-	orders, err := db.New(tx).ListOpenOrders(ctx, db.ListOpenOrdersParams{
+	claimedAmount, err := db.New(tx).SumOpenOrders(ctx, db.SumOpenOrdersParams{
 		CustomerID: customer.PartyID, Currency: string(currency),
 	})
 	if err != nil {
-		return fmt.Errorf("list open orders of customer %s: %w", customer.PartyID, err)
+		return fmt.Errorf("sum open orders of customer %s: %w", customer.PartyID, err)
 	}
 
-	credit := balances[currency].Neg()
-	for _, order := range orders {
-		if api.OrderStatus(order.Status) == api.OrderStatusDelivered {
-			credit = credit.Add(order.OpenAmount)
-		} else {
-			credit = credit.Sub(order.PaidAmount)
+	credit := claimedAmount.Sub(balances[currency])
+	cursor := db.GetNextUnpaidOrderParams{CustomerID: customer.PartyID, Currency: string(currency), AfterDate: calendar.MinDate}
+	for {
+		order, err := db.New(tx).GetNextUnpaidOrder(ctx, cursor)
+		if postgres.IsNoRows(err) {
+			return nil
 		}
-	}
-
-	for _, order := range orders {
+		if err != nil {
+			return fmt.Errorf("find unpaid order of customer %s: %w", customer.PartyID, err)
+		}
 		amount := decimal.Min(order.OpenAmount, credit.Add(order.LaterDebt))
 		if !amount.IsPositive() {
-			break
+			return nil
 		}
+
 		allocations, err := selectCreditSources(ctx, tx, customer.PartyID, currency, amount)
 		if err != nil {
 			return err
@@ -60,8 +63,8 @@ func ApplyCredit(ctx context.Context, tx *command.Tx, customer account.Holder, c
 			return err
 		}
 		credit = credit.Sub(amount)
+		cursor.AfterDate, cursor.AfterID = order.Date, order.ID
 	}
-	return nil
 }
 
 // selectCreditSources splits amount among the customer's payments that are not fully allocated. It starts with the

@@ -16,6 +16,8 @@ import (
 	"hornero/internal/sales/db"
 )
 
+const maxPlannedCustomerCount = 200
+
 // dateKey sorts orders and payments, descending.
 type dateKey struct {
 	Date calendar.Date
@@ -57,10 +59,11 @@ func addFilter[Value any](q *listQuery, format string, value *Value) {
 	}
 }
 
-// addIndexPrefix filters column by id with a generic plan that suits every id. As a range that also leads the ordering,
-// the filter needs the index on column. As an equality, it could scan the whole table by date for an id with few rows.
-func (q *listQuery) addIndexPrefix(column string, id uuid.UUID) {
-	q.addCondition(fmt.Sprintf("%s BETWEEN (SELECT %[2]s::uuid) AND (SELECT %[2]s::uuid)", column, q.bindValue(id)))
+// addIndexPrefix filters column by value with a generic plan that suits every value. As a range that also leads the
+// ordering, the filter needs the index on column. As an equality, it could scan the whole table by date.
+func (q *listQuery) addIndexPrefix(column, sqlType string, value any) {
+	bound := fmt.Sprintf("(SELECT %s::%s)", q.bindValue(value), sqlType)
+	q.addCondition(column + " BETWEEN " + bound + " AND " + bound)
 	q.orderingPrefix = column + " DESC, "
 }
 
@@ -78,6 +81,10 @@ func (q *listQuery) addSearch(ctx context.Context, querier postgres.Querier, sea
 	}
 
 	condition := "r.customer_id = ANY(" + q.bindValue(customerIDs) + ")"
+	if len(customerIDs) > maxPlannedCustomerCount {
+		// coalesce hides the array from the planner, which would estimate each id and then scan by date anyway.
+		condition = "coalesce(" + condition + ", false)"
+	}
 	if number, err := strconv.ParseInt(text, 10, 32); err == nil {
 		condition += " OR r.number = " + q.bindValue(number)
 	}

@@ -26,15 +26,7 @@ const productAmountFormat = "(SELECT sum(l.amount) FROM order_lines l WHERE l.or
 func (s *Service) ListOrders(
 	ctx context.Context, request api.ListOrdersRequestObject,
 ) (api.ListOrdersResponseObject, error) {
-	scope := access.GetScope(ctx)
-	query := buildOrderQuery(scope, request.Params)
-	isUnfiltered := len(query.conditions) == 0 && request.Params.DateFrom == nil && request.Params.Search == nil
-	if isUnfiltered && !scope.CanViewAll(commonapi.EntityOrder) && !hasDriverScope(scope) {
-		query.addIndexPrefix("r.salesperson_id", scope.UserID)
-	} else {
-		restrictToOwnOrders(query, scope)
-	}
-	page, err := s.listSummaries(ctx, query, request.Params)
+	page, err := s.listSummaries(ctx, buildVisibleOrderQuery(access.GetScope(ctx), request.Params), request.Params)
 	return api.ListOrders200JSONResponse(page), err
 }
 
@@ -56,6 +48,27 @@ func (s *Service) ListOpenOrders(
 	}
 	page, err := s.listSummaries(ctx, query, params)
 	return api.ListOpenOrders200JSONResponse(page), err
+}
+
+// buildVisibleOrderQuery is buildOrderQuery within the caller's row scope. The two lists that screens open most, one
+// status and a salesperson's own orders, get a generic plan.
+func buildVisibleOrderQuery(scope access.Scope, params api.ListOrdersParams) *listQuery {
+	query := buildOrderQuery(scope, params)
+	restrictToOwnOrders(query, scope)
+	if len(query.conditions) != 1 || params.DateFrom != nil || params.Search != nil || hasDriverScope(scope) {
+		return query
+	}
+
+	indexedQuery := &listQuery{companyIDs: query.companyIDs}
+	switch {
+	case !scope.CanViewAll(commonapi.EntityOrder):
+		indexedQuery.addIndexPrefix("r.salesperson_id", "uuid", scope.UserID)
+	case params.Status != nil:
+		indexedQuery.addIndexPrefix("r.status", "text", string(*params.Status))
+	default:
+		return query
+	}
+	return indexedQuery
 }
 
 // buildOrderQuery applies every filter of params but the search and the date range.

@@ -109,9 +109,10 @@ DELETE FROM orders o WHERE o.id = @id AND NOT EXISTS (SELECT FROM payments p WHE
 
 -- name: LockOrderAccounts :exec
 SELECT a.party_id FROM accounts a
-WHERE a.party_id IN (
-    SELECT o.customer_id FROM orders o WHERE o.id = ANY(@ids::uuid[]) AND o.company_id = ANY(@company_ids::uuid[])
-)
+WHERE a.party_id = ANY(ARRAY(
+    SELECT o.customer_id FROM orders o
+    WHERE o.id = ANY(ARRAY(SELECT unnest(@ids::uuid[]))) AND o.company_id = ANY(ARRAY(SELECT unnest(@company_ids::uuid[])))
+))
 ORDER BY a.party_id
 FOR NO KEY UPDATE;
 
@@ -135,15 +136,22 @@ SELECT to_json(document)::json FROM (
 ) document
 ORDER BY document.date DESC, document.id DESC;
 
--- name: ListOpenOrders :many
+-- name: SumOpenOrders :one
+-- What a customer's delivered orders still claim, less the deposits on the undelivered ones.
+SELECT (coalesce(sum(total) FILTER (WHERE status = 'delivered'), 0) - coalesce(sum(paid_amount), 0))::numeric FROM orders
+WHERE customer_id = @customer_id AND currency = @currency AND status IN ('confirmed', 'out_for_delivery', 'delivered');
+
+-- name: GetNextUnpaidOrder :one
 -- later_debt is what was charged to the account, other than by orders, after the order's delivery.
-SELECT o.id, o.status, o.total, o.paid_amount, o.open_amount, (
+SELECT o.id, o.date, o.open_amount, (
     SELECT greatest(sum(e.amount), 0) FROM account_entries e
-    WHERE e.source_id = o.customer_id AND e.currency = o.currency AND e.date > o.delivered_on
+    WHERE e.source_id = o.customer_id AND e.currency = o.currency AND e.date > o.date
 )::numeric AS later_debt
 FROM orders o
-WHERE o.customer_id = @customer_id AND o.currency = @currency AND o.status IN ('confirmed', 'out_for_delivery', 'delivered')
-ORDER BY o.delivered_on, o.id;
+WHERE o.customer_id = @customer_id AND o.currency = @currency AND o.status = 'delivered'
+    AND (o.date, o.id) > (@after_date::date, @after_id::uuid)
+ORDER BY o.date, o.id
+LIMIT 1;
 
 -- name: GetPaymentAllowance :one
 -- What a customer may pay beyond their balance.

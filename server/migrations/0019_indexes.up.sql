@@ -14,3 +14,11 @@ ALTER INDEX payment_orders_search SET (gin_pending_list_limit = 64);
 ALTER INDEX production_orders_search SET (gin_pending_list_limit = 64);
 ALTER INDEX products_search SET (gin_pending_list_limit = 64);
 ALTER INDEX receipts_search SET (gin_pending_list_limit = 64);
+
+-- These two cover the sums over a party's later days and over a customer's open orders.
+ALTER TABLE account_daily_totals
+    DROP CONSTRAINT account_daily_totals_pkey,
+    ADD PRIMARY KEY (party_id, date, currency) INCLUDE (total);
+DROP INDEX orders_open;
+CREATE INDEX orders_open ON orders (customer_id, currency, status, date, id) INCLUDE (total, paid_amount)
+WHERE status IN ('confirmed', 'out_for_delivery', 'delivered');
