@@ -43,13 +43,18 @@ func (s *Service) ListPriceItems(
 func (s *Service) listPriceItemRows(
 	ctx context.Context, params api.ListPriceItemsParams, page pagination.Page[pagination.NameKey],
 ) ([]db.PriceItemDetail, error) {
-	companyIDs := access.GetScope(ctx).FilterCompanies(params.CompanyID)
+	queries, companyIDs := db.New(s.runner.Pool), access.GetScope(ctx).FilterCompanies(params.CompanyID)
 	if params.ChangedSince != nil {
-		return db.New(s.runner.Pool).ListChangedPriceItems(ctx, db.ListChangedPriceItemsParams{
+		ids, err := queries.ListChangedPriceItemIDs(ctx, db.ListChangedPriceItemIDsParams{
 			CompanyIDs: companyIDs, ChangedSince: *params.ChangedSince, AfterID: page.After.ID, RowLimit: page.RowLimit,
 		})
+		if err != nil {
+			return nil, err
+		}
+		return queries.ListPriceItemsByID(ctx, ids)
 	}
-	ids, err := db.New(s.runner.Pool).ListPriceItemIDs(ctx, db.ListPriceItemIDsParams{
+
+	ids, err := queries.ListPriceItemIDs(ctx, db.ListPriceItemIDsParams{
 		CompanyIDs: companyIDs,
 		ListID:     params.ListID,
 		ProductID:  params.ProductID,
@@ -61,7 +66,7 @@ func (s *Service) listPriceItemRows(
 	if err != nil {
 		return nil, err
 	}
-	return db.New(s.runner.Pool).ListPriceItems(ctx, db.ListPriceItemsParams{IDs: ids, RowLimit: page.RowLimit})
+	return queries.ListPriceItemsByName(ctx, db.ListPriceItemsByNameParams{IDs: ids, RowLimit: page.RowLimit})
 }
 
 // ListPriceHistory handles GET /price-items/{id}/history.

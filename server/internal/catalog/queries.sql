@@ -113,25 +113,24 @@ CROSS JOIN LATERAL (
     LIMIT @row_limit::integer
 ) page;
 
--- name: ListPriceItems :many
+-- name: ListPriceItemsByName :many
 -- The subqueries hide their values from the planner, which then keeps one generic plan.
 SELECT * FROM price_item_details WHERE id = ANY(ARRAY(SELECT unnest(@ids::uuid[])))
 ORDER BY search_text, id
 LIMIT (SELECT @row_limit::integer);
 
--- name: ListChangedPriceItems :many
--- A row repeats fields of its product, so it changes with it.
-SELECT * FROM price_item_details d
-WHERE d.id IN (
-    SELECT i.id FROM price_lists l JOIN price_items i ON i.list_id = l.id
-    WHERE l.company_id = ANY(@company_ids::uuid[]) AND i.change_id >= @changed_since::bigint AND i.id > @after_id::uuid
-    UNION
-    SELECT i.id FROM products p JOIN presentations s ON s.product_id = p.id JOIN price_items i ON i.presentation_id = s.id
-    WHERE p.company_id = ANY(@company_ids::uuid[]) AND p.change_id >= @changed_since::bigint AND i.id > @after_id::uuid
-    ORDER BY 1
-    LIMIT @row_limit::integer
-)
-ORDER BY d.id;
+-- name: ListChangedPriceItemIDs :many
+-- An item repeats fields of its product, so it changes with it.
+SELECT i.id FROM price_lists l JOIN price_items i ON i.list_id = l.id
+WHERE l.company_id = ANY(@company_ids::uuid[]) AND i.change_id >= @changed_since::bigint AND i.id > @after_id::uuid
+UNION
+SELECT i.id FROM products p JOIN presentations s ON s.product_id = p.id JOIN price_items i ON i.presentation_id = s.id
+WHERE p.company_id = ANY(@company_ids::uuid[]) AND p.change_id >= @changed_since::bigint AND i.id > @after_id::uuid
+ORDER BY 1
+LIMIT @row_limit::integer;
+
+-- name: ListPriceItemsByID :many
+SELECT * FROM price_item_details WHERE id = ANY(ARRAY(SELECT unnest(@ids::uuid[]))) ORDER BY id;
 
 -- name: ListActivePrices :many
 SELECT * FROM price_item_details
