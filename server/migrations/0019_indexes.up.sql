@@ -20,5 +20,5 @@ ALTER TABLE account_daily_totals
     DROP CONSTRAINT account_daily_totals_pkey,
     ADD PRIMARY KEY (party_id, date, currency) INCLUDE (total);
 DROP INDEX orders_open;
-CREATE INDEX orders_open ON orders (customer_id, currency, status, date, id) INCLUDE (total, paid_amount)
+CREATE INDEX orders_open ON orders (customer_id, currency, status, delivered_on, id) INCLUDE (total, paid_amount)
 WHERE status IN ('confirmed', 'out_for_delivery', 'delivered');

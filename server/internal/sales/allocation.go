@@ -63,7 +63,7 @@ func ApplyCredit(ctx context.Context, tx *command.Tx, customer account.Holder, c
 			return err
 		}
 		credit = credit.Sub(amount)
-		cursor.AfterDate, cursor.AfterID = order.Date, order.ID
+		cursor.AfterDate, cursor.AfterID = order.DeliveredOn, order.ID
 	}
 }
 

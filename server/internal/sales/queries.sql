@@ -143,14 +143,14 @@ WHERE customer_id = @customer_id AND currency = @currency AND status IN ('confir
 
 -- name: GetNextUnpaidOrder :one
 -- later_debt is what was charged to the account, other than by orders, after the order's delivery.
-SELECT o.id, o.date, o.open_amount, (
+SELECT o.id, o.delivered_on::date AS delivered_on, o.open_amount, (
     SELECT greatest(sum(e.amount), 0) FROM account_entries e
-    WHERE e.source_id = o.customer_id AND e.currency = o.currency AND e.date > o.date
+    WHERE e.source_id = o.customer_id AND e.currency = o.currency AND e.date > o.delivered_on
 )::numeric AS later_debt
 FROM orders o
 WHERE o.customer_id = @customer_id AND o.currency = @currency AND o.status = 'delivered'
-    AND (o.date, o.id) > (@after_date::date, @after_id::uuid)
-ORDER BY o.date, o.id
+    AND (o.delivered_on, o.id) > (@after_date::date, @after_id::uuid)
+ORDER BY o.delivered_on, o.id
 LIMIT 1;
 
 -- name: GetPaymentAllowance :one
