@@ -17,7 +17,9 @@ SELECT org_id, @at::timestamptz, id, company_id, sqlc.narg(user_id)::uuid, entit
 FROM json_populate_recordset(NULL::audit_events, @events::json);
 
 -- name: IncrementRecordCounter :one
-INSERT INTO record_counters (company_id, entity, last_number) VALUES (@company_id, @entity, 1)
+-- The advisory lock queues the writers. Waiting on the row alone, all of them would wake and retry at each commit.
+INSERT INTO record_counters (company_id, entity, last_number)
+SELECT @company_id::uuid, @entity::text, 1 FROM pg_advisory_xact_lock(hashtext(@entity::text), uuid_hash(@company_id::uuid))
 ON CONFLICT (company_id, entity) DO UPDATE SET last_number = record_counters.last_number + 1
 RETURNING last_number;
 
