@@ -69,9 +69,10 @@ export class SyncQueue {
   }: NewWrite): Promise<WriteOutcome<unknown>> {
     const write = buildWrite({...fields, isUnsent: true});
     if (replacesId) {
+      write.id = replacesId;
       // The server stores only successes, so the old key accepts a new body unless the old one was posted.
       await this.changeWrite(replacesId, isWriteEditable, ({idempotencyKey}) =>
-        this.store.saveWriteWithFile({...write, id: replacesId, idempotencyKey}, attachment),
+        this.store.saveWriteWithFile({...write, idempotencyKey}, attachment),
       );
     } else {
       await this.store.saveWriteWithFile(write, attachment);
