@@ -141,9 +141,9 @@ test('an administrator chooses the salesperson of an order offline', async ({pho
   await phone.openTab('Detalles');
   await phone.pressButton(/^Vendedor/);
   await phone.saveScreenshot('order-salespeople');
-  await phone.pressButton('Diego Acuña');
+  await phone.pressButton('Julián Sosa');
 
-  await phone.expectText('Diego Acuña');
+  await phone.expectText('Julián Sosa');
   await phone.saveScreenshot('order-salesperson');
 });
 
