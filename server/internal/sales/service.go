@@ -7,9 +7,9 @@ package sales
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 
+	"github.com/goccy/go-json"
 	"github.com/google/uuid"
 
 	"hornero/internal/command"

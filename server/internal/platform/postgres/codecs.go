@@ -1,6 +1,7 @@
 package postgres
 
 import (
+	"github.com/goccy/go-json"
 	pgxdecimal "github.com/jackc/pgx-shopspring-decimal"
 	"github.com/jackc/pgx/v5/pgtype"
 	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
@@ -30,4 +31,7 @@ func registerCodecs(types *pgtype.Map) {
 	pgxuuid.Register(types)
 	uuidCodec := directScanCodec{Codec: pgxuuid.UUIDCodec{}, tryWrap: pgxuuid.TryWrapUUIDScanPlan}
 	types.RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec})
+
+	jsonbCodec := &pgtype.JSONBCodec{Marshal: json.Marshal, Unmarshal: json.Unmarshal}
+	types.RegisterType(&pgtype.Type{Name: "jsonb", OID: pgtype.JSONBOID, Codec: jsonbCodec})
 }
