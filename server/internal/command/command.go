@@ -45,7 +45,10 @@ func Run[Result any](ctx context.Context, runner *Runner, operation func(tx *Tx)
 		if result, err = operation(tx); err != nil {
 			return err
 		}
-		return tx.storeOutcome(ctx, result)
+		if err := tx.storeAuditEvents(ctx); err != nil {
+			return err
+		}
+		return tx.storeResponse(ctx, result)
 	})
 	if err != nil {
 		return replayResponse[Result](ctx, runner, err)

@@ -3,8 +3,9 @@ package command
 import (
 	"bytes"
 	"context"
-	"encoding/json"
 	"fmt"
+
+	"github.com/goccy/go-json"
 
 	"hornero/internal/access"
 	"hornero/internal/command/db"
@@ -37,26 +38,22 @@ func (r *Runner) DefineCleanupJob() jobs.Definition {
 	return jobs.DefineCleanup("delete_idempotency_keys", db.New(r.Pool).DeleteExpiredIdempotencyKeys)
 }
 
-// storeOutcome writes the audit events and, for an idempotent request, result.
-func (tx *Tx) storeOutcome(ctx context.Context, result any) (err error) {
+// storeResponse writes result under the idempotency key of ctx, if it has one.
+func (tx *Tx) storeResponse(ctx context.Context, result any) error {
 	request, isIdempotent := ctx.Value(idempotentRequestKey{}).(IdempotentRequest)
-	if !isIdempotent && len(tx.auditEvents) == 0 {
+	if !isIdempotent {
 		return nil
 	}
 
-	params := db.InsertOutcomeParams{At: tx.Now, UserID: tx.Scope.GetActorID()}
-	if params.Events, err = json.Marshal(append([]auditEvent{}, tx.auditEvents...)); err != nil {
-		return fmt.Errorf("encode audit events: %w", err)
+	response, err := json.Marshal(result)
+	if err != nil {
+		return fmt.Errorf("encode response for idempotency key: %w", err)
 	}
-	if isIdempotent {
-		params.Key, params.RequestHash = &request.Key, request.Hash
-		if params.Response, err = json.Marshal(result); err != nil {
-			return fmt.Errorf("encode response for idempotency key: %w", err)
-		}
-	}
-
-	if err := db.New(tx.Deferred()).InsertOutcome(ctx, params); err != nil {
-		return fmt.Errorf("store audit events and response: %w", err)
+	err = db.New(tx.Deferred()).InsertStoredResponse(ctx, db.InsertStoredResponseParams{
+		UserID: tx.Scope.UserID, Key: request.Key, RequestHash: request.Hash, Response: response,
+	})
+	if err != nil {
+		return fmt.Errorf("store response for idempotency key: %w", err)
 	}
 	return nil
 }

@@ -4,17 +4,12 @@ SELECT request_hash, response FROM idempotency_keys WHERE user_id = @user_id AND
 -- name: DeleteExpiredIdempotencyKeys :exec
 DELETE FROM idempotency_keys WHERE created_at < now() - interval '400 days';
 
--- name: InsertOutcome :exec
--- Stores a transaction's audit events and, when it has a key, its response, in one round trip.
-WITH stored_response AS (
-    INSERT INTO idempotency_keys (user_id, key, request_hash, response)
-    SELECT sqlc.narg(user_id)::uuid, sqlc.narg(key)::text, @request_hash::bytea, @response::json
-    WHERE sqlc.narg(key)::text IS NOT NULL
-)
+-- name: InsertStoredResponse :exec
+INSERT INTO idempotency_keys (user_id, key, request_hash, response) VALUES (@user_id, @key, @request_hash, @response);
+
+-- name: InsertAuditEvent :exec
 INSERT INTO audit_events (org_id, at, id, company_id, user_id, entity, entity_id, verb, label, owner_ids, before, after)
-SELECT org_id, @at::timestamptz, id, company_id, sqlc.narg(user_id)::uuid, entity, entity_id, verb, label,
-    owner_ids, before, after
-FROM json_populate_recordset(NULL::audit_events, @events::json);
+VALUES (@org_id, @at, @id, @company_id, @user_id, @entity, @entity_id, @verb, @label, @owner_ids, @before, @after);
 
 -- name: IncrementRecordCounter :one
 -- The advisory lock queues the writers. Waiting on the row alone, all of them would wake and retry at each commit.

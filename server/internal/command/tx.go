@@ -29,41 +29,9 @@ type Tx struct {
 	// Now is the one timestamp of everything that the transaction writes.
 	Now time.Time
 
-	auditEvents []auditEvent
-	liveEvents  []live.Event
-	jobs        []jobs.Reference
-}
-
-// Change describes what a transaction did to one record. Its JSON keys are the columns of audit_events.
-type Change struct {
-	Entity   commonapi.Entity `json:"entity"`
-	Verb     commonapi.Verb   `json:"verb"`
-	EntityID uuid.UUID        `json:"entity_id"`
-	// OrgID defaults to the scope's organization.
-	OrgID uuid.UUID `json:"org_id"`
-	// CompanyID stays zero for a record of the whole organization.
-	CompanyID uuid.UUID `json:"company_id,omitzero"`
-	// Label is the record's name or number as people know it.
-	Label string `json:"label"`
-	// OwnerIDs are the users who may see the record without the entity's view permission.
-	OwnerIDs []uuid.UUID `json:"owner_ids,omitempty"`
-	// Before and After are the record's API type, without secrets.
-	Before any `json:"before,omitempty"`
-	After  any `json:"after,omitempty"`
-}
-
-type auditEvent struct {
-	ID uuid.UUID `json:"id"`
-	Change
-}
-
-// RecordChange writes an audit event with the transaction and publishes a live event after it.
-func (tx *Tx) RecordChange(change Change) {
-	change.OrgID = cmp.Or(change.OrgID, tx.Scope.OrgID)
-	tx.auditEvents = append(tx.auditEvents, auditEvent{ID: postgres.NewID(), Change: change})
-	tx.PublishEvent(live.Event{
-		OrgID: change.OrgID, CompanyID: change.CompanyID, Entity: change.Entity, OwnerIDs: change.OwnerIDs,
-	})
+	changes    []Change
+	liveEvents []live.Event
+	jobs       []jobs.Reference
 }
 
 // PublishEvent publishes event after the commit, for a change that has no audit event, such as a new balance.
