@@ -61,7 +61,9 @@ sql:
   - {<<: *package, queries: internal/ledger/account/queries.sql, gen: {go: {<<: *go, out: internal/ledger/account/db}}}
   - {<<: *package, queries: internal/notifications/queries.sql, gen: {go: {<<: *go, out: internal/notifications/db}}}
   - {<<: *package, queries: internal/organizations/queries.sql, gen: {go: {<<: *go, out: internal/organizations/db}}}
-  - {<<: *package, queries: internal/parties/queries.sql, gen: {go: {<<: *go, out: internal/parties/db}}}
+  # A party's row is wide, and a growing slice of values would copy a page of them twice over.
+  - {<<: *package, queries: internal/parties/queries.sql,
+    gen: {go: {<<: *go, out: internal/parties/db, emit_result_struct_pointers: true}}}
   - {<<: *package, queries: internal/platform/jobs/queries.sql, gen: {go: {<<: *go, out: internal/platform/jobs/db}}}
   - {<<: *package, queries: internal/expenses/queries.sql, gen: {go: {<<: *go, out: internal/expenses/db}}}
   - {<<: *package, queries: internal/ledger/cash/queries.sql, gen: {go: {<<: *go, out: internal/ledger/cash/db}}}

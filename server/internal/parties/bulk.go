@@ -38,7 +38,7 @@ func ListCompanyParties(
 	}
 	items := make([]api.Party, len(rows))
 	for index, row := range rows {
-		items[index] = mapParty(db.ListPartyPageRow(row))
+		items[index] = mapParty((*db.ListPartyPageRow)(row))
 	}
 	return items, nil
 }

@@ -45,7 +45,7 @@ func GetParty(ctx context.Context, querier postgres.Querier, kind commonapi.Enti
 	row, err := db.New(querier).GetParty(ctx, db.GetPartyParams{
 		ID: id, Kind: string(kind), CompanyIDs: access.GetScope(ctx).CompanyIDs,
 	})
-	return mapParty(db.ListPartyPageRow(row)), postgres.WrapLookupError(err, kind, id)
+	return mapParty((*db.ListPartyPageRow)(row)), postgres.WrapLookupError(err, kind, id)
 }
 
 // GetAccountHolder identifies party to the account ledger.
@@ -74,7 +74,7 @@ func (s *Service) listParties(
 		return api.PartyPage{}, fmt.Errorf("list parties of kind %s: %w", kind, err)
 	}
 
-	items, nextCursor := pagination.Build(page, rows, mapParty, func(row db.ListPartyPageRow) pagination.NameKey {
+	items, nextCursor := pagination.Build(page, rows, mapParty, func(row *db.ListPartyPageRow) pagination.NameKey {
 		return pagination.NameKey{Name: row.Party.SearchText, ID: row.Party.ID}
 	})
 	if !scope.HasPermission(balancePermissions[kind]...) {
@@ -87,7 +87,7 @@ func (s *Service) listParties(
 
 func (s *Service) listPartyRows(
 	ctx context.Context, kind commonapi.Entity, params api.ListSuppliersParams, page pagination.Page[pagination.NameKey],
-) ([]db.ListPartyPageRow, error) {
+) ([]*db.ListPartyPageRow, error) {
 	queries, companyIDs := db.New(s.runner.Pool), access.GetScope(ctx).FilterCompanies(params.CompanyID)
 	isArchived := optional.GetOr(params.Archived, false)
 	switch {
@@ -109,10 +109,10 @@ func (s *Service) listPartyRows(
 	}
 }
 
-func convertRows[Row db.ListPartiesRow | db.ListChangedPartiesRow](rows []Row, err error) ([]db.ListPartyPageRow, error) {
-	converted := make([]db.ListPartyPageRow, len(rows))
+func convertRows[Row *db.ListPartiesRow | *db.ListChangedPartiesRow](rows []Row, err error) ([]*db.ListPartyPageRow, error) {
+	converted := make([]*db.ListPartyPageRow, len(rows))
 	for index, row := range rows {
-		converted[index] = db.ListPartyPageRow(row)
+		converted[index] = (*db.ListPartyPageRow)(row)
 	}
 	return converted, err
 }
@@ -126,7 +126,7 @@ func (s *Service) listStatement(
 	return account.ListStatement(ctx, s.runner.Pool, id, params)
 }
 
-func mapParty(row db.ListPartyPageRow) api.Party {
+func mapParty(row *db.ListPartyPageRow) api.Party {
 	party := row.Party
 	result := api.Party{
 		ID:              party.ID,

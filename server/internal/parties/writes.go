@@ -197,7 +197,7 @@ func adjustAccount(
 // LockParty locks the account of a party in the caller's companies, and returns the party as it then stands.
 func LockParty(ctx context.Context, tx *command.Tx, kind commonapi.Entity, id uuid.UUID) (api.Party, error) {
 	row, err := db.New(tx).LockParty(ctx, db.LockPartyParams{ID: id, Kind: string(kind), CompanyIDs: tx.Scope.CompanyIDs})
-	return mapParty(db.ListPartyPageRow(row)), postgres.WrapLookupError(err, kind, id)
+	return mapParty((*db.ListPartyPageRow)(row)), postgres.WrapLookupError(err, kind, id)
 }
 
 // recordChange reloads the party, audits the change and returns the party.
