@@ -127,7 +127,7 @@ func (s *Service) listStatement(
 }
 
 func mapParty(row *db.ListPartyPageRow) api.Party {
-	party := row.Party
+	party := &row.Party
 	result := api.Party{
 		ID:              party.ID,
 		CompanyID:       party.CompanyID,
@@ -143,7 +143,7 @@ func mapParty(row *db.ListPartyPageRow) api.Party {
 	}
 	if party.Kind == string(commonapi.EntityCustomer) {
 		result.PriceListID = party.PriceListID
-		result.DiscountPercent = new(party.DiscountPercent)
+		result.DiscountPercent = &party.DiscountPercent
 		result.CreditLimit = new(money.NewAmount(party.CreditLimit))
 	}
 	return result

@@ -92,7 +92,7 @@ WHERE id = @id;
 
 -- name: ListPartyPage :many
 -- ListParties without its optional filters. The subqueries hide their values from the planner, which then keeps one
--- generic plan instead of planning each request.
+-- generic plan instead of planning each request. OFFSET 0 keeps the balances an index lookup per party.
 SELECT sqlc.embed(parties), a.ars_balance, a.usd_balance
 FROM unnest((SELECT @company_ids::uuid[])) AS scope (company_id)
 CROSS JOIN LATERAL (
@@ -102,6 +102,6 @@ CROSS JOIN LATERAL (
     ORDER BY p.search_text, p.id
     LIMIT (SELECT @row_limit::integer)
 ) parties
-CROSS JOIN LATERAL (SELECT ars_balance, usd_balance FROM accounts WHERE party_id = parties.id LIMIT 1) a
+CROSS JOIN LATERAL (SELECT ars_balance, usd_balance FROM accounts WHERE party_id = parties.id OFFSET 0) a
 ORDER BY parties.search_text, parties.id
 LIMIT (SELECT @row_limit::integer);
