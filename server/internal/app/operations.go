@@ -29,7 +29,7 @@ var ginPathReplacer = strings.NewReplacer("{", ":", "}", "")
 
 // loadOperations indexes the OpenAPI file by "METHOD /gin/:path". An operation without x-access is an error.
 func loadOperations() (map[string]operation, error) {
-	spec, err := api.LoadSpec()
+	spec, err := api.LoadRequestSpec()
 	if err != nil {
 		return nil, err
 	}

@@ -62,7 +62,7 @@ func createDefaultRoles(ctx context.Context, tx *command.Tx) (uuid.UUID, error) 
 		}
 	}
 
-	document, err := spec.LoadSpec()
+	document, err := spec.LoadRequestSpec()
 	if err != nil {
 		return uuid.Nil, err
 	}
