@@ -36,7 +36,8 @@ ORDER BY c.id;
 
 -- name: GetScope :one
 -- Returns no row for an ended session, and a null full_name without an active membership in org_id.
-SELECT m.full_name, m.company_ids, r.permissions, o.time_zone
+-- Every request runs it, and one string is cheaper to scan than an array of dozens.
+SELECT m.full_name, m.company_ids, coalesce(array_to_string(r.permissions, ' '), '')::text AS permission_names, o.time_zone
 FROM sessions s
 LEFT JOIN memberships m ON m.user_id = s.user_id AND m.org_id = @org_id AND m.active AND m.accepted_at IS NOT NULL
 LEFT JOIN roles r ON r.id = m.role_id

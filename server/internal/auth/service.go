@@ -5,9 +5,11 @@ import (
 	"context"
 	"fmt"
 	"net/http"
+	"strings"
 
 	"github.com/google/uuid"
 
+	"hornero/api/commonapi"
 	"hornero/internal/access"
 	"hornero/internal/auth/db"
 	"hornero/internal/command"
@@ -69,7 +71,10 @@ func (s *Service) LoadScope(ctx context.Context, userID, sessionID uuid.UUID, or
 		return access.Scope{}, newNoMembershipError(scope.OrgID)
 	}
 
-	scope.UserName, scope.CompanyIDs, scope.Permissions = *row.FullName, row.CompanyIDs, row.Permissions
+	scope.UserName, scope.CompanyIDs = *row.FullName, row.CompanyIDs
+	for name := range strings.FieldsSeq(row.PermissionNames) {
+		scope.Permissions = append(scope.Permissions, commonapi.Permission(name))
+	}
 	scope.Location, err = calendar.LoadLocation(*row.TimeZone)
 	return scope, err
 }
