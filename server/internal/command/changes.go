@@ -51,11 +51,9 @@ func (tx *Tx) storeAuditEvents(ctx context.Context) error {
 
 func (tx *Tx) insertAuditEvent(ctx context.Context, change Change) (err error) {
 	event := db.InsertAuditEventParams{
-		ID: postgres.NewID(), OrgID: change.OrgID, At: tx.Now, UserID: tx.Scope.GetActorID(), Entity: string(change.Entity),
-		EntityID: change.EntityID, Verb: string(change.Verb), Label: change.Label, OwnerIDs: change.OwnerIDs,
-	}
-	if change.CompanyID != uuid.Nil {
-		event.CompanyID = &change.CompanyID
+		ID: postgres.NewID(), OrgID: change.OrgID, CompanyID: change.CompanyID, At: tx.Now, UserID: tx.Scope.UserID,
+		Entity: string(change.Entity), EntityID: change.EntityID, Verb: string(change.Verb), Label: change.Label,
+		OwnerIDs: change.OwnerIDs,
 	}
 	if event.Before, err = encodeSnapshot(change.Before); err != nil {
 		return err

@@ -9,14 +9,15 @@ INSERT INTO idempotency_keys (user_id, key, request_hash, response) VALUES (@use
 
 -- name: InsertAuditEvent :exec
 INSERT INTO audit_events (org_id, at, id, company_id, user_id, entity, entity_id, verb, label, owner_ids, before, after)
-VALUES (@org_id, @at, @id, @company_id, @user_id, @entity, @entity_id, @verb, @label, @owner_ids, @before, @after);
+VALUES (
+    @org_id, @at, @id,
+    nullif(@company_id::uuid, '00000000-0000-0000-0000-000000000000'),
+    nullif(@user_id::uuid, '00000000-0000-0000-0000-000000000000'),
+    @entity, @entity_id, @verb, @label, @owner_ids, @before, @after
+);
 
--- name: IncrementRecordCounter :one
--- The advisory lock queues the writers. Waiting on the row alone, all of them would wake and retry at each commit.
-INSERT INTO record_counters (company_id, entity, last_number)
-SELECT @company_id::uuid, @entity::text, 1 FROM pg_advisory_xact_lock(hashtext(@entity::text), uuid_hash(@company_id::uuid))
-ON CONFLICT (company_id, entity) DO UPDATE SET last_number = record_counters.last_number + 1
-RETURNING last_number;
+-- name: AllocateNumber :one
+SELECT allocate_number(@company_id::uuid, @entity::text)::integer;
 
 -- name: GetOrganizationScope :one
 SELECT time_zone, ARRAY(SELECT companies.id FROM companies WHERE org_id = organizations.id)::uuid[] AS company_ids

@@ -59,9 +59,7 @@ func (tx *Tx) EnqueueJob(ctx context.Context, kind jobs.Kind, payload any) error
 // AllocateNumber returns the next number of entity in companyID. It locks the counter until the commit,
 // so numbers have no gaps.
 func (tx *Tx) AllocateNumber(ctx context.Context, companyID uuid.UUID, entity commonapi.Entity) (int, error) {
-	number, err := db.New(tx).IncrementRecordCounter(ctx, db.IncrementRecordCounterParams{
-		CompanyID: companyID, Entity: string(entity),
-	})
+	number, err := db.New(tx).AllocateNumber(ctx, db.AllocateNumberParams{CompanyID: companyID, Entity: string(entity)})
 	if err != nil {
 		return 0, fmt.Errorf("allocate %s number in company %s: %w", entity, companyID, err)
 	}

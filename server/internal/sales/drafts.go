@@ -46,13 +46,15 @@ func (s *Service) DeleteOrder(
 
 // createOrder builds its response from what it has read, without reloading the order.
 func createOrder(ctx context.Context, tx *command.Tx, body api.OrderCreation) (api.Order, error) {
-	offers, err := loadOffers(ctx, tx, body.CustomerID, body.PriceListID, body.Lines)
+	offers, err := loadOffers(ctx, tx, db.ListOffersParams{
+		CustomerID: body.CustomerID, PriceListID: body.PriceListID, AllocatesNumber: true,
+	}, body.Lines)
 	if err != nil {
 		return api.Order{}, err
 	}
 	terms := offers[0]
 	order := api.Order{
-		ID: postgres.NewID(), CompanyID: terms.CompanyID, Status: api.OrderStatusDraft, Version: 1,
+		ID: postgres.NewID(), CompanyID: terms.CompanyID, Number: terms.OrderNumber, Status: api.OrderStatusDraft, Version: 1,
 		CustomerID: body.CustomerID, CustomerName: terms.CustomerName, CustomerTaxID: terms.TaxID,
 		CustomerAddress: terms.Address, CustomerPhone: terms.Phone, DiscountPercent: terms.DiscountPercent,
 		SalespersonID: tx.Scope.UserID, SalespersonName: tx.Scope.UserName,
@@ -74,9 +76,6 @@ func createOrder(ctx context.Context, tx *command.Tx, body api.OrderCreation) (a
 		order.Timeline = []api.OrderEvent{{Status: order.Status, At: order.CreatedAt, UserName: order.CreatedByName}}
 	}
 
-	if order.Number, err = tx.AllocateNumber(ctx, order.CompanyID, commonapi.EntityOrder); err != nil {
-		return api.Order{}, err
-	}
 	if err := insertOrder(ctx, tx, order); err != nil {
 		return api.Order{}, err
 	}
@@ -146,7 +145,7 @@ func updateOrder(ctx context.Context, tx *command.Tx, id uuid.UUID, body api.Ord
 func reviseLines(ctx context.Context, tx *command.Tx, order *api.Order, body api.OrderUpdate) error {
 	entries := optional.GetOr(body.Lines, listQuantities(*order))
 	listID := optional.GetOr(body.PriceListID, order.PriceListID)
-	offers, err := loadOffers(ctx, tx, order.CustomerID, listID, entries)
+	offers, err := loadOffers(ctx, tx, db.ListOffersParams{CustomerID: order.CustomerID, PriceListID: listID}, entries)
 	if err != nil {
 		return err
 	}

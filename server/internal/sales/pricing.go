@@ -26,19 +26,19 @@ type offer = db.ListOffersRow
 
 // loadOffers returns at least one offer. Entries whose presentation is not in the customer's company have none.
 func loadOffers(
-	ctx context.Context, tx *command.Tx, customerID, listID uuid.UUID, entries []api.OrderLineEntry,
+	ctx context.Context, tx *command.Tx, params db.ListOffersParams, entries []api.OrderLineEntry,
 ) ([]offer, error) {
-	params := db.ListOffersParams{CustomerID: customerID, PriceListID: listID, CompanyIDs: tx.Scope.CompanyIDs}
+	params.CompanyIDs = tx.Scope.CompanyIDs
 	for _, entry := range entries {
 		params.PresentationIDs = append(params.PresentationIDs, entry.PresentationID)
 	}
 	offers, err := db.New(tx).ListOffers(ctx, params)
 	if err != nil {
-		return nil, fmt.Errorf("load prices of list %s: %w", listID, err)
+		return nil, fmt.Errorf("load prices of list %s: %w", params.PriceListID, err)
 	}
 	if len(offers) == 0 {
 		return nil, apperror.New(http.StatusNotFound, "not_found",
-			"customer %s, price_list %s or the presentations of lines not found", customerID, listID)
+			"customer %s, price_list %s or the presentations of lines not found", params.CustomerID, params.PriceListID)
 	}
 	return offers, nil
 }

@@ -1,8 +1,12 @@
 -- name: ListOffers :many
 -- Each row has one presentation, and repeats the terms of the customer and the list to save a round trip.
--- The subquery hides the array's length from the planner, which then keeps one generic plan.
+-- So does order_number, which is 0 without allocates_number. Its subquery is uncorrelated, and so runs at most once.
+-- The subquery in unnest hides the array's length from the planner, which then keeps one generic plan.
 SELECT c.company_id, c.name AS customer_name, c.tax_id, c.address, c.phone, c.discount_percent,
     c.archived AS is_customer_archived, l.name AS list_name, l.currency, l.includes_vat, l.archived AS is_list_archived,
+    coalesce((
+        SELECT allocate_number(n.company_id, 'order') FROM parties n WHERE n.id = @customer_id AND @allocates_number::boolean
+    ), 0)::integer AS order_number,
     item.*
 FROM parties c
 JOIN price_lists l ON l.company_id = c.company_id AND l.id = @price_list_id
