@@ -1,6 +1,6 @@
 -- name: ListOffers :many
 -- Each row has one presentation, and repeats the terms of the customer and the list to save a round trip.
--- So does order_number, which is 0 without allocates_number. Its subquery is uncorrelated, and so runs at most once.
+-- With allocates_number it also takes the next order_number. That subquery is uncorrelated, and so runs at most once.
 -- The subquery in unnest hides the array's length from the planner, which then keeps one generic plan.
 SELECT c.company_id, c.name AS customer_name, c.tax_id, c.address, c.phone, c.discount_percent,
     c.archived AS is_customer_archived, l.name AS list_name, l.currency, l.includes_vat, l.archived AS is_list_archived,
