@@ -8,6 +8,7 @@ DELETE FROM idempotency_keys WHERE created_at < now() - interval '400 days';
 INSERT INTO idempotency_keys (user_id, key, request_hash, response) VALUES (@user_id, @key, @request_hash, @response);
 
 -- name: InsertAuditEvent :exec
+-- The nil UUID stands for no company and no user, because pgx encodes a UUID pointer through its text.
 INSERT INTO audit_events (org_id, at, id, company_id, user_id, entity, entity_id, verb, label, owner_ids, before, after)
 VALUES (
     @org_id, @at, @id,

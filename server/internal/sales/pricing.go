@@ -25,6 +25,7 @@ var oneHundred = decimal.NewFromInt(100)
 type offer = db.ListOffersRow
 
 // loadOffers returns at least one offer. Entries whose presentation is not in the customer's company have none.
+// With params.AllocatesNumber it also takes the next order number, which locks the counter until the commit.
 func loadOffers(
 	ctx context.Context, tx *command.Tx, params db.ListOffersParams, entries []api.OrderLineEntry,
 ) ([]offer, error) {
